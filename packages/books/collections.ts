@@ -1,0 +1,25 @@
+/** Map.groupBy, which Hermes and Node 20 lack. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Caches a function of one immutable object for as long as that object is reachable. */
+export function memoizeByIdentity<Input extends object, Output>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const cache = new WeakMap<Input, Output>();
+  return input => {
+    if (!cache.has(input)) cache.set(input, compute(input));
+    return cache.get(input) as Output;
+  };
+}
