@@ -1,0 +1,5 @@
+import type {Route} from '../http/route';
+
+export function createConsultRoutes(): Route[] {
+  return [];
+}

@@ -1,0 +1,53 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+/** A pool, or a client inside a transaction. */
+export type Queryable = Pick<pg.PoolClient, 'query'>;
+/** A client on which BEGIN has run. */
+export type Transaction = pg.PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without listeners, a dropped connection is an uncaught exception, idle or checked out.
+  const logError = (error: Error) => logger.warn({err: error}, 'Database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+export async function runTransaction<Result>(
+  pool: pg.Pool,
+  run: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await run(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+/** For statements that always return a row. */
+export async function queryOne<Row extends pg.QueryResultRow>(
+  database: Queryable,
+  sql: string,
+  parameters: unknown[],
+): Promise<Row> {
+  const {rows} = await database.query<Row>(sql, parameters);
+  if (!rows[0]) throw new Error(`Query returned no row: ${sql}`);
+  return rows[0];
+}

@@ -1,0 +1,35 @@
+import {z} from 'zod';
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
+    SMTP_URL: z.url({protocol: /^smtps?$/}),
+    MAIL_FROM: z.string().includes('@'),
+    SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, {error: 'Expected 64 hexadecimal digits'}),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    CHAT_BASE_URL: z.url({protocol: /^https?$/}).optional(),
+    CHAT_MODEL: z.string().optional(),
+    CHAT_API_KEY: z.string().optional(),
+    CHAT_TIMEOUT_MS: z.coerce.number().int().min(1).max(40_000).default(20_000),
+  })
+  .refine(settings => !settings.CHAT_BASE_URL || settings.CHAT_MODEL, {
+    path: ['CHAT_MODEL'],
+    error: 'Required when CHAT_BASE_URL is set',
+  });
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws one error that names every missing or invalid setting. An empty value counts as unset. */
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  const values = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const result = settingsSchema.safeParse(values, {
+    error: issue => (issue.input === undefined ? 'Missing' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new Error(['Invalid settings:', ...problems].join('\n'));
+}
