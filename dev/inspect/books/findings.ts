@@ -1,0 +1,3 @@
+import type {Books} from '@aotoji/books/books';
+
+export const listFindings: (books: Books, year: number) => object[] | null = () => null;

@@ -1,0 +1,53 @@
+import pLimit from 'p-limit';
+import {createStore} from 'zustand/vanilla';
+
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export interface BackgroundTaskState {
+  /** The last run's error, or null if it succeeded. */
+  error: unknown;
+  failureCount: number;
+}
+
+/** Runs `task` one call at a time, and retries a failure with exponential backoff. */
+export function createBackgroundTask(task: () => Promise<void>) {
+  const store = createStore<BackgroundTaskState>(() => ({error: null, failureCount: 0}));
+  const runExclusively = pLimit(1);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  function run(): Promise<void> {
+    return runExclusively(async () => {
+      clearTimeout(retryTimer);
+      if (isStopped) return;
+      try {
+        await task();
+        store.setState({error: null, failureCount: 0});
+      } catch (error) {
+        const {failureCount} = store.getState();
+        store.setState({error, failureCount: failureCount + 1});
+        retryTimer = setTimeout(
+          schedule,
+          Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
+        );
+        throw error;
+      }
+    });
+  }
+
+  /** Like run, but coalesces with a waiting run and reports failure only through `store`. */
+  function schedule(): void {
+    if (runExclusively.pendingCount === 0) run().catch(() => undefined);
+  }
+
+  /** Resolves once the run in progress has ended. */
+  function stop(): Promise<void> {
+    isStopped = true;
+    return run();
+  }
+
+  return {store, run, schedule, stop};
+}
+
+export type BackgroundTask = ReturnType<typeof createBackgroundTask>;

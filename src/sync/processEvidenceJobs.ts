@@ -1,0 +1,74 @@
+import {ApiError, type ApiErrorCode} from '@aotoji/books/api/errors';
+import {extractEndpoint} from '@aotoji/books/api/evidence';
+import {getRecord} from '@aotoji/books/books';
+import {type ApiClient, SLOW_REQUEST_TIMEOUT_MS} from '../api/client';
+import type {FileService} from '../services/types';
+import {type EvidenceJob, getEvidencePath, isReadingNeeded} from './evidenceJob';
+import type {LocalBooks} from './localBooks';
+
+export interface EvidenceJobContext {
+  localBooks: LocalBooks;
+  api: Pick<ApiClient, 'call' | 'uploadEvidence'>;
+  files: Pick<FileService, 'findUri'>;
+  userId: string;
+}
+
+const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
+  'unauthorized',
+  'rate_limited',
+  'server_busy',
+];
+
+/** An upload is retried through server errors, since the file exists nowhere else. */
+function isPermanentFailure(error: unknown, job: EvidenceJob): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    !TRANSIENT_ERROR_CODES.includes(error.code) &&
+    (job.isUploaded || error.code !== 'internal_error')
+  );
+}
+
+async function runNextStep(
+  {localBooks, api, files, userId}: EvidenceJobContext,
+  job: EvidenceJob,
+): Promise<void> {
+  const evidence = getRecord(localBooks.getState().books, 'evidence', job.evidenceId);
+  const updateJob = (fields: Partial<EvidenceJob>) =>
+    localBooks.updateEvidenceJobs(({evidenceId}) => evidenceId === evidence.id, fields);
+  try {
+    if (job.isUploaded) {
+      const extracted = await api.call(
+        extractEndpoint,
+        {fileKey: evidence.id},
+        {timeoutMs: SLOW_REQUEST_TIMEOUT_MS},
+      );
+      await localBooks.saveChange(() => [
+        {collection: 'evidence', record: {...evidence, extracted}},
+      ]);
+    } else {
+      const path = getEvidencePath(userId, evidence);
+      // After a restore, files that only another device holds are queued too.
+      if (await files.findUri(path)) await api.uploadEvidence(evidence.id, path, evidence.mime);
+      await updateJob({isUploaded: true});
+    }
+  } catch (error) {
+    if (!isPermanentFailure(error, job)) throw error;
+    await updateJob({errorCode: error.code});
+  }
+}
+
+/** Receipts come first, because the user is waiting for them. */
+function findNextJob(localBooks: LocalBooks): EvidenceJob | undefined {
+  const {books, evidenceJobs} = localBooks.getState();
+  const runnableJobs = evidenceJobs.filter(
+    job => job.errorCode === null && books.evidence.has(job.evidenceId),
+  );
+  return runnableJobs.find(job => isReadingNeeded(books, job)) ?? runnableJobs[0];
+}
+
+/** Uploads and reads queued files until none is runnable. Rejects on a transient failure. */
+export async function processEvidenceJobs(context: EvidenceJobContext): Promise<void> {
+  for (let job = findNextJob(context.localBooks); job; job = findNextJob(context.localBooks)) {
+    await runNextStep(context, job);
+  }
+}
