@@ -1,0 +1,3 @@
+import type {check as ja} from '../ja/check';
+
+export const check: typeof ja = {};

@@ -1,0 +1,3 @@
+import type {consult as ja} from '../ja/consult';
+
+export const consult: typeof ja = {};

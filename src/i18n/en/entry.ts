@@ -1,0 +1,3 @@
+import type {entry as ja} from '../ja/entry';
+
+export const entry: typeof ja = {};

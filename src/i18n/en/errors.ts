@@ -1,0 +1,31 @@
+import type {errors as ja} from '../ja/errors';
+
+export const errors: typeof ja = {
+  unexpected: 'That did not work. Your saved books are safe. Please try again.',
+  network_unreachable: 'The server cannot be reached. Check your connection and try again.',
+  storage_failed: 'This could not be saved on your device. Free some space and try again.',
+  invalid_request: 'The server did not accept this. Check what you entered.',
+  unauthorized: 'Your sign-in has expired. Please sign in again.',
+  not_found: 'This is not on the server. Sync the device that added it, then try again.',
+  request_too_large: 'This is too much to send at once. Try it in parts.',
+  rate_limited: 'There have been too many attempts. Wait a while and try again.',
+  internal_error: 'The server had a problem. Wait a moment and try again.',
+  server_busy: 'The server is busy. Wait a moment and try again.',
+  already_onboarded: 'Your books were set up on another device. Wait for them to sync.',
+  cursor_mismatch: 'Your books are being matched with the server. Try again once synced.',
+  invalid_record: 'Something here cannot be saved. Check the amount, date and text length.',
+  unbalanced_entry: 'Debits and credits differ. Check the amounts.',
+  year_closed: 'A closed year cannot be changed. Reopen it under Year-end.',
+  year_not_started: 'There are no books for that year. Check the date, or start that year.',
+  change_too_large: 'Up to 2,000 records can be saved at once. Save them in parts.',
+  file_empty: 'The file is empty. Choose another one.',
+  file_corrupt: 'The file is damaged and cannot be opened. Retake it or choose another one.',
+  file_unsupported: 'This format is not supported. Choose a JPEG, PNG, WebP or PDF.',
+  file_too_large: 'The file is over the 20 MB limit. Choose a smaller one.',
+  file_conflict: 'A different file is already stored for this. Attach it again.',
+  image_too_large: 'The picture is over the 50-megapixel limit. Shrink it and try again.',
+  pdf_too_long: 'The PDF is over the 50-page limit. Split it and try again.',
+  pdf_encrypted: 'The PDF has a password. Save a copy without one and try again.',
+  nothing_read:
+    'No amount or date could be read, and nothing was charged. Type it in, or retake it.',
+};

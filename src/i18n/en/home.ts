@@ -1,0 +1,26 @@
+import type {home as ja} from '../ja/home';
+
+export const home: typeof ja = {
+  settings: 'Settings',
+  monthProfit: 'Profit in {{month}}',
+  cash: 'Cash',
+  deposits: 'Bank',
+  simpleEntry: 'Simple entry',
+  import: 'Import',
+  transport: 'Fares',
+  drafts: 'Drafts to review',
+  check: 'Pre-filing check',
+  checkClear: 'All clear',
+  none: 'None',
+  quota: 'Automatic entries this month',
+  quotaUsage: '{{used}} / {{limit}}',
+  journal: 'Journal',
+  reports: 'Reports',
+  yearEnd: 'Year-end',
+  consult: 'Ask AI',
+  templates: 'Templates',
+  recent: 'Recent entries',
+  emptyTitle: 'Nothing recorded in {{year}} yet',
+  emptyMessage: 'Photograph a receipt, and its date, amount and shop become an entry.',
+  scan: 'Scan receipts',
+};

@@ -1,0 +1,3 @@
+import type {imports as ja} from '../ja/imports';
+
+export const imports: typeof ja = {errors: {}};

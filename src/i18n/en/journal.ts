@@ -1,0 +1,3 @@
+import type {journal as ja} from '../ja/journal';
+
+export const journal: typeof ja = {};

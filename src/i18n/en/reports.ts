@@ -1,0 +1,3 @@
+import type {reports as ja} from '../ja/reports';
+
+export const reports: typeof ja = {};

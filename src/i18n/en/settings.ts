@@ -1,0 +1,3 @@
+import type {settings as ja} from '../ja/settings';
+
+export const settings: typeof ja = {};

@@ -1,0 +1,3 @@
+import type {yearEnd as ja} from '../ja/yearEnd';
+
+export const yearEnd: typeof ja = {errors: {}};
