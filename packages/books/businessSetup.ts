@@ -1,15 +1,15 @@
 import {z} from 'zod';
 import {isProfitAndLossAccount} from './accounts/accounts';
 import {ACCOUNT_ID, DEFAULT_ACCOUNTS} from './accounts/defaultChart';
-import type {RecordWrite} from './books';
+import {type Books, getBusiness, type RecordWrite} from './books';
 import {getJapanDate, getYear} from './dates';
 import {toEntryWrite} from './entries/entries';
 import {buildOpeningEntry} from './entries/opening';
 import {LIMITS} from './limits';
 import {BUSINESS_RECORD_ID} from './records/business';
 import {nameSchema, yearSchema} from './records/fields';
-import {simplifiedCategorySchema, taxStatusSchema} from './records/yearSettings';
-import {createYearSettings} from './years';
+import {simplifiedCategorySchema, taxStatusSchema, type YearSettings} from './records/yearSettings';
+import {createYearSettings, listYears} from './years';
 
 const OPENING_ACCOUNT_IDS = DEFAULT_ACCOUNTS.filter(
   account => !isProfitAndLossAccount(account) && account.type !== 'equity',
@@ -52,5 +52,28 @@ export function buildInitialRecords(setup: BusinessSetup, now: string): RecordWr
     toEntryWrite(
       buildOpeningEntry(firstYear, setup.openingBalances as Record<string, number>, now),
     ),
+  ];
+}
+
+interface YearStart {
+  year: number;
+  settings: Partial<YearSettings>;
+  /** Used only when `year` becomes the first year; later years take the previous year's balances. */
+  openingBalances: Record<string, number>;
+  now: string;
+}
+
+/** Adds the year before the first or after the last. Does nothing if it already exists. */
+export function startFiscalYear(
+  books: Books,
+  {year, settings, openingBalances, now}: YearStart,
+): RecordWrite[] {
+  const years = listYears(books);
+  if (years.includes(year)) return [];
+  return [
+    {collection: 'yearSettings', record: createYearSettings(year, settings)},
+    year < Math.min(...years)
+      ? toEntryWrite(buildOpeningEntry(year, openingBalances, now))
+      : {collection: 'businesses', record: {...getBusiness(books), currentYear: year}},
   ];
 }

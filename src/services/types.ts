@@ -1,5 +1,5 @@
 import type {PlanTier} from '@aotoji/books/api/plan';
-import type {ComponentType, ReactNode, Ref} from 'react';
+import type {ComponentType, ReactNode} from 'react';
 
 /** A temporary file from the camera or a picker. */
 export interface LocalFile {
@@ -11,16 +11,16 @@ export interface LocalFile {
 }
 
 export interface ViewfinderHandle {
+  hasTorch: boolean;
   capturePhoto(): Promise<LocalFile>;
 }
 
 export interface ViewfinderProps {
-  ref: Ref<ViewfinderHandle>;
   /** False while the screen is covered, so that the camera is released. */
   isActive: boolean;
   isTorchOn: boolean;
-  /** capturePhoto may be called after this. */
-  onReady: (capabilities: {hasTorch: boolean}) => void;
+  /** Called each time the camera has started. */
+  onReady: (viewfinder: ViewfinderHandle) => void;
   onError: (error: Error) => void;
 }
 

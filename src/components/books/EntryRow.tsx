@@ -1,0 +1,69 @@
+import {useFormatters} from '@/i18n/useFormatters';
+import {useMainNavigation} from '@/navigation/routes';
+import {useBooks} from '@/store/hooks';
+import {getCounterpartyName} from '@aotoji/books/counterparties';
+import {summarizeEntry} from '@aotoji/books/entries/summary';
+import type {Entry} from '@aotoji/books/records/entry';
+import {formatYen} from '@aotoji/books/yen';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge} from '../ui/Badge';
+import {ListRow} from '../ui/ListRow';
+import {Text} from '../ui/Text';
+import {getAccountIcon} from './accountIcons';
+
+const EFFECT_SIGNS = {gain: '+', cost: '−', none: ''};
+
+/** Opens a draft for review, and any other entry's detail. */
+export function useOpenEntry(): (entry: Pick<Entry, 'id' | 'status'>) => void {
+  const navigation = useMainNavigation();
+  return ({id, status}) =>
+    navigation.push(status === 'draft' ? 'DraftDetail' : 'EntryDetail', {entryId: id});
+}
+
+export function EntryRow({entry}: {entry: Entry}) {
+  const {t} = useTranslation();
+  const {formatMonthDay, formatAccount, joinParts} = useFormatters();
+  const books = useBooks();
+  const openEntry = useOpenEntry();
+  const {mainAccount, amountYen, effect} = summarizeEntry(books, entry);
+  const accountName = mainAccount ? formatAccount(mainAccount) : '';
+  const isGain = effect === 'gain' && entry.status === 'posted';
+  const [flag] = entry.flags;
+  return (
+    <ListRow
+      icon={getAccountIcon(mainAccount)}
+      tone={isGain ? 'success' : 'neutral'}
+      title={
+        entry.description ||
+        getCounterpartyName(books, entry) ||
+        accountName ||
+        t('receipts.list.untitled')
+      }
+      subtitle={joinParts(
+        entry.date ? formatMonthDay(entry.date) : t('common.noDate'),
+        accountName,
+      )}
+      numberOfLines={1}
+      hasChevron={false}
+      onPress={() => openEntry(entry)}
+      trailing={
+        <View className="items-end">
+          {amountYen > 0 && (
+            <Text
+              variant="bodyStrong"
+              color={isGain ? 'success' : 'ink'}
+              className={entry.status === 'voided' ? 'line-through' : ''}
+            >
+              {EFFECT_SIGNS[effect] + formatYen(amountYen)}
+            </Text>
+          )}
+          {entry.status !== 'posted' && <Badge label={t(`common.statuses.${entry.status}`)} />}
+          {entry.status === 'posted' && flag && (
+            <Badge tone="warning" label={t(`common.flags.${flag}`)} />
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import {useAction} from '@/hooks/useAction';
+import {useMainNavigation} from '@/navigation/routes';
+import {getToday} from '@/services/today';
+import {useBooks, useSelectYear} from '@/store/hooks';
+import {getYear} from '@aotoji/books/dates';
+import {canStartYear, getYearState, listOpenYears} from '@aotoji/books/years';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../ui/Notice';
+
+/** Explains a date outside the open years and offers the remedy. Renders nothing otherwise. */
+export function YearNotice({date}: {date: string}) {
+  const {t} = useTranslation();
+  const navigation = useMainNavigation();
+  const books = useBooks();
+  const selectYear = useSelectYear();
+  const year = getYear(date);
+  const openYearEnd = useAction(async () => {
+    await selectYear(year);
+    navigation.navigate('YearEnd');
+  });
+
+  const yearState = getYearState(books, year);
+  if (yearState === 'open') return null;
+  if (yearState === 'closed') {
+    return (
+      <Notice
+        tone="warning"
+        message={t('common.years.closedNotice', {year})}
+        action={{label: t('common.years.openYearEnd'), onPress: openYearEnd.run}}
+      />
+    );
+  }
+  if (canStartYear(books, year, getToday())) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('common.years.notStartedNotice', {year})}
+        action={{
+          label: t('common.years.start', {year}),
+          onPress: () => navigation.navigate('StartYear', {year}),
+        }}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      message={t('common.years.outOfRangeNotice', {
+        year,
+        openYears: listOpenYears(books).join(', '),
+      })}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export type AuthParamList = {
+  Security: undefined;
+};
+
+export const AUTH_SCREENS = {};

@@ -1,0 +1,5 @@
+export type CheckParamList = {
+  Check: undefined;
+};
+
+export const CHECK_SCREENS = {};

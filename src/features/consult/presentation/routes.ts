@@ -1,0 +1,5 @@
+export type ConsultParamList = {
+  Consult: {draftId?: string} | undefined;
+};
+
+export const CONSULT_SCREENS = {};

@@ -1,0 +1,113 @@
+import {EntryRow} from '@/components/books/EntryRow';
+import {YearSwitch} from '@/components/books/YearSwitch';
+import {Button, IconButton} from '@/components/ui/Button';
+import {ListCard} from '@/components/ui/Card';
+import {EmptyState} from '@/components/ui/EmptyState';
+import {HeroCard, HeroTiles} from '@/components/ui/HeroCard';
+import {Screen} from '@/components/ui/Screen';
+import {SectionHeader} from '@/components/ui/SectionHeader';
+import {Text} from '@/components/ui/Text';
+import {useFormatters} from '@/i18n/useFormatters';
+import type {ScreenProps} from '@/navigation/routes';
+import {getToday} from '@/services/today';
+import {useBooks, useSelectedYear} from '@/store/hooks';
+import {getBusiness} from '@aotoji/books/books';
+import {listJournalEntries} from '@aotoji/books/entries/entries';
+import {computeOverview} from '@aotoji/books/overview';
+import {formatYen} from '@aotoji/books/yen';
+import Camera from 'lucide-react-native/icons/camera';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Settings from 'lucide-react-native/icons/settings';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {InputShortcuts, SectionShortcuts} from './Shortcuts';
+import {StatusCard} from './StatusCard';
+import {SyncStatus} from './SyncStatus';
+
+const RECENT_ENTRY_COUNT = 8;
+
+function toHeroFigure(amountYen: number) {
+  return {
+    value: formatYen(amountYen),
+    valueColor: amountYen < 0 ? 'hero-loss' : 'on-primary',
+  } as const;
+}
+
+export function HomeScreen({navigation}: ScreenProps<'Home'>) {
+  const {t} = useTranslation();
+  const {formatMonth} = useFormatters();
+  const books = useBooks();
+  const year = useSelectedYear();
+  const today = getToday();
+  const overview = useMemo(() => computeOverview(books, year, today), [books, year, today]);
+  const recentEntries = listJournalEntries(books, year)
+    .slice(-RECENT_ENTRY_COUNT)
+    .filter(entry => entry.source !== 'opening')
+    .reverse();
+
+  return (
+    <Screen
+      footer={
+        <Button
+          className="flex-1"
+          icon={Camera}
+          label={t('home.scan')}
+          onPress={() => navigation.navigate('Camera')}
+        />
+      }
+    >
+      <View className="mt-2 flex-row items-center gap-2">
+        <View className="flex-1">
+          <SyncStatus />
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {getBusiness(books).name}
+          </Text>
+        </View>
+        <YearSwitch />
+        <IconButton
+          variant="secondary"
+          icon={Settings}
+          label={t('home.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      <HeroCard
+        testID="month-profit"
+        label={t('home.monthProfit', {month: formatMonth(overview.asOf)})}
+        {...toHeroFigure(overview.monthProfitYen)}
+      >
+        <HeroTiles
+          tiles={[
+            {testID: 'cash-total', label: t('home.cash'), ...toHeroFigure(overview.cashYen)},
+            {
+              testID: 'deposits-total',
+              label: t('home.deposits'),
+              ...toHeroFigure(overview.depositsYen),
+            },
+          ]}
+        />
+      </HeroCard>
+      <InputShortcuts />
+      <StatusCard year={year} />
+      <SectionShortcuts />
+      <SectionHeader
+        title={t('home.recent')}
+        action={{label: t('common.seeAll'), onPress: () => navigation.navigate('Journal')}}
+      />
+      {recentEntries.length === 0 ? (
+        <EmptyState
+          icon={NotebookPen}
+          title={t('home.emptyTitle', {year})}
+          message={t('home.emptyMessage')}
+        />
+      ) : (
+        <ListCard testID="recent-entries">
+          {recentEntries.map(entry => (
+            <EntryRow key={entry.id} entry={entry} />
+          ))}
+        </ListCard>
+      )}
+    </Screen>
+  );
+}

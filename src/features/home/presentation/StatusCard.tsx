@@ -1,0 +1,90 @@
+import {Badge} from '@/components/ui/Badge';
+import {ListCard} from '@/components/ui/Card';
+import {ListRow} from '@/components/ui/ListRow';
+import {ProgressBar} from '@/components/ui/ProgressBar';
+import {Text} from '@/components/ui/Text';
+import {useOpenFindingCount} from '@/features/check/presentation/useOpenFindingCount';
+import {useMainNavigation} from '@/navigation/routes';
+import {useBooks} from '@/store/hooks';
+import {usePlan} from '@/store/usePlan';
+import {formatNumber} from '@aotoji/books/yen';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+function QuotaRow() {
+  const {t} = useTranslation();
+  const navigation = useMainNavigation();
+  const {plan} = usePlan();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Plan')}
+      className="min-h-11 gap-1 py-3 active:opacity-60"
+    >
+      <View className="flex-row justify-between gap-2">
+        <Text variant="caption" color="muted" className="shrink">
+          {t('home.quota')}
+        </Text>
+        <Text testID="quota-usage" variant="captionStrong">
+          {plan
+            ? t('home.quotaUsage', {used: formatNumber(plan.used), limit: formatNumber(plan.limit)})
+            : '—'}
+        </Text>
+      </View>
+      <ProgressBar fraction={plan ? plan.used / plan.limit : 0} label={t('home.quota')} />
+    </Pressable>
+  );
+}
+
+/** What is waiting for the user: drafts, pre-filing findings and the month's quota. */
+export function StatusCard({year}: {year: number}) {
+  const {t} = useTranslation();
+  const navigation = useMainNavigation();
+  const {entries} = useBooks();
+  const draftCount = useMemo(
+    () => [...entries.values()].filter(entry => entry.status === 'draft').length,
+    [entries],
+  );
+  const findingCount = useOpenFindingCount(year);
+  const checkTone = findingCount ? 'warning' : 'success';
+  return (
+    <ListCard>
+      <ListRow
+        icon={ReceiptJapaneseYen}
+        title={t('home.drafts')}
+        trailing={
+          draftCount > 0 ? (
+            <Badge tone="accent" label={t('common.itemCount', {count: draftCount})} />
+          ) : (
+            <Text variant="caption" color="muted">
+              {t('home.none')}
+            </Text>
+          )
+        }
+        onPress={() => navigation.navigate('DraftList')}
+      />
+      <ListRow
+        icon={ListChecks}
+        tone={findingCount === null ? 'neutral' : checkTone}
+        title={t('home.check')}
+        trailing={
+          findingCount !== null && (
+            <Badge
+              tone={checkTone}
+              label={
+                findingCount > 0
+                  ? t('common.itemCount', {count: findingCount})
+                  : t('home.checkClear')
+              }
+            />
+          )
+        }
+        onPress={() => navigation.navigate('Check')}
+      />
+      <QuotaRow />
+    </ListCard>
+  );
+}

@@ -1,0 +1,64 @@
+import {AccountPicker} from '@/components/books/AccountPicker';
+import {AmountField} from '@/components/form/AmountField';
+import {Button} from '@/components/ui/Button';
+import {Card} from '@/components/ui/Card';
+import {HeroCard} from '@/components/ui/HeroCard';
+import {Text} from '@/components/ui/Text';
+import {useSheet} from '@/hooks/useSheet';
+import {useFormatters} from '@/i18n/useFormatters';
+import {validateAmountText} from '@/i18n/validation';
+import {type Books, getAccount} from '@aotoji/books/books';
+import {formatYen, sumYen} from '@aotoji/books/yen';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {type OpeningBalanceTexts, parseOpeningBalances} from '../domain/openingBalanceForm';
+
+interface OpeningBalanceFieldsProps {
+  books: Books;
+  texts: OpeningBalanceTexts;
+  onChange: (texts: OpeningBalanceTexts) => void;
+}
+
+export function OpeningBalanceFields({books, texts, onChange}: OpeningBalanceFieldsProps) {
+  const {t} = useTranslation();
+  const {formatAccount, explainAccount} = useFormatters();
+  const picker = useSheet();
+  const capitalYen = sumYen(
+    Object.values(parseOpeningBalances(books, texts)),
+    balanceYen => balanceYen,
+  );
+  return (
+    <>
+      <Card>
+        {Object.entries(texts).map(([accountId, text]) => (
+          <AmountField
+            key={accountId}
+            label={formatAccount(getAccount(books, accountId))}
+            hint={explainAccount(getAccount(books, accountId))}
+            error={validateAmountText(text, {isOptional: true})}
+            value={text}
+            onChangeText={newText => onChange({...texts, [accountId]: newText})}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={Plus}
+          label={t('onboarding.opening.addAccount')}
+          onPress={picker.open}
+        />
+      </Card>
+      <HeroCard label={t('onboarding.opening.capital')} value={formatYen(capitalYen)}>
+        <Text variant="caption" color="hero-label">
+          {t('onboarding.opening.capitalHint')}
+        </Text>
+      </HeroCard>
+      <AccountPicker
+        {...picker.control}
+        books={books}
+        isSelectable={({id, type}) => (type === 'asset' || type === 'liability') && !(id in texts)}
+        onSelect={account => onChange({...texts, [account.id]: ''})}
+      />
+    </>
+  );
+}

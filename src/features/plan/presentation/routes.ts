@@ -1,0 +1,5 @@
+export type PlanParamList = {
+  Plan: undefined;
+};
+
+export const PLAN_SCREENS = {};

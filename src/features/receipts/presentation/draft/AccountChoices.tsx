@@ -1,0 +1,69 @@
+import {AccountPicker} from '@/components/books/AccountPicker';
+import {Chip, ChipRow} from '@/components/ui/Chip';
+import {SectionHeader} from '@/components/ui/SectionHeader';
+import {Text} from '@/components/ui/Text';
+import {useSheet} from '@/hooks/useSheet';
+import {useFormatters} from '@/i18n/useFormatters';
+import {useMainNavigation} from '@/navigation/routes';
+import {useBooks} from '@/store/hooks';
+import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
+import {getAccount} from '@aotoji/books/books';
+import type {Account} from '@aotoji/books/records/account';
+import {useTranslation} from 'react-i18next';
+import type {DraftForm} from './useDraftForm';
+
+export function AccountChoices({form}: {form: DraftForm}) {
+  const {t} = useTranslation();
+  const {formatAccount, explainAccount} = useFormatters();
+  const navigation = useMainNavigation();
+  const books = useBooks();
+  const picker = useSheet();
+  const {entry, direction, suggestions, accountId, paymentAccountId} = form.review;
+  const account = getAccount(books, accountId);
+  const offeredAccountIds = new Set([
+    ...suggestions.map(suggestion => suggestion.accountId),
+    accountId,
+  ]);
+  const reason = suggestions.find(suggestion => suggestion.accountId === accountId)?.reason;
+  const explanation = explainAccount(account);
+
+  function isSelectable({id, type}: Account): boolean {
+    const isRevenueOnReceipt = type === 'revenue' && entry.source === 'ocr';
+    return id !== paymentAccountId && id !== ACCOUNT_ID.ownerCapital && !isRevenueOnReceipt;
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t(direction === 'out' ? 'receipts.detail.purposeOut' : 'receipts.detail.purposeIn')}
+        action={{
+          label: t('receipts.detail.askAi'),
+          onPress: () => navigation.navigate('Consult', {draftId: entry.id}),
+        }}
+      />
+      <ChipRow>
+        {[...offeredAccountIds].map(id => (
+          <Chip
+            key={id}
+            label={formatAccount(getAccount(books, id))}
+            isSelected={id === accountId}
+            onPress={() => form.editDraft({accountId: id})}
+          />
+        ))}
+        <Chip label={t('receipts.detail.otherAccount')} onPress={picker.open} />
+      </ChipRow>
+      <Text variant="caption" color="muted" className="-mt-1">
+        {reason
+          ? t(`receipts.reasons.${reason}`, {account: formatAccount(account), explanation})
+          : explanation}
+      </Text>
+      <AccountPicker
+        {...picker.control}
+        books={books}
+        selectedAccountId={accountId}
+        isSelectable={isSelectable}
+        onSelect={({id}) => form.editDraft({accountId: id})}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {showErrorToast} from '@/hooks/useAction';
+import {useIsForeground} from '@/hooks/useIsForeground';
+import {useBooks, useSaveChange} from '@/store/hooks';
+import {proposeEntry} from '@aotoji/books/drafts/proposal';
+import {reviewProposal} from '@aotoji/books/drafts/review';
+import {toEntryWrite} from '@aotoji/books/entries/entries';
+import type {Entry} from '@aotoji/books/records/entry';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {applyDraftEdits, type DraftEdits, validateDraftEdits} from '../../domain/draftEdits';
+
+/** The draft with the user's edits applied. Edits are saved to it when the screen is left. */
+export function useDraftForm(draft: Entry) {
+  const {t} = useTranslation();
+  const books = useBooks();
+  const saveChange = useSaveChange();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [edits, setEdits] = useState<DraftEdits>({});
+  const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
+
+  const saveEdits = useEffectEvent(async () => {
+    if (Object.keys(edits).length === 0) return;
+    await saveChange(({entries}) => {
+      const current = entries.get(draft.id);
+      return current?.status === 'draft' ? [toEntryWrite(applyDraftEdits(current, edits))] : [];
+    });
+    // Clearing them lets a change made on another screen, such as an applied account, show.
+    setEdits(current => (current === edits ? {} : current));
+  });
+  const isVisible = isFocused && isForeground;
+  useEffect(() => {
+    if (isVisible) return () => void saveEdits().catch(showErrorToast);
+  }, [isVisible]);
+
+  const review = reviewProposal(books, proposeEntry(books, applyDraftEdits(draft, edits)));
+  const editErrors = validateDraftEdits(edits);
+  const isAmountMissing = hasTriedToConfirm && review.amountYen === null;
+  const isDateMissing = hasTriedToConfirm && review.entry.date === null;
+
+  return {
+    review,
+    edits,
+    errors: {
+      ...editErrors,
+      amount: editErrors.amount ?? (isAmountMissing ? t('common.validation.amountRequired') : null),
+      date: isDateMissing ? t('common.validation.dateRequired') : null,
+    },
+    editDraft: (newEdits: DraftEdits) => setEdits(current => ({...current, ...newEdits})),
+    /** Reveals the errors of empty fields, and returns whether the draft can be confirmed. */
+    validate(): boolean {
+      setHasTriedToConfirm(true);
+      return review.blocker === null && Object.values(editErrors).every(error => error === null);
+    },
+  };
+}
+
+export type DraftForm = ReturnType<typeof useDraftForm>;

@@ -1,0 +1,6 @@
+export type ReportParamList = {
+  Reports: undefined;
+  Report: {reportId: 'blueReturn'};
+};
+
+export const REPORT_SCREENS = {};
