@@ -63,3 +63,14 @@ export async function createTestUser(
 }
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
+
+/** The user's posted lines in PostgreSQL, each as "2026-12-18 debit supplies 1320". */
+export async function queryPostedLines(backend: LocalBackend, user: {id: string}) {
+  const {rows} = await backend.context.pool.query(
+    `SELECT concat_ws(' ', date, side, account_id, amount_yen) AS line
+     FROM entries JOIN entry_lines ON entry_lines.user_id = entries.user_id AND entry_id = id
+     WHERE entries.user_id = $1 AND status = 'posted' ORDER BY entry_number, position`,
+    [user.id],
+  );
+  return rows.map(row => row.line);
+}

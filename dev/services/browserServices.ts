@@ -1,0 +1,24 @@
+import type {Services} from '../../src/services/types';
+import {browserCamera} from './browserCamera';
+import {BrowserDateInput} from './BrowserDateInput';
+import {browserFiles} from './browserFiles';
+import {browserImages} from './browserImages';
+import {browserPickers} from './browserPickers';
+import {browserBiometrics, browserKeychain} from './browserSecurity';
+import {browserShare} from './browserShare';
+
+export const browserServices: Services = {
+  apiBaseUrl: `${location.origin}/api`,
+  deviceName: 'Browser',
+  getDeviceLocale: () => navigator.language,
+  createId: () => crypto.randomUUID(),
+  openSystemSettings: async () => window.alert('Allow the camera in the browser’s site settings.'),
+  camera: browserCamera,
+  pickers: browserPickers,
+  images: browserImages,
+  files: browserFiles,
+  keychain: browserKeychain,
+  biometrics: browserBiometrics,
+  share: browserShare,
+  DateInput: BrowserDateInput,
+};

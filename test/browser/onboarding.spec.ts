@@ -1,0 +1,39 @@
+import {createTestUser} from '../support/backend';
+import {expect, test} from '../support/browser';
+import {getVisibleText, setBrowserDate, tapButton} from '../support/page';
+import {signIn} from '../support/signIn';
+
+test('onboarding with last year creates the books with their opening balances', async ({
+  page,
+  backend,
+}) => {
+  await signIn(page, await createTestUser(backend, {isOnboarded: false}));
+
+  await page.getByLabel('屋号またはお名前').fill('こもれび図案室');
+  await page.getByRole('radio', {name: /2026年（昨年）/}).click();
+  await tapButton(page, '次へ');
+  await tapButton(page, '次へ');
+  await page.getByLabel('現金').fill('48200');
+  await page.getByLabel('普通預金').fill('１，８６４，３００円');
+  await tapButton(page, '帳簿をはじめる');
+
+  await expect(page.getByRole('heading', {name: 'こもれび図案室'})).toBeVisible();
+  await expect(page.getByTestId('cash-total')).toHaveText('¥48,200');
+  await expect(page.getByTestId('deposits-total')).toHaveText('¥1,864,300');
+});
+
+test('last year is not offered from April', async ({page, context, backend}) => {
+  await setBrowserDate(context, new Date('2027-03-31T15:00:00Z'));
+
+  await signIn(page, await createTestUser(backend, {isOnboarded: false}));
+
+  await expect(page.getByRole('radio')).toHaveText([/2027年（今年）/]);
+});
+
+test('an empty business name is refused', async ({page, backend}) => {
+  await signIn(page, await createTestUser(backend, {isOnboarded: false}));
+
+  await tapButton(page, '次へ');
+
+  await expect(getVisibleText(page, '入力してください。')).toBeVisible();
+});
