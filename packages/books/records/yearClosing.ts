@@ -1,12 +1,16 @@
 import {z} from 'zod';
-import {idSchema, yearSchema} from './fields';
+import {descriptionSchema, idSchema, yearSchema} from './fields';
+import {scheduleRowSchema} from './fixedAsset';
 
-/** The record id is the year as a string. */
+/** The record id is the year as a string. Its revisions are the log of closings and reopenings. */
 export const yearClosingSchema = z.object({
   id: idSchema,
   year: yearSchema,
   status: z.enum(['closed', 'reopened']),
   /** Debit-positive balances on 31 December before rollover, keyed by account id. */
   balances: z.record(idSchema, z.int()),
+  /** The year's depreciation schedule, which later edits of an asset must not change. */
+  schedule: z.array(scheduleRowSchema).default([]),
+  reopenReason: descriptionSchema.optional(),
 });
 export type YearClosing = z.infer<typeof yearClosingSchema>;
