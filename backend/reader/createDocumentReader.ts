@@ -1,8 +1,40 @@
 import {ApiError} from '@aotoji/books/api/errors';
+import pLimit from 'p-limit';
+import {readPages} from './readPages';
+import {readReceipt} from './readReceipt';
 import type {DocumentFile, DocumentReader} from './types';
+import {createWorkerPool, type RunTask, type WorkerPool} from './workerPool';
 
+/** Documents beyond this wait undecoded. Two keep both workers busy during detection. */
+const ACTIVE_DOCUMENT_COUNT = 2;
+export const MAX_QUEUED_DOCUMENT_COUNT = 32;
+
+/** The worker threads start with the first document. */
 export function createDocumentReader(): DocumentReader {
-  const rejectFile = ({mime}: DocumentFile) =>
-    Promise.reject(new ApiError('file_unsupported', `No decoder for mime "${mime}"`));
-  return {readReceipt: rejectFile, readPages: rejectFile, close: () => Promise.resolve()};
+  const limit = pLimit(ACTIVE_DOCUMENT_COUNT);
+  const jobs = new Set<Promise<unknown>>();
+  let pool: WorkerPool | undefined;
+
+  async function enqueue<Result>(
+    {mime}: DocumentFile,
+    read: (runTask: RunTask) => Promise<Result>,
+  ): Promise<Result> {
+    if (mime === 'text/csv')
+      throw new ApiError('file_unsupported', `No decoder for mime "${mime}"`);
+    if (jobs.size >= MAX_QUEUED_DOCUMENT_COUNT)
+      throw new ApiError('server_busy', `Reader queue is full (${jobs.size} documents)`);
+    const job = limit(() => read((pool ??= createWorkerPool()).runTask));
+    jobs.add(job);
+    return job.finally(() => jobs.delete(job));
+  }
+
+  return {
+    readReceipt: file => enqueue(file, runTask => readReceipt(runTask, file)),
+    readPages: (file, signal) => enqueue(file, runTask => readPages(runTask, file, signal)),
+    async close() {
+      await Promise.allSettled(jobs);
+      await pool?.close();
+      pool = undefined;
+    },
+  };
 }

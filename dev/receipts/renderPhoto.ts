@@ -10,7 +10,7 @@ export interface PrintedLine {
   isRule?: boolean;
 }
 
-const FONT_FAMILY = 'Receipt Sans';
+export const FONT_FAMILY = 'Receipt Sans';
 const PAPER_WIDTH = 560;
 const PAPER_MARGIN = 44;
 const TEXT_WIDTH = PAPER_WIDTH - 2 * PAPER_MARGIN;
