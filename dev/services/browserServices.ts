@@ -4,7 +4,7 @@ import {BrowserDateInput} from './BrowserDateInput';
 import {browserFiles} from './browserFiles';
 import {browserImages} from './browserImages';
 import {browserPickers} from './browserPickers';
-import {browserBiometrics, browserKeychain} from './browserSecurity';
+import {browserSecurity} from './browserSecurity';
 import {browserShare} from './browserShare';
 
 export const browserServices: Services = {
@@ -17,8 +17,7 @@ export const browserServices: Services = {
   pickers: browserPickers,
   images: browserImages,
   files: browserFiles,
-  keychain: browserKeychain,
-  biometrics: browserBiometrics,
+  ...browserSecurity,
   share: browserShare,
   DateInput: BrowserDateInput,
 };
