@@ -40,6 +40,8 @@ export const browserFiles: FileService = {
       store,
     );
   },
+  // Temporary files are object URLs, which never reach the disk.
+  removeTemporaryFiles: () => Promise.resolve(),
   ...createFetchTransfers({
     readBlob: async path => (await get<Blob>(path, store)) ?? new Blob(),
     writeBlob: (path, blob) => set(path, blob, store),

@@ -64,6 +64,8 @@ export interface FileService {
   readBytes(uri: string): Promise<Uint8Array>;
   /** Removes a file, or a directory and its contents. A missing path is not an error. */
   removePath(path: string): Promise<void>;
+  /** Removes the copies that the camera, pickers and share sheet leave in the cache. */
+  removeTemporaryFiles(): Promise<void>;
   /** POSTs multipart form data with the file in the field `file`. Rejects on network failure. */
   uploadFile(
     transfer: FileTransfer & {mime: string; fields: Record<string, string>},
@@ -102,7 +104,7 @@ export interface DateInputProps {
 /** Dismissing the share sheet is not an error. */
 export interface ShareService {
   shareFile(file: Omit<LocalFile, 'byteCount'>): Promise<void>;
-  /** Renders a complete HTML document as an A4 PDF and shares it. */
+  /** Renders a complete HTML document as an A4 PDF and shares it. `fileName` ends in .pdf. */
   sharePdf(document: {
     html: string;
     fileName: string;

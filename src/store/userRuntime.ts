@@ -70,7 +70,7 @@ export async function openUserRuntime(
   async function eraseLocalData(): Promise<void> {
     await stopSync();
     localBooksByUserId.delete(user.id);
-    await Promise.all([storage.clear(), files.removePath(user.id)]);
+    await Promise.all([storage.clear(), files.removePath(user.id), files.removeTemporaryFiles()]);
   }
 
   return {user, api, localBooks, preferences, recordSync, evidenceSync, stopSync, eraseLocalData};

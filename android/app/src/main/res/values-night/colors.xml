@@ -1,0 +1,3 @@
+<resources>
+  <color name="page">#0A101E</color>
+</resources>

@@ -1,0 +1,30 @@
+import {randomUUID} from 'expo-crypto';
+import {getLocales} from 'expo-localization';
+import {Linking, Platform} from 'react-native';
+import Config from 'react-native-config';
+import type {Services} from '../types';
+import {phoneCamera} from './camera';
+import {PhoneDateInput} from './DateInput';
+import {phoneFiles} from './files';
+import {phoneImages} from './images';
+import {phonePickers} from './pickers';
+import {phoneBiometrics, phoneKeychain} from './security';
+import {phoneShare} from './share';
+
+if (!Config.API_BASE_URL) throw new Error('API_BASE_URL is not set; see .env.example');
+
+export const phoneServices: Services = {
+  apiBaseUrl: Config.API_BASE_URL.replace(/\/$/, ''),
+  deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+  getDeviceLocale: () => getLocales()[0].languageTag,
+  createId: randomUUID,
+  openSystemSettings: () => Linking.openSettings(),
+  camera: phoneCamera,
+  pickers: phonePickers,
+  images: phoneImages,
+  files: phoneFiles,
+  keychain: phoneKeychain,
+  biometrics: phoneBiometrics,
+  share: phoneShare,
+  DateInput: PhoneDateInput,
+};
