@@ -141,6 +141,8 @@ export interface Services {
   images: ImageService;
   files: FileService;
   keychain: KeychainService;
+  /** A second keychain item, for the token encrypted under the password. */
+  fallbackKeychain: KeychainService;
   biometrics: BiometricsService;
   share: ShareService;
   DateInput: ComponentType<DateInputProps>;

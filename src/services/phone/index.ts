@@ -8,7 +8,7 @@ import {PhoneDateInput} from './DateInput';
 import {phoneFiles} from './files';
 import {phoneImages} from './images';
 import {phonePickers} from './pickers';
-import {phoneBiometrics, phoneKeychain} from './security';
+import {createPhoneKeychain, phoneBiometrics} from './security';
 import {phoneShare} from './share';
 
 if (!Config.API_BASE_URL) throw new Error('API_BASE_URL is not set; see .env.example');
@@ -23,7 +23,8 @@ export const phoneServices: Services = {
   pickers: phonePickers,
   images: phoneImages,
   files: phoneFiles,
-  keychain: phoneKeychain,
+  keychain: createPhoneKeychain('jp.aotoji.app.session'),
+  fallbackKeychain: createPhoneKeychain('jp.aotoji.app.fallback'),
   biometrics: phoneBiometrics,
   share: phoneShare,
   DateInput: PhoneDateInput,

@@ -3,39 +3,43 @@ import ReactNativeBiometrics from 'react-native-biometrics';
 import * as Keychain from 'react-native-keychain';
 import type {BiometricsService, KeychainService} from '../types';
 
-const service = 'jp.aotoji.app.session';
 const BIOMETRICS_KINDS = {FaceID: 'faceId', TouchID: 'touchId', Biometrics: 'generic'} as const;
 const biometrics = new ReactNativeBiometrics();
 
-export const phoneKeychain: KeychainService = {
-  async saveSecret(secret, {requiresBiometrics}) {
-    // Android ties the authentication requirement to the key, which only a reset replaces.
-    await Keychain.resetGenericPassword({service});
-    await Keychain.setGenericPassword('session', secret, {
-      service,
-      accessible: Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-      storage: requiresBiometrics
-        ? Keychain.STORAGE_TYPE.AES_GCM
-        : Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
-      accessControl: requiresBiometrics ? Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET : undefined,
-      // Android may also prompt when encrypting.
-      authenticationPrompt: {title: t('common.appName'), cancel: t('common.cancel')},
-    });
-  },
+/** `service` names the keychain item. */
+export function createPhoneKeychain(service: string): KeychainService {
+  return {
+    async saveSecret(secret, {requiresBiometrics}) {
+      // Android ties the authentication requirement to the key, which only a reset replaces.
+      await Keychain.resetGenericPassword({service});
+      await Keychain.setGenericPassword('session', secret, {
+        service,
+        accessible: Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+        storage: requiresBiometrics
+          ? Keychain.STORAGE_TYPE.AES_GCM
+          : Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
+        accessControl: requiresBiometrics
+          ? Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET
+          : undefined,
+        // Android may also prompt when encrypting.
+        authenticationPrompt: {title: t('common.appName'), cancel: t('common.cancel')},
+      });
+    },
 
-  async readSecret(authenticationPrompt) {
-    const credentials = await Keychain.getGenericPassword({
-      service,
-      authenticationPrompt,
-      accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
-    });
-    return credentials ? credentials.password : null;
-  },
+    async readSecret(authenticationPrompt) {
+      const credentials = await Keychain.getGenericPassword({
+        service,
+        authenticationPrompt,
+        accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
+      });
+      return credentials ? credentials.password : null;
+    },
 
-  async clearSecret() {
-    await Keychain.resetGenericPassword({service});
-  },
-};
+    async clearSecret() {
+      await Keychain.resetGenericPassword({service});
+    },
+  };
+}
 
 export const phoneBiometrics: BiometricsService = {
   async getAvailableKind() {

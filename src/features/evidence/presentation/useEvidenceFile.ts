@@ -1,10 +1,9 @@
 import {useServices} from '@/services/context';
 import {useUserRuntime} from '@/store/hooks';
-import {getEvidencePath} from '@/sync/evidenceJob';
-import {EVIDENCE_PATH} from '@aotoji/books/api/evidence';
 import type {Evidence} from '@aotoji/books/records/evidence';
 import {useQuery} from '@tanstack/react-query';
 import {Image} from 'react-native';
+import {fetchEvidenceFile} from '../data/fetchEvidenceFile';
 import type {Size} from '../domain/imageLayout';
 
 /** The file may still be uploading from another device. */
@@ -29,11 +28,7 @@ export function useEvidenceFile(evidence: Evidence) {
     staleTime: Infinity,
     refetchInterval: query => (query.state.error ? RETRY_INTERVAL_MS : false),
     async queryFn() {
-      const path = getEvidencePath(user.id, evidence);
-      if (!(await files.findUri(path)))
-        await api.downloadFile(`${EVIDENCE_PATH}/${evidence.id}`, path);
-      const uri = await files.findUri(path);
-      if (!uri) throw new Error(`No file at path "${path}" after download`);
+      const uri = await fetchEvidenceFile({files, api, userId: user.id}, evidence);
       return {uri, imageSize: isImageEvidence(evidence) ? await measureImage(uri) : null};
     },
   });

@@ -17,7 +17,7 @@ import {formatNumber} from '@aotoji/books/yen';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FieldRow, PickerRow} from './FieldRow';
+import {FieldRow, PickerRow} from '@/components/form/FieldRow';
 import {TaxCategorySheet} from './TaxCategorySheet';
 import type {DraftForm} from './useDraftForm';
 
