@@ -1,0 +1,65 @@
+import {listAccounts} from '../accounts/accounts';
+import {computeOpeningBalances, listMovementEntries, sumEntries} from '../balances';
+import type {Books} from '../books';
+import {type DateRange, getYearRange} from '../dates';
+import {getSignedYen} from '../entries/lines';
+import type {Account} from '../records/account';
+import type {EntryLine, PostedEntry} from '../records/entry';
+import {listAccountAmounts, sumAmounts, toNormalSideYen} from './accountAmounts';
+import {listOrderedEntries, splitEntriesByMonth} from './period';
+import {listTrialBalanceRows, type TrialBalanceRow} from './trialBalance';
+
+/** One line of an entry. An entry that uses an account twice gives two postings. */
+export interface Posting {
+  entry: PostedEntry;
+  line: EntryLine;
+  /** After this posting, on the account's normal side. */
+  balanceYen: number;
+}
+
+export interface AccountLedger extends TrialBalanceRow {
+  postings: Posting[];
+}
+
+/** The ledgers of the selected accounts that have a balance or a line in the range. */
+export function listAccountLedgers(
+  books: Books,
+  range: DateRange,
+  isSelected: (account: Account) => boolean,
+): AccountLedger[] {
+  const ledgers = listTrialBalanceRows(books, range)
+    .filter(({account}) => isSelected(account))
+    .map((row): AccountLedger => ({...row, postings: []}));
+  const ledgersByAccountId = new Map(ledgers.map(ledger => [ledger.account.id, ledger]));
+  for (const entry of listOrderedEntries(books, range)) {
+    for (const line of entry.lines) {
+      const ledger = ledgersByAccountId.get(line.accountId);
+      if (!ledger) continue;
+      const previousYen = ledger.postings.at(-1)?.balanceYen ?? ledger.openingYen;
+      const balanceYen = previousYen + toNormalSideYen(ledger.account, getSignedYen(line));
+      ledger.postings.push({entry, line, balanceYen});
+    }
+  }
+  return ledgers;
+}
+
+/** The account on the entry's other side, or null where there are several (諸口). */
+export function findContraAccountId({entry, line}: Posting): string | null {
+  const contraLines = entry.lines.filter(({side}) => side !== line.side);
+  const accountId = contraLines[0]?.accountId ?? null;
+  return contraLines.every(contraLine => contraLine.accountId === accountId) ? accountId : null;
+}
+
+/** The selected accounts' combined balance at the end of each month, January first. */
+export function listMonthEndBalances(
+  books: Books,
+  year: number,
+  isSelected: (account: Account) => boolean,
+): number[] {
+  const accounts = listAccounts(books).filter(isSelected);
+  let balances = computeOpeningBalances(books, year);
+  return splitEntriesByMonth(listMovementEntries(books, getYearRange(year))).map(entries => {
+    balances = sumEntries(entries, balances);
+    return sumAmounts(listAccountAmounts(accounts, balances));
+  });
+}

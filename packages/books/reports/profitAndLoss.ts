@@ -1,0 +1,76 @@
+import {listAccounts} from '../accounts/accounts';
+import {ACCOUNT_ID} from '../accounts/defaultChart';
+import {listMovementEntries, sumEntries} from '../balances';
+import type {Books} from '../books';
+import {type DateRange, getYearRange} from '../dates';
+import type {PostedEntry, Side} from '../records/entry';
+import {type AccountAmount, listAccountAmounts, sumAmounts} from './accountAmounts';
+import {splitEntriesByMonth} from './period';
+
+export interface ProfitAndLoss {
+  revenues: AccountAmount[];
+  revenueYen: number;
+  openingStockYen: number;
+  /** Without the stock that the inventory entry moves through the same account. */
+  purchasesYen: number;
+  closingStockYen: number;
+  costOfSalesYen: number;
+  grossProfitYen: number;
+  /** Every expense account except purchases. */
+  expenses: AccountAmount[];
+  expensesYen: number;
+  /** Cost of sales plus expenses. */
+  totalCostYen: number;
+  profitYen: number;
+}
+
+function sumStockTransfers(entries: readonly PostedEntry[], purchasesSide: Side): number {
+  return sumAmounts(
+    entries
+      .filter(entry => entry.source === 'inventory')
+      .flatMap(entry => entry.lines)
+      .filter(line => line.accountId === ACCOUNT_ID.purchases && line.side === purchasesSide),
+  );
+}
+
+function summarizeEntries(books: Books, entries: readonly PostedEntry[]): ProfitAndLoss {
+  const accounts = listAccounts(books);
+  const movements = sumEntries(entries);
+  const revenues = listAccountAmounts(
+    accounts.filter(({type}) => type === 'revenue'),
+    movements,
+  );
+  const expenses = listAccountAmounts(
+    accounts.filter(({id, type}) => type === 'expense' && id !== ACCOUNT_ID.purchases),
+    movements,
+  );
+  const revenueYen = sumAmounts(revenues);
+  const expensesYen = sumAmounts(expenses);
+  const costOfSalesYen = movements.get(ACCOUNT_ID.purchases) ?? 0;
+  const openingStockYen = sumStockTransfers(entries, 'debit');
+  const closingStockYen = sumStockTransfers(entries, 'credit');
+  return {
+    revenues,
+    revenueYen,
+    openingStockYen,
+    purchasesYen: costOfSalesYen - openingStockYen + closingStockYen,
+    closingStockYen,
+    costOfSalesYen,
+    grossProfitYen: revenueYen - costOfSalesYen,
+    expenses,
+    expensesYen,
+    totalCostYen: costOfSalesYen + expensesYen,
+    profitYen: revenueYen - costOfSalesYen - expensesYen,
+  };
+}
+
+export function computeProfitAndLoss(books: Books, range: DateRange): ProfitAndLoss {
+  return summarizeEntries(books, listMovementEntries(books, range));
+}
+
+/** Twelve statements, January first. */
+export function computeMonthlyProfitAndLoss(books: Books, year: number): ProfitAndLoss[] {
+  return splitEntriesByMonth(listMovementEntries(books, getYearRange(year))).map(entries =>
+    summarizeEntries(books, entries),
+  );
+}

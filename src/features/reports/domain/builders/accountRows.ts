@@ -1,0 +1,46 @@
+import {type AccountAmount, sortLargestFirst} from '@aotoji/books/reports/accountAmounts';
+import type {Breakdown, Row} from '../report';
+import type {ReportContext} from '../reportContext';
+
+const MAX_SHARE_COUNT = 5;
+
+/** A label and its amounts, linked to the ledgers that they come from. */
+export function createAmountRow(
+  {linkToLedgers}: ReportContext,
+  cells: Row['cells'],
+  accountIds: string[],
+): Row {
+  return {cells, link: accountIds.length > 0 ? linkToLedgers(accountIds) : undefined};
+}
+
+export function createTotalRow(
+  context: ReportContext,
+  cells: Row['cells'],
+  accountIds: string[] = [],
+): Row {
+  return {...createAmountRow(context, cells, accountIds), isTotal: true};
+}
+
+export function createAccountRow(
+  context: ReportContext,
+  accountId: string,
+  amounts: Row['cells'],
+): Row {
+  return createAmountRow(context, [context.getAccountName(accountId), ...amounts], [accountId]);
+}
+
+/** The largest positive amounts. Undefined where there are none. */
+export function createAccountBreakdown(
+  {getAccountName, linkToLedgers}: ReportContext,
+  title: string,
+  amounts: readonly AccountAmount[],
+): Breakdown | undefined {
+  const shares = sortLargestFirst(amounts.filter(({amountYen}) => amountYen > 0))
+    .slice(0, MAX_SHARE_COUNT)
+    .map(({account, amountYen}) => ({
+      label: getAccountName(account.id),
+      amountYen,
+      link: linkToLedgers([account.id]),
+    }));
+  return shares.length > 0 ? {title, shares} : undefined;
+}

@@ -1,0 +1,37 @@
+import type {Books} from '@aotoji/books/books';
+import {getCounterpartyName} from '@aotoji/books/counterparties';
+import type {EntryLine, PostedEntry} from '@aotoji/books/records/entry';
+import {TAX_CATEGORIES} from '@aotoji/books/records/fields';
+import type {Cell} from '../report';
+import type {ReportContext} from '../reportContext';
+
+/** Every book starts with these columns, so that an entry can be traced from one to another. */
+export const ENTRY_COLUMN_SLOTS = {
+  date: 'date',
+  entryNumber: 'entryNumber',
+  description: 'title',
+  counterparty: 'subtitle',
+} as const;
+
+/** An entry has no number until it has reached the server. */
+export function listEntryCells(books: Books, entry: PostedEntry): Cell[] {
+  return [
+    entry.date,
+    entry.entryNumber?.toString() ?? null,
+    entry.description,
+    getCounterpartyName(books, entry),
+  ];
+}
+
+/** For a row without an entry, such as a total, in a table that starts with ENTRY_COLUMN_SLOTS. */
+export function listLabelCells(label: string): Cell[] {
+  return [null, null, label, null];
+}
+
+/** Translates each category once, since a ledger has tens of thousands of lines. */
+export function createTaxCategoryFormatter({t}: ReportContext): (line: EntryLine) => Cell {
+  const labels = new Map(
+    TAX_CATEGORIES.map(category => [category, t(`accounts.taxCategories.${category}`)]),
+  );
+  return ({taxCategory}) => (taxCategory === 'outside' ? null : (labels.get(taxCategory) ?? null));
+}

@@ -1,0 +1,97 @@
+import {getJapanDate, isInRange} from '@aotoji/books/dates';
+import {listJournalEntries} from '@aotoji/books/entries/entries';
+import {computeImbalanceYen, getEntryAmountYen} from '@aotoji/books/entries/lines';
+import type {EntryLine, PostedEntry} from '@aotoji/books/records/entry';
+import {formatNumber, sumYen} from '@aotoji/books/yen';
+import type {Cell, Report, Row} from '../report';
+import type {ReportContext} from '../reportContext';
+import {
+  createTaxCategoryFormatter,
+  ENTRY_COLUMN_SLOTS,
+  listEntryCells,
+  listLabelCells,
+} from './entryCells';
+
+const TIMESTAMP_HOUR_LENGTH = 'YYYY-MM-DDTHH'.length;
+
+/** getJapanDate, cached by hour: calling dayjs for every entry would dominate a large journal. */
+function createInputDateFormatter(): (entry: PostedEntry) => string {
+  const datesByHour = new Map<string, string>();
+  return ({createdAt}) => {
+    const hour = createdAt.slice(0, TIMESTAMP_HOUR_LENGTH);
+    const date = datesByHour.get(hour) ?? getJapanDate(createdAt);
+    datesByHour.set(hour, date);
+    return date;
+  };
+}
+
+/** Each row pairs one debit with one credit, as a Japanese journal does. */
+function listEntryRows(context: ReportContext, entries: readonly PostedEntry[]): Row[] {
+  const formatTaxCategory = createTaxCategoryFormatter(context);
+  const formatInputDate = createInputDateFormatter();
+  const listLineCells = (line: EntryLine | undefined): Cell[] =>
+    line
+      ? [context.getAccountName(line.accountId), line.amountYen, formatTaxCategory(line)]
+      : [null, null, null];
+  const rows: Row[] = [];
+  for (const entry of entries) {
+    const debits = entry.lines.filter(line => line.side === 'debit');
+    const credits = entry.lines.filter(line => line.side === 'credit');
+    for (let index = 0; index < Math.max(debits.length, credits.length); index++) {
+      rows.push({
+        cells: listEntryCells(context.books, entry).concat(
+          listLineCells(debits[index]),
+          listLineCells(credits[index]),
+          formatInputDate(entry),
+        ),
+        link: {kind: 'entry', entryId: entry.id},
+        isContinuation: index > 0,
+      });
+    }
+  }
+  return rows;
+}
+
+export function buildJournal(context: ReportContext): Report {
+  const {books, year, range, t, createColumns} = context;
+  const entries = listJournalEntries(books, year).filter(entry => isInRange(entry.date, range));
+  if (entries.length === 0) return {pages: []};
+
+  const debitYen = sumYen(entries, getEntryAmountYen);
+  const creditYen = debitYen - sumYen(entries, entry => computeImbalanceYen(entry.lines));
+  const totalRow = {
+    cells: [
+      ...listLabelCells(t('reports.total')),
+      null,
+      debitYen,
+      null,
+      null,
+      creditYen,
+      null,
+      null,
+    ],
+    isTotal: true,
+  };
+  const section = {
+    title: t('reports.journal.entries'),
+    columns: createColumns({
+      ...ENTRY_COLUMN_SLOTS,
+      debitAccount: 'debit',
+      debitAmount: 'debit',
+      debitTaxCategory: 'exportOnly',
+      creditAccount: 'credit',
+      creditAmount: 'credit',
+      creditTaxCategory: 'exportOnly',
+      inputDate: 'exportOnly',
+    }),
+    rows: [...listEntryRows(context, entries), totalRow],
+  };
+  return {
+    headline: {
+      label: t('reports.journal.headline', {entryCount: formatNumber(entries.length)}),
+      amountYen: debitYen,
+      tiles: [],
+    },
+    pages: [{sections: [section]}],
+  };
+}

@@ -1,0 +1,135 @@
+import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
+import {getAccount} from '@aotoji/books/books';
+import {type AccountAmount, listAccountIds} from '@aotoji/books/reports/accountAmounts';
+import {
+  computeMonthlyProfitAndLoss,
+  computeProfitAndLoss,
+  type ProfitAndLoss,
+} from '@aotoji/books/reports/profitAndLoss';
+import type {Headline, Report, Row} from '../report';
+import type {ReportContext} from '../reportContext';
+import {
+  createAccountBreakdown,
+  createAccountRow,
+  createAmountRow,
+  createTotalRow,
+} from './accountRows';
+
+export function createProfitHeadline({t}: ReportContext, statement: ProfitAndLoss): Headline {
+  return {
+    label: t('reports.profitBeforeDeduction'),
+    amountYen: statement.profitYen,
+    tiles: [
+      {
+        id: 'revenue',
+        label: t('reports.columns.revenue'),
+        amountYen: statement.revenueYen,
+        effect: 'gain',
+      },
+      {
+        id: 'expenses',
+        label: t('reports.columns.costs'),
+        amountYen: statement.totalCostYen,
+        effect: 'cost',
+      },
+    ],
+  };
+}
+
+function hasCostOfSales({openingStockYen, purchasesYen, closingStockYen}: ProfitAndLoss): boolean {
+  return [openingStockYen, purchasesYen, closingStockYen].some(amountYen => amountYen !== 0);
+}
+
+function listCostOfSalesRows(context: ReportContext, statement: ProfitAndLoss): Row[] {
+  const {t} = context;
+  const accountIds = [ACCOUNT_ID.purchases];
+  return [
+    createAmountRow(
+      context,
+      [t('reports.profitAndLoss.openingStock'), statement.openingStockYen],
+      accountIds,
+    ),
+    createAccountRow(context, ACCOUNT_ID.purchases, [statement.purchasesYen]),
+    createAmountRow(
+      context,
+      [t('reports.profitAndLoss.closingStock'), 0 - statement.closingStockYen],
+      accountIds,
+    ),
+    createTotalRow(
+      context,
+      [t('reports.profitAndLoss.costOfSales'), statement.costOfSalesYen],
+      accountIds,
+    ),
+    createTotalRow(
+      context,
+      [t('reports.profitAndLoss.grossProfit'), statement.grossProfitYen],
+      [...listAccountIds(statement.revenues), ...accountIds],
+    ),
+  ];
+}
+
+function listRows(context: ReportContext, statement: ProfitAndLoss): Row[] {
+  const {t} = context;
+  const revenueIds = listAccountIds(statement.revenues);
+  const expenseIds = listAccountIds(statement.expenses);
+  const toRow = ({account, amountYen}: AccountAmount) =>
+    createAccountRow(context, account.id, [amountYen]);
+  return [
+    ...statement.revenues.map(toRow),
+    createTotalRow(
+      context,
+      [t('reports.profitAndLoss.revenueTotal'), statement.revenueYen],
+      revenueIds,
+    ),
+    ...(hasCostOfSales(statement) ? listCostOfSalesRows(context, statement) : []),
+    ...statement.expenses.map(toRow),
+    createTotalRow(
+      context,
+      [t('reports.profitAndLoss.expensesTotal'), statement.expensesYen],
+      expenseIds,
+    ),
+    createTotalRow(
+      context,
+      [t('reports.profitBeforeDeduction'), statement.profitYen],
+      [...revenueIds, ACCOUNT_ID.purchases, ...expenseIds],
+    ),
+  ];
+}
+
+export function buildProfitAndLoss(context: ReportContext): Report {
+  const {books, year, range, t, createColumns} = context;
+  const statement = computeProfitAndLoss(books, range);
+  const headline = createProfitHeadline(context, statement);
+  const accountCount = statement.revenues.length + statement.expenses.length;
+  if (accountCount === 0 && !hasCostOfSales(statement)) return {headline, pages: []};
+
+  const months = computeMonthlyProfitAndLoss(books, year);
+  const section = {
+    title: t('reports.profitAndLoss.statement'),
+    columns: createColumns({account: 'title', amount: 'amount'}),
+    rows: listRows(context, statement),
+  };
+  return {
+    headline,
+    monthlyChart: {
+      title: t('reports.monthlyChart'),
+      series: [
+        {
+          label: t('reports.columns.revenue'),
+          color: 'primary',
+          valuesYen: months.map(month => month.revenueYen),
+        },
+        {
+          label: t('reports.columns.costs'),
+          color: 'outline',
+          valuesYen: months.map(month => month.totalCostYen),
+        },
+      ],
+    },
+    breakdown: createAccountBreakdown(context, t('reports.profitAndLoss.breakdown'), [
+      {account: getAccount(books, ACCOUNT_ID.purchases), amountYen: statement.purchasesYen},
+      ...statement.expenses,
+    ]),
+    pages: [{sections: [section]}],
+  };
+}

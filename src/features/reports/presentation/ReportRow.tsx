@@ -1,0 +1,178 @@
+import {Icon} from '@/components/ui/Icon';
+import {Text} from '@/components/ui/Text';
+import {useFormatters} from '@/i18n/useFormatters';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import type {Column, ReportLink, Row} from '../domain/report';
+import {type Field, listFields} from '../domain/rowFields';
+import {CopyableFigure} from './CopyableFigure';
+import {useOpenReportLink} from './useOpenReportLink';
+
+interface RowProps {
+  columns: Column[];
+  row: Row;
+}
+
+function useRowText({columns, row}: RowProps): {title: string; subtitle: string} {
+  const {t} = useTranslation();
+  const {formatMonthDay, joinParts} = useFormatters();
+  const title = listFields(columns, row, ['title'])
+    .map(field => field.text)
+    .join(' ');
+  const subtitle = joinParts(
+    ...listFields(columns, row, ['date']).map(field => formatMonthDay(field.text)),
+    ...listFields(columns, row, ['entryNumber']).map(field =>
+      t('reports.entryNumber', {number: field.text}),
+    ),
+    ...listFields(columns, row, ['subtitle']).map(field => field.text !== title && field.text),
+  );
+  return {title, subtitle};
+}
+
+function RowLabel({columns, row}: RowProps) {
+  const {title, subtitle} = useRowText({columns, row});
+  return (
+    <View className="shrink">
+      {title !== '' && (
+        <Text variant={row.isTotal ? 'label' : 'secondary'} numberOfLines={5}>
+          {title}
+        </Text>
+      )}
+      {subtitle !== '' && (
+        <Text variant="caption" color="muted" numberOfLines={3}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function LinkArea({
+  link,
+  className,
+  children,
+}: {
+  link?: ReportLink;
+  className: string;
+  children: ReactNode;
+}) {
+  const openLink = useOpenReportLink();
+  if (!link) return <View className={className}>{children}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openLink(link)}
+      className={`${className} active:opacity-60`}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+function DetailField({label, text}: Field) {
+  return (
+    <View className="shrink">
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="caption">{text}</Text>
+    </View>
+  );
+}
+
+function JournalSide({columns, row, side}: RowProps & {side: 'debit' | 'credit'}) {
+  return (
+    <View className="flex-1 flex-row flex-wrap content-start gap-x-2">
+      {listFields(columns, row, [side]).map(({label, text, amountYen}) => (
+        <Text
+          key={label}
+          variant={amountYen === null ? 'caption' : 'captionStrong'}
+          className={amountYen === null ? 'shrink' : 'ml-auto'}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** The whole row opens its link. */
+export function ReportRow(props: RowProps) {
+  const {columns, row} = props;
+  const details = listFields(columns, row, ['detail']);
+  return (
+    <LinkArea link={row.link} className="min-h-11 justify-center gap-1 py-2.5">
+      {!row.isContinuation && (
+        <View className="flex-row items-center gap-2">
+          <RowLabel {...props} />
+          <View className="ml-auto items-end">
+            {listFields(columns, row, ['amount', 'increase', 'decrease']).map(({label, text}) => (
+              <Text key={label} variant="label">
+                {text}
+              </Text>
+            ))}
+            {listFields(columns, row, ['belowAmount']).map(({label, text}) => (
+              <Text key={label} variant="caption" color="muted">
+                {`${label} ${text}`}
+              </Text>
+            ))}
+          </View>
+          <View className="-mx-1 w-4">
+            {row.link && <Icon icon={ChevronRight} color="muted" size={16} />}
+          </View>
+        </View>
+      )}
+      {details.length > 0 && (
+        <View className="flex-row flex-wrap gap-y-1">
+          {details.map(field => (
+            <View key={field.label} className="min-w-[33%] max-w-full pr-2">
+              <DetailField {...field} />
+            </View>
+          ))}
+        </View>
+      )}
+      {columns.some(column => column.slot === 'debit') && (
+        <View className="flex-row gap-2">
+          <JournalSide {...props} side="debit" />
+          <View className="w-px bg-border" />
+          <JournalSide {...props} side="credit" />
+        </View>
+      )}
+    </LinkArea>
+  );
+}
+
+/** The label opens the row's link, and each figure copies itself. */
+export function CopyableReportRow(props: RowProps) {
+  const {columns, row} = props;
+  const {title} = useRowText(props);
+  const details = listFields(columns, row, ['belowAmount', 'detail']);
+  return (
+    <View className="py-0.5">
+      <View className="flex-row items-center gap-3">
+        <LinkArea link={row.link} className="min-h-11 flex-1 flex-row items-center gap-1 py-1">
+          <RowLabel {...props} />
+          {row.link && <Icon icon={ChevronRight} color="muted" size={16} />}
+        </LinkArea>
+        {listFields(columns, row, ['amount']).map(field => (
+          <CopyableFigure key={field.label} rowTitle={title} field={field}>
+            <Text variant="label">{field.text}</Text>
+          </CopyableFigure>
+        ))}
+      </View>
+      {details.length > 0 && (
+        <View className="-mt-1 flex-row flex-wrap pb-1">
+          {details.map(field => (
+            <View key={field.label} className="min-w-[50%] max-w-full items-start pr-2">
+              <CopyableFigure rowTitle={title} field={field}>
+                <DetailField {...field} />
+              </CopyableFigure>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import {YearSwitch} from '@/components/books/YearSwitch';
+import {EmptyState} from '@/components/ui/EmptyState';
+import {Notice} from '@/components/ui/Notice';
+import {Screen} from '@/components/ui/Screen';
+import {SegmentedControl} from '@/components/ui/SegmentedControl';
+import {Text} from '@/components/ui/Text';
+import {useFormatters} from '@/i18n/useFormatters';
+import type {ScreenProps} from '@/navigation/routes';
+import {useBooks, useSelectedYear} from '@/store/hooks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {buildReport} from '../domain/buildReport';
+import {createReportContext, isYearToDateReport} from '../domain/reportContext';
+import {DraftNotice} from './DraftNotice';
+import {ExportButtons} from './ExportButtons';
+import {PeriodPicker} from './PeriodPicker';
+import {ReportSummary} from './ReportSummary';
+import {ReportTables} from './ReportTables';
+
+export function ReportScreen({navigation, route: {params: request}}: ScreenProps<'Report'>) {
+  const {t} = useTranslation();
+  const {language} = useFormatters();
+  const books = useBooks();
+  const year = useSelectedYear();
+  const [pageIndex, setPageIndex] = useState(0);
+  const context = useMemo(
+    () => createReportContext({books, year, request, language, t}),
+    [books, year, request, language, t],
+  );
+  const report = useMemo(() => buildReport(context), [context]);
+  const {reportId, month = null} = request;
+  const page = report.pages[pageIndex];
+
+  const header = (
+    <View className="gap-3 px-5">
+      <Text variant="secondary" color="muted">
+        {t(`reports.purposes.${reportId}`)}
+      </Text>
+      <PeriodPicker
+        year={year}
+        month={month}
+        isYearToDate={isYearToDateReport(reportId)}
+        onChange={selectedMonth => navigation.setParams({month: selectedMonth})}
+      />
+      <ReportSummary report={report} />
+      <DraftNotice range={context.range} />
+      {!page && (
+        <EmptyState
+          icon={NotebookPen}
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
+          action={{label: t('home.simpleEntry'), onPress: () => navigation.navigate('SimpleEntry')}}
+        />
+      )}
+      {page?.heading && (
+        <>
+          <SegmentedControl
+            options={report.pages.map(({heading}, index) => ({
+              value: index,
+              label: heading?.tab ?? '',
+            }))}
+            value={pageIndex}
+            onChange={setPageIndex}
+          />
+          <Text role="heading" aria-level={2} variant="heading" className="-mb-2">
+            {page.heading.title}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+  return (
+    <Screen
+      title={t(`reports.names.${reportId}`)}
+      headerRight={<YearSwitch />}
+      isScrollable={false}
+      footer={page && <ExportButtons context={context} report={report} />}
+    >
+      {report.banner !== undefined && (
+        <View className="px-5 pb-2">
+          <Notice tone="warning" message={report.banner} />
+        </View>
+      )}
+      <ReportTables
+        sections={page?.sections ?? []}
+        isCopyable={report.isCopyable ?? false}
+        header={header}
+      />
+    </Screen>
+  );
+}
