@@ -13,12 +13,18 @@ export interface OpenInvoice {
   remainingYen: number;
 }
 
-/** What a customer paid beyond everything invoiced. */
-export interface Overpayment {
-  counterpartyId: string | null;
-  amountYen: number;
-  /** The payment that first exceeded the invoices. */
+export interface Payment {
   entry: PostedEntry;
+  /** The part that no invoice has absorbed. */
+  unappliedYen: number;
+}
+
+/** The part of one payment that was applied to one invoice. */
+export interface Settlement {
+  payment: PostedEntry;
+  /** Null for the balance brought forward. */
+  invoice: PostedEntry | null;
+  amountYen: number;
 }
 
 /** Unsettled invoices, oldest first. Settled ones are dropped as they reach the front. */
@@ -58,24 +64,10 @@ class InvoiceQueue {
     return totalYen;
   }
 
-  /** Returns the part of amountYen that no invoice absorbed. */
-  settleOldest(amountYen: number): number {
-    let unappliedYen = amountYen;
-    while (this.invoices[0]) {
-      unappliedYen = settleInvoice(this.invoices[0], unappliedYen);
-      if (this.invoices[0].remainingYen > 0) break;
-      this.invoices.shift();
-    }
-    return unappliedYen;
+  findOldest(): OpenInvoice | undefined {
+    while (this.invoices[0]?.remainingYen === 0) this.invoices.shift();
+    return this.invoices[0];
   }
-}
-
-/** Returns the part of amountYen that the invoice did not absorb. */
-function settleInvoice(invoice: OpenInvoice | undefined, amountYen: number): number {
-  if (!invoice) return amountYen;
-  const appliedYen = Math.min(invoice.remainingYen, amountYen);
-  invoice.remainingYen -= appliedYen;
-  return amountYen - appliedYen;
 }
 
 /** Applies payments to invoices (消込). Post entries in journal order. */
@@ -85,7 +77,8 @@ export class ReceivableLedger {
   private readonly openingDueDate: string;
   private readonly allInvoices = new InvoiceQueue();
   private readonly invoicesByCustomer = new Map<string | null, InvoiceQueue>();
-  private readonly overpayments = new Map<string | null, Overpayment>();
+  private readonly overpayments = new Map<string | null, Payment[]>();
+  private readonly settlements: Settlement[] = [];
 
   constructor(firstYear: number, openingYen: number) {
     const amountYen = Math.max(0, openingYen);
@@ -112,8 +105,13 @@ export class ReceivableLedger {
     return this.getQueue(counterpartyId).listOpen(newestCount);
   }
 
-  listOverpayments(): Overpayment[] {
-    return [...this.overpayments.values()];
+  /** Payments that exceed everything invoiced to their customer. */
+  listOverpayments(): Payment[] {
+    return [...this.overpayments.values()].flat();
+  }
+
+  listSettlements(): readonly Settlement[] {
+    return this.settlements;
   }
 
   private getQueue(counterpartyId: string | null): InvoiceQueue {
@@ -126,10 +124,11 @@ export class ReceivableLedger {
     const {counterpartyId, date} = entry;
     const invoice = {entry, counterpartyId, date, amountYen, remainingYen: amountYen};
     for (const payerId of [counterpartyId, null]) {
-      const overpayment = this.overpayments.get(payerId);
-      if (!overpayment) continue;
-      overpayment.amountYen = settleInvoice(invoice, overpayment.amountYen);
-      if (overpayment.amountYen === 0) this.overpayments.delete(payerId);
+      const payments = this.overpayments.get(payerId);
+      while (payments?.[0] && invoice.remainingYen > 0) {
+        this.settleInvoice(invoice, payments[0]);
+        if (payments[0].unappliedYen === 0) payments.shift();
+      }
     }
     this.getQueue(counterpartyId).add(invoice);
     this.allInvoices.add(invoice);
@@ -156,14 +155,31 @@ export class ReceivableLedger {
 
   private applyPayment(entry: PostedEntry, amountYen: number): void {
     const {counterpartyId} = entry;
-    let unappliedYen = settleInvoice(this.findIntendedInvoice(entry, amountYen), amountYen);
-    unappliedYen = this.getQueue(counterpartyId).settleOldest(unappliedYen);
-    unappliedYen = settleInvoice(this.opening, unappliedYen);
-    const otherInvoices = counterpartyId === null ? this.allInvoices : this.getQueue(null);
-    unappliedYen = otherInvoices.settleOldest(unappliedYen);
-    if (unappliedYen === 0) return;
-    const overpayment = this.overpayments.get(counterpartyId);
-    if (overpayment) overpayment.amountYen += unappliedYen;
-    else this.overpayments.set(counterpartyId, {counterpartyId, amountYen: unappliedYen, entry});
+    const payment = {entry, unappliedYen: amountYen};
+    const intendedInvoice = this.findIntendedInvoice(entry, amountYen);
+    if (intendedInvoice) this.settleInvoice(intendedInvoice, payment);
+    this.settleOldest(this.getQueue(counterpartyId), payment);
+    this.settleInvoice(this.opening, payment);
+    this.settleOldest(counterpartyId === null ? this.allInvoices : this.getQueue(null), payment);
+    if (payment.unappliedYen === 0) return;
+    const payments = this.overpayments.get(counterpartyId);
+    if (payments) payments.push(payment);
+    else this.overpayments.set(counterpartyId, [payment]);
+  }
+
+  private settleOldest(queue: InvoiceQueue, payment: Payment): void {
+    let invoice = queue.findOldest();
+    while (invoice && payment.unappliedYen > 0) {
+      this.settleInvoice(invoice, payment);
+      invoice = queue.findOldest();
+    }
+  }
+
+  private settleInvoice(invoice: OpenInvoice, payment: Payment): void {
+    const amountYen = Math.min(invoice.remainingYen, payment.unappliedYen);
+    if (amountYen === 0) return;
+    invoice.remainingYen -= amountYen;
+    payment.unappliedYen -= amountYen;
+    this.settlements.push({payment: payment.entry, invoice: invoice.entry, amountYen});
   }
 }
