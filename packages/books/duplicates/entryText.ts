@@ -6,35 +6,39 @@ import {findChain} from '../shops/chains';
 import {foldText} from '../text';
 
 /** Company forms as they are written in full, abbreviated, and in bank kana such as "ｶ)". */
-const LEGAL_FORMS =
-  /株式会社|有限会社|合同会社|[(（][株有同][)）]|[㈱㈲]|(?:^|[\s(])(?:[ｶﾕカユド]|ﾄﾞ)[)）]|[(（](?:[ｶﾕカユド]|ﾄﾞ)$/g;
+const LEGAL_FORMS = /株式会社|有限会社|合同会社|\([株有同]\)|(?:^|[\s(])[カユド]\)|\([カユド]$/g;
+const NUMBERS = /\d+(?:[年月]分?)?/g;
 
 /** A description or a name, with the forms that comparisons need computed at most once. */
 export class ComparableText {
+  /** NFKC and lower case. Unlike `folded`, it still tells ビール from ビル. */
+  readonly normalized: string;
   /** After foldText, without the company form. */
   readonly folded: string;
   private chainName: string | null | undefined;
-  private payeeKey: string | undefined;
+  private wording: string | undefined;
 
-  constructor(readonly raw: string) {
-    this.folded = foldText(raw.replace(LEGAL_FORMS, ' '));
+  constructor(raw: string) {
+    this.normalized = raw.normalize('NFKC').toLowerCase();
+    this.folded = foldText(this.normalized.replace(LEGAL_FORMS, ' '));
   }
 
   getChainName(): string | null {
-    if (this.chainName === undefined) this.chainName = findChain(this.raw)?.name ?? null;
+    if (this.chainName === undefined) this.chainName = findChain(this.normalized)?.name ?? null;
     return this.chainName;
   }
 
-  /** Equal for branches of one chain, and for texts that differ only in a month or a number. */
-  getPayeeKey(): string {
-    this.payeeKey ??= this.getChainName() ?? this.folded.replace(/\d+(?:[年月]分?)?/g, '');
-    return this.payeeKey;
+  /** Equal for texts that differ only in a month or another number. */
+  getWording(): string {
+    this.wording ??= this.folded.replace(NUMBERS, '');
+    return this.wording;
   }
 
-  listWords(): string[] {
-    return this.raw
-      .replace(LEGAL_FORMS, ' ')
-      .split(/[\s()（）、,/*]+/)
+  /** Folded words. */
+  listWords({hasNumbers = true} = {}): string[] {
+    const text = this.normalized.replace(LEGAL_FORMS, ' ');
+    return (hasNumbers ? text : text.replace(NUMBERS, ' '))
+      .split(/[\s()、,/*]+/)
       .map(foldText)
       .filter(word => word !== '');
   }
@@ -71,6 +75,6 @@ export function getEntryText(books: Books, entry: Entry): EntryText {
 
 /** Groups a payee's entries across spellings. It is "" for an entry with no text. */
 export function getEntryPayeeKey({description, counterparty}: EntryText): string {
-  if (!counterparty) return description.getPayeeKey();
+  if (!counterparty) return description.getChainName() ?? description.getWording();
   return counterparty.getChainName() ?? counterparty.folded;
 }

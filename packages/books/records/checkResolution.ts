@@ -1,10 +1,17 @@
 import {z} from 'zod';
-import {idSchema, timestampSchema} from './fields';
+import {descriptionSchema, idSchema, timestampSchema} from './fields';
 
+/** The user's statement that a finding needs no fix. The id is derived from the finding. */
 export const checkResolutionSchema = z.object({
   id: idSchema,
+  /** The first entry that the finding names, if any. */
   entryId: idSchema.nullable(),
   checkType: idSchema,
+  /** A hash of the facts that the user saw. The resolution lapses once they hash differently. */
+  factsHash: idSchema,
+  reason: descriptionSchema,
   resolvedAt: timestampSchema,
+  /** True after an undo. */
+  archived: z.boolean(),
 });
 export type CheckResolution = z.infer<typeof checkResolutionSchema>;

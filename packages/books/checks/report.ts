@@ -1,0 +1,87 @@
+import type {CheckResolution} from '../records/checkResolution';
+import {sumYen} from '../yen';
+import {CHECK_IDS, type CheckId, CHECKS, SUPERSEDING_CHECKS} from './catalog';
+import type {Finding} from './finding';
+import {findResolution} from './resolutions';
+import type {CheckInput} from './transactions';
+
+export interface ReportedFinding extends Finding {
+  check: CheckId;
+}
+
+/** One check's unresolved findings. */
+export interface FindingGroup {
+  check: CheckId;
+  findings: ReportedFinding[];
+  isError: boolean;
+  amountYen: number;
+}
+
+export interface ResolvedFinding {
+  finding: ReportedFinding;
+  resolution: CheckResolution;
+}
+
+export interface CheckReport {
+  input: CheckInput;
+  /** Non-empty groups. They and their findings list certain errors first, then by yen at stake. */
+  groups: FindingGroup[];
+  resolved: ResolvedFinding[];
+  openCount: number;
+  errorCount: number;
+}
+
+type Urgency = Pick<Finding, 'isError' | 'amountYen'>;
+
+function compareUrgency(left: Urgency, right: Urgency): number {
+  return Number(right.isError) - Number(left.isError) || right.amountYen - left.amountYen;
+}
+
+function omitSuperseded(check: CheckId, findings: Finding[], groups: FindingGroup[]): Finding[] {
+  const explainedEntries = new Set(
+    groups
+      .filter(group => SUPERSEDING_CHECKS[check]?.includes(group.check))
+      .flatMap(group => group.findings.flatMap(finding => finding.entries)),
+  );
+  return findings.filter(
+    ({entries}) => entries.length === 0 || !entries.every(entry => explainedEntries.has(entry)),
+  );
+}
+
+/** Runs one check per step, so that a caller on the UI thread can pause between them. */
+export function* runChecksInSteps(input: CheckInput): Generator<void, CheckReport> {
+  const report: CheckReport = {input, groups: [], resolved: [], openCount: 0, errorCount: 0};
+  for (const check of CHECK_IDS) {
+    const findings: ReportedFinding[] = [];
+    for (const result of omitSuperseded(check, CHECKS[check](input), report.groups)) {
+      const finding = {check, ...result};
+      const resolution = findResolution(input.books, finding);
+      if (resolution) report.resolved.push({finding, resolution});
+      else findings.push(finding);
+    }
+    if (findings.length > 0) {
+      const errorCount = findings.filter(finding => finding.isError).length;
+      const amountYen = sumYen(findings, finding => finding.amountYen);
+      findings.sort(compareUrgency);
+      report.groups.push({check, findings, isError: errorCount > 0, amountYen});
+      report.openCount += findings.length;
+      report.errorCount += errorCount;
+    }
+    yield;
+  }
+  report.groups.sort(compareUrgency);
+  return report;
+}
+
+export function runChecks(input: CheckInput): CheckReport {
+  const steps = runChecksInSteps(input);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+export function listOpenFindings(report: CheckReport, check?: CheckId): ReportedFinding[] {
+  return report.groups
+    .filter(group => check === undefined || group.check === check)
+    .flatMap(group => group.findings);
+}

@@ -1,0 +1,36 @@
+import type {Books} from '../../books';
+import {findDuplicates} from '../../duplicates/findDuplicates';
+import {compareMergePriority} from '../../duplicates/mergeDuplicates';
+import {getEntryAmountYen} from '../../entries/lines';
+import {listEvidence} from '../../entries/readings';
+import type {Entry} from '../../records/entry';
+import {createFinding, type Finding} from '../finding';
+import type {CheckInput} from '../transactions';
+import {listDraftAndPostedEntries} from './yearDrafts';
+
+function sharesDocument(books: Books, left: Entry, right: Entry): boolean {
+  return listEvidence(books, left).some(({sha256}) =>
+    listEvidence(books, right).some(evidence => evidence.sha256 === sha256),
+  );
+}
+
+/** Pairs each entry with its oldest duplicate, so n copies make n − 1 findings. */
+export function checkDuplicate(input: CheckInput): Finding[] {
+  const findings: Finding[] = [];
+  for (const copy of listDraftAndPostedEntries(input)) {
+    const [original] = findDuplicates(input.books, copy).sort(compareMergePriority);
+    if (!original || compareMergePriority(original, copy) > 0) continue;
+    const entries = [original, copy] as const;
+    findings.push(
+      createFinding({
+        cause: sharesDocument(input.books, original, copy) ? 'sameDocument' : 'similarEntries',
+        // Sorted, because posting a draft can swap the two.
+        key: [original.id, copy.id].sort().join('/'),
+        entries,
+        amountYen: getEntryAmountYen(copy),
+        fix: {kind: 'merge', entries},
+      }),
+    );
+  }
+  return findings;
+}

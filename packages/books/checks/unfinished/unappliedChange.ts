@@ -1,0 +1,40 @@
+import {groupBy} from '../../collections';
+import {getJapanDate, getYear} from '../../dates';
+import {getEntryAmountYen} from '../../entries/lines';
+import {type Conflict, hasSameContent} from '../../revisions/conflicts';
+import {toRecordWrite} from '../../revisions/revision';
+import {isInOpenYear} from '../../years';
+import {sumYen} from '../../yen';
+import {createFinding, type Finding} from '../finding';
+import type {CheckInput} from '../transactions';
+
+/** One finding per change that lost a sync conflict or that the backend rejected. */
+export function checkUnappliedChange({books, year, conflicts}: CheckInput): Finding[] {
+  // A later unapplied revision of the same record contains its parent's edit.
+  const supersededIds = new Set(conflicts.map(({revision}) => revision.parentId));
+
+  function isOutstanding({revision: {id, collection, recordId, snapshot}}: Conflict): boolean {
+    if (collection === 'checkResolutions' || supersededIds.has(id)) return false;
+    const current = books[collection].get(recordId);
+    return !current || !hasSameContent(current, snapshot);
+  }
+
+  return [...groupBy(conflicts, conflict => conflict.changeId)].flatMap(([changeId, group]) => {
+    const conflict = group.find(isOutstanding);
+    if (!conflict) return [];
+    const writes = group.map(({revision}) => toRecordWrite(revision));
+    const entries = writes.flatMap(write => (write.collection === 'entries' ? write.record : []));
+    const isOfAnotherOpenYear =
+      entries.length > 0 &&
+      entries.every(({date}) => date && getYear(date) !== year && isInOpenYear(books, date));
+    if (isOfAnotherOpenYear) return [];
+    return createFinding({
+      cause: conflict.reason === 'lost' ? 'lostChange' : 'rejectedChange',
+      key: changeId,
+      entries,
+      date: getJapanDate(conflict.revision.at),
+      amountYen: sumYen(entries, getEntryAmountYen),
+      fix: {kind: 'reapplyChange', writes},
+    });
+  });
+}
