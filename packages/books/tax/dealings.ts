@@ -1,0 +1,235 @@
+import {ACCOUNT_ID} from '../accounts/defaultChart';
+import {computeClosingBalances, listMovementEntries} from '../balances';
+import {type Books, getAccount} from '../books';
+import {listAssetSales, listPrivateAssetPurchases} from '../closing/assetTax';
+import {getDisposalEntryId} from '../closing/depreciation';
+import {computeOpeningStockYen, computePostedStock} from '../closing/inventory';
+import {groupBy} from '../collections';
+import {getYearRange} from '../dates';
+import {getSignedYen} from '../entries/lines';
+import type {EntryLine, PostedEntry} from '../records/entry';
+import {getYearState} from '../years';
+import {sumYen} from '../yen';
+import {allocateYen} from '../allocation';
+import {computeNetYen, type DealingKind, type DealingTotal} from './consumptionTaxReturn';
+import {
+  FULL_CREDIT_PERCENT,
+  getUnregisteredCreditPercent,
+  SMALL_PURCHASE_RULE,
+} from './creditRates';
+import {isTaxable} from './rates';
+
+/** One amount that the consumption tax summary counts. */
+export interface Dealing extends DealingTotal {
+  date: string;
+  /** Null for a stock adjustment, which is never journalled. */
+  entryId: string | null;
+}
+
+type GetCreditPercent = (entry: PostedEntry, line: EntryLine) => number;
+
+/** Null for a line that is neither a sale nor a purchase, such as a payment. */
+function classifyLine(books: Books, line: EntryLine): DealingKind | null {
+  const {id, type, paymentKind} = getAccount(books, line.accountId);
+  if (type === 'revenue') return line.side === 'credit' ? 'sales' : 'salesReturns';
+  if (id === ACCOUNT_ID.badDebts && isTaxable(line.taxCategory)) return 'badDebts';
+  const isAssetPurchase = type === 'asset' && paymentKind === null && isTaxable(line.taxCategory);
+  if (type !== 'expense' && !isAssetPurchase) return null;
+  return line.side === 'debit' || !isTaxable(line.taxCategory) ? 'purchases' : 'purchaseReturns';
+}
+
+function isTaxablePurchaseLine(books: Books, line: EntryLine): boolean {
+  const kind = classifyLine(books, line);
+  return isTaxable(line.taxCategory) && (kind === 'purchases' || kind === 'purchaseReturns');
+}
+
+function isExemptYear(books: Books, year: number): boolean {
+  return books.yearSettings.get(String(year))?.taxStatus === 'exempt';
+}
+
+/** Tests the sales of two years earlier, or those of `year` where the books start later. */
+function isSmallBusiness(books: Books, year: number): boolean {
+  const testedYear = getYearState(books, year - 2) === 'notStarted' ? year : year - 2;
+  const salesYen = sumYen(computeClosingBalances(books, testedYear), ([accountId, balanceYen]) =>
+    getAccount(books, accountId).type === 'revenue' ? -balanceYen : 0,
+  );
+  const netSalesYen = isExemptYear(books, testedYear)
+    ? salesYen
+    : computeNetYen(salesYen, 'taxable10');
+  return netSalesYen <= SMALL_PURCHASE_RULE.maxSalesYen;
+}
+
+function createCreditPercentLookup(books: Books, year: number): GetCreditPercent {
+  const canUseSmallPurchaseRule = isSmallBusiness(books, year);
+  return ({counterpartyId, date, lines}, line) => {
+    const supplier = counterpartyId === null ? undefined : books.counterparties.get(counterpartyId);
+    if (!supplier?.isUnregisteredSupplier || !isTaxablePurchaseLine(books, line))
+      return FULL_CREDIT_PERCENT;
+    // The limit applies to the whole transaction, not to each line.
+    const purchaseYen = Math.abs(
+      sumYen(
+        lines.filter(other => isTaxablePurchaseLine(books, other)),
+        getSignedYen,
+      ),
+    );
+    const isSmallPurchase =
+      purchaseYen < SMALL_PURCHASE_RULE.underYen && date <= SMALL_PURCHASE_RULE.lastDate;
+    return canUseSmallPurchaseRule && isSmallPurchase
+      ? FULL_CREDIT_PERCENT
+      : getUnregisteredCreditPercent(date);
+  };
+}
+
+function listLineDealings(
+  books: Books,
+  entries: readonly PostedEntry[],
+  getCreditPercent: GetCreditPercent,
+) {
+  const dealings: (Dealing & {accountId: string})[] = [];
+  for (const entry of entries) {
+    for (const line of entry.lines) {
+      const kind = classifyLine(books, line);
+      if (kind === null) continue;
+      dealings.push({
+        kind,
+        taxCategory: line.taxCategory,
+        creditPercent: getCreditPercent(entry, line),
+        amountYen:
+          kind === 'purchases' || kind === 'badDebts' ? getSignedYen(line) : line.amountYen,
+        date: entry.date,
+        entryId: entry.id,
+        accountId: line.accountId,
+      });
+    }
+  }
+  return dealings;
+}
+
+/** Adds up the dealings of each kind, tax category and credit percentage. */
+export function sumDealings(dealings: readonly Dealing[]): (DealingTotal & {entryIds: string[]})[] {
+  return [...groupBy(dealings, dealing => dealing.kind)].flatMap(([kind, kindDealings]) =>
+    [...groupBy(kindDealings, dealing => dealing.taxCategory)].flatMap(
+      ([taxCategory, categoryDealings]) =>
+        [...groupBy(categoryDealings, dealing => dealing.creditPercent)].map(
+          ([creditPercent, group]) => ({
+            kind,
+            taxCategory,
+            creditPercent,
+            amountYen: sumYen(group, dealing => dealing.amountYen),
+            entryIds: group.map(dealing => dealing.entryId).filter(entryId => entryId !== null),
+          }),
+        ),
+    ),
+  );
+}
+
+/** Divides an adjustment that names no supplier like the purchases that it relates to. */
+function spreadOverPurchases(adjustment: Dealing, relatedDealings: readonly Dealing[]): Dealing[] {
+  const purchases = sumDealings(relatedDealings).filter(
+    ({kind, amountYen}) => kind === 'purchases' && amountYen > 0,
+  );
+  if (purchases.length === 0) return [adjustment];
+  return allocateYen(adjustment.amountYen, purchases, total => total.amountYen).map(
+    ([{taxCategory, creditPercent}, amountYen]) => ({
+      ...adjustment,
+      taxCategory,
+      creditPercent,
+      amountYen,
+    }),
+  );
+}
+
+/** 消費税法36条: stock earns credit on turning taxable, and loses it before turning exempt. */
+function listStockAdjustments(books: Books, year: number): Dealing[] {
+  const {from, to} = getYearRange(year);
+  const defaults = {
+    taxCategory: 'taxable10',
+    creditPercent: FULL_CREDIT_PERCENT,
+    entryId: null,
+  } as const;
+  const adjustments: Dealing[] = [
+    {
+      ...defaults,
+      kind: 'openingStock',
+      date: from,
+      amountYen: isExemptYear(books, year - 1) ? computeOpeningStockYen(books, year) : 0,
+    },
+    {
+      ...defaults,
+      kind: 'closingStock',
+      date: to,
+      amountYen: isExemptYear(books, year + 1) ? computePostedStock(books, year).closingYen : 0,
+    },
+  ];
+  return adjustments.filter(({amountYen}) => amountYen > 0);
+}
+
+/** What the asset ledger knows and no entry line says: private shares, and the prices of sales. */
+function listAssetDealings(
+  books: Books,
+  year: number,
+  getCreditPercent: GetCreditPercent,
+): Dealing[] {
+  const privateShares = listPrivateAssetPurchases(books, year)
+    .filter(({line}) => isTaxable(line.taxCategory))
+    .map(({entry, line, privateYen}): Dealing => ({
+      kind: 'privateUse',
+      taxCategory: line.taxCategory,
+      creditPercent: getCreditPercent(entry, line),
+      amountYen: privateYen,
+      date: entry.date,
+      entryId: entry.id,
+    }));
+  const sales = listAssetSales(books, year)
+    .filter(({assetId}) => books.entries.get(getDisposalEntryId(assetId))?.status === 'posted')
+    .map(({assetId, date, businessYen}): Dealing => ({
+      kind: 'assetSales',
+      taxCategory: 'taxable10',
+      creditPercent: FULL_CREDIT_PERCENT,
+      amountYen: businessYen,
+      date,
+      entryId: getDisposalEntryId(assetId),
+    }));
+  return [...privateShares, ...sales];
+}
+
+export function listYearDealings(books: Books, year: number): Dealing[] {
+  const entries = listMovementEntries(books, getYearRange(year));
+  const getCreditPercent = createCreditPercentLookup(books, year);
+  const isApportionment = (entry: PostedEntry) => entry.source === 'apportion';
+  const lineDealings = listLineDealings(
+    books,
+    entries.filter(entry => !isApportionment(entry)),
+    getCreditPercent,
+  );
+  const listAccountDealings = (accountId: string) =>
+    lineDealings.filter(dealing => dealing.accountId === accountId);
+  const apportionedShares = entries.filter(isApportionment).flatMap(({id, date, lines}) =>
+    lines
+      .filter(line => classifyLine(books, line) !== null)
+      .flatMap(line =>
+        spreadOverPurchases(
+          {
+            kind: 'privateUse',
+            taxCategory: line.taxCategory,
+            creditPercent: FULL_CREDIT_PERCENT,
+            amountYen: -getSignedYen(line),
+            date,
+            entryId: id,
+          },
+          listAccountDealings(line.accountId).filter(
+            ({taxCategory}) => taxCategory === line.taxCategory,
+          ),
+        ),
+      ),
+  );
+  const stockAdjustments = listStockAdjustments(books, year).flatMap(adjustment =>
+    spreadOverPurchases(adjustment, listAccountDealings(ACCOUNT_ID.purchases)),
+  );
+  return [
+    ...lineDealings,
+    ...apportionedShares,
+    ...stockAdjustments,
+    ...listAssetDealings(books, year, getCreditPercent),
+  ];
+}
