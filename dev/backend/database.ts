@@ -14,11 +14,11 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function queryMaintenanceDatabase(
+export async function queryMaintenanceDatabase(
   databaseUrl: string,
   sql: string,
   parameters: unknown[] = [],

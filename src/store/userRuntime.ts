@@ -15,6 +15,8 @@ interface UserPreferences {
   selectedYear: number | null;
   /** The last plan that the backend reported, shown while offline. */
   cachedPlan: Plan | null;
+  /** By year, a hash of the balances when the statement was last opened from Year-end. */
+  statementHashes: Record<number, string>;
 }
 
 // A sync from an earlier sign-in may still be writing, so one user never gets a second instance.
@@ -48,7 +50,7 @@ export async function openUserRuntime(
   const storage = createUserStorage(user.id);
   const localBooks = await openLocalBooks(services, user.id);
   const preferences = createStore<UserPreferences>()(
-    persist((): UserPreferences => ({selectedYear: null, cachedPlan: null}), {
+    persist((): UserPreferences => ({selectedYear: null, cachedPlan: null, statementHashes: {}}), {
       name: 'preferences',
       storage: createJSONStorage(() => storage),
       skipHydration: true,

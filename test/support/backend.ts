@@ -12,14 +12,15 @@ import {createMemoryFiles} from './memoryFiles';
 export const TEST_NOW = new Date('2027-01-08T01:00:00.000Z');
 export const TEST_PASSWORD = 'indigo ledger river stone';
 
+export function createTestDatabaseUrl(): string {
+  return replaceDatabaseName(getDevDatabaseUrl(), `aotoji_test_${randomUUID().slice(0, 8)}`);
+}
+
 /** The real backend on a new PostgreSQL database, which close() drops. Its clock is TEST_NOW. */
 export async function startTestBackend(
   overrides: Partial<BackendContext> = {},
+  databaseUrl = createTestDatabaseUrl(),
 ): Promise<LocalBackend> {
-  const databaseUrl = replaceDatabaseName(
-    getDevDatabaseUrl(),
-    `aotoji_test_${randomUUID().slice(0, 8)}`,
-  );
   const backend = await startLocalBackend(databaseUrl, 0, {getNow: () => TEST_NOW, ...overrides});
   return {
     ...backend,
@@ -59,7 +60,16 @@ export async function createTestUser(
     return fileKey;
   }
 
-  return {id, email, password: TEST_PASSWORD, token, api, files, uploadEvidence};
+  return {
+    id,
+    email,
+    password: TEST_PASSWORD,
+    token,
+    baseUrl: backend.url,
+    api,
+    files,
+    uploadEvidence,
+  };
 }
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
