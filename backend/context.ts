@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Mailer} from './mail/mailer';
+import type {StoreClients} from './plans/stores/types';
 import type {DocumentReader} from './reader/types';
 
 /** A self-hosted, OpenAI-compatible chat endpoint. */
@@ -16,6 +17,7 @@ export interface BackendContext {
   pool: pg.Pool;
   mailer: Mailer;
   reader: DocumentReader;
+  stores: StoreClients;
   logger: Logger;
   getNow: () => Date;
   /** 32 bytes; the root key for secrets stored in the database. */

@@ -1,10 +1,13 @@
 import {once} from 'node:events';
+import type {BackendContext} from './context';
 import {createBackend} from './createBackend';
 import {migrateDatabase} from './database/migrate';
 import {createPool} from './database/pool';
 import {startServer} from './http/server';
 import {createLogger} from './logger';
 import {createSmtpMailer} from './mail/mailer';
+import {startMaintenance} from './maintenance';
+import {createStoreClients} from './plans/stores/createStoreClients';
 import {createDocumentReader} from './reader/createDocumentReader';
 import {parseSettings, type Settings} from './settings';
 
@@ -22,7 +25,7 @@ async function runBackend(settings: Settings): Promise<void> {
   await migrateDatabase(settings.DATABASE_URL, logger);
   const pool = createPool(settings.DATABASE_URL, logger);
   const reader = createDocumentReader();
-  const app = createBackend({
+  const context: BackendContext = {
     pool,
     reader,
     logger,
@@ -31,13 +34,15 @@ async function runBackend(settings: Settings): Promise<void> {
     secretKey: Buffer.from(settings.SECRET_KEY, 'hex'),
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     chatEndpoint: getChatEndpoint(settings),
-  });
-  const server = await startServer(app, settings.HOST, settings.PORT);
+    stores: createStoreClients(settings),
+  };
+  const server = await startServer(createBackend(context), settings.HOST, settings.PORT);
   logger.info({host: settings.HOST, port: server.port}, 'Listening');
+  const stopMaintenance = startMaintenance(context);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   logger.info('Shutting down');
-  await server.close();
+  await Promise.all([server.close(), stopMaintenance()]);
   await Promise.all([reader.close(), pool.end()]);
 }
 

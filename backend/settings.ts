@@ -1,4 +1,14 @@
+import {existsSync} from 'node:fs';
 import {z} from 'zod';
+
+const APPLE_SETTING_NAMES = [
+  'APPLE_ISSUER_ID',
+  'APPLE_KEY_ID',
+  'APPLE_PRIVATE_KEY_FILE',
+  'APPLE_ROOT_CERTIFICATE_FILE',
+] as const;
+
+const filePathSchema = z.string().refine(existsSync, {error: 'No such file'});
 
 const settingsSchema = z
   .object({
@@ -14,10 +24,26 @@ const settingsSchema = z
     CHAT_MODEL: z.string().optional(),
     CHAT_API_KEY: z.string().optional(),
     CHAT_TIMEOUT_MS: z.coerce.number().int().min(1).max(40_000).default(20_000),
+    APPLE_ISSUER_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY_FILE: filePathSchema.optional(),
+    APPLE_ROOT_CERTIFICATE_FILE: filePathSchema.optional(),
+    GOOGLE_SERVICE_ACCOUNT_FILE: filePathSchema.optional(),
   })
   .refine(settings => !settings.CHAT_BASE_URL || settings.CHAT_MODEL, {
     path: ['CHAT_MODEL'],
     error: 'Required when CHAT_BASE_URL is set',
+  })
+  .superRefine((settings, context) => {
+    const missingNames = APPLE_SETTING_NAMES.filter(name => !settings[name]);
+    if (missingNames.length === APPLE_SETTING_NAMES.length) return;
+    for (const name of missingNames) {
+      context.addIssue({
+        code: 'custom',
+        path: [name],
+        message: 'Required when any APPLE_ setting is set',
+      });
+    }
   });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,21 +1,26 @@
 import {ApiError} from '@aotoji/books/api/errors';
 import type {Request} from 'express';
-import {hash, randomBytes} from 'node:crypto';
 import type {BackendContext} from '../context';
+import type {Queryable} from '../database/pool';
+import {createToken, hashToken} from './secrets';
 
-const TOKEN_BYTE_COUNT = 32;
+const IDLE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 /** last_used_at is rewritten at most this often, so that most requests only read. */
 const TOUCH_INTERVAL_MS = 60_000;
 
-function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+export function getBearerToken(request: Request): string {
+  return /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
+}
+
+function getIdleCutoff(now: Date): Date {
+  return new Date(now.getTime() - IDLE_LIFETIME_MS);
 }
 
 export async function createSession(
   {pool, getNow}: BackendContext,
   userId: string,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = createToken();
   await pool.query('INSERT INTO sessions (token_hash, user_id, last_used_at) VALUES ($1, $2, $3)', [
     hashToken(token),
     userId,
@@ -29,12 +34,11 @@ export async function authenticateRequest(
   {pool, getNow}: BackendContext,
   request: Request,
 ): Promise<string> {
-  const tokenHash = hashToken(/^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '');
+  const tokenHash = hashToken(getBearerToken(request));
   const now = getNow();
   const {rows} = await pool.query<{user_id: string; last_used_at: Date}>(
-    `SELECT user_id, last_used_at FROM sessions
-     WHERE token_hash = $1 AND last_used_at > $2::timestamptz - interval '30 days'`,
-    [tokenHash, now],
+    'SELECT user_id, last_used_at FROM sessions WHERE token_hash = $1 AND last_used_at > $2',
+    [tokenHash, getIdleCutoff(now)],
   );
   const [session] = rows;
   if (!session) throw new ApiError('unauthorized', 'Bearer token is missing, expired or revoked');
@@ -45,4 +49,23 @@ export async function authenticateRequest(
     ]);
   }
   return session.user_id;
+}
+
+export async function deleteSession(database: Queryable, token: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
+}
+
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
+  exceptToken = '',
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2', [
+    userId,
+    hashToken(exceptToken),
+  ]);
+}
+
+export async function deleteExpiredSessions({pool, getNow}: BackendContext): Promise<void> {
+  await pool.query('DELETE FROM sessions WHERE last_used_at <= $1', [getIdleCutoff(getNow())]);
 }

@@ -7,6 +7,7 @@ import {startServer} from '../../backend/http/server';
 import {createLogger} from '../../backend/logger';
 import {createSmtpMailer} from '../../backend/mail/mailer';
 import {createDocumentReader} from '../../backend/reader/createDocumentReader';
+import {startLocalStore} from '../store/startLocalStore';
 import {ensureDatabase} from './database';
 import {startInbox} from './inbox';
 
@@ -20,10 +21,12 @@ export async function startLocalBackend(
   await ensureDatabase(databaseUrl);
   await migrateDatabase(databaseUrl, logger);
   const inbox = await startInbox();
+  const store = await startLocalStore(() => context.getNow());
   const context: BackendContext = {
     pool: createPool(databaseUrl, logger),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Aotoji <no-reply@aotoji.test>'),
     reader: overrides.reader ?? createDocumentReader(),
+    stores: store.clients,
     logger,
     getNow: () => new Date(),
     secretKey: hash('sha256', 'aotoji local development', 'buffer'),
@@ -36,9 +39,10 @@ export async function startLocalBackend(
     databaseUrl,
     context,
     inbox,
+    store,
     async close() {
       await server.close();
-      await Promise.all([context.reader.close(), context.pool.end(), inbox.close()]);
+      await Promise.all([context.reader.close(), context.pool.end(), inbox.close(), store.close()]);
     },
   };
 }

@@ -1,9 +1,10 @@
 import {applyWrites, type RecordWrite} from '@aotoji/books/books';
 import {getJapanDate, getYear} from '@aotoji/books/dates';
 import {createYearSettings} from '@aotoji/books/years';
-import {insertUser} from '../../backend/auth/users';
+import {findUserByEmail, insertUser} from '../../backend/auth/users';
 import type {BackendContext} from '../../backend/context';
 import {saveFile} from '../../backend/evidence/fileStore';
+import {changePlan, setWebPlan} from '../../backend/plans/changePlan';
 import {seedBooks} from '../backend/seedBooks';
 import {buildBooksFromYearFile, type YearFileEntry} from '../books/yearFile';
 import {renderReceipt} from '../receipts/renderReceipt';
@@ -58,32 +59,40 @@ async function seedSampleYear(
   );
 }
 
+/** It has no next_read_at, because the local store forgets its subscriptions when it stops. */
+async function seedPremiumSubscription(
+  {pool, getNow}: BackendContext,
+  userId: string,
+): Promise<void> {
+  await changePlan(pool, userId, getNow(), transaction =>
+    transaction.query(
+      `INSERT INTO store_subscriptions (store, id, user_id, tier, expires_at, is_test)
+       VALUES ('apple', 'seeded', $1, 'premium', '2099-12-31', true)`,
+      [userId],
+    ),
+  );
+}
+
 /** Creates each test login that the database lacks, and leaves existing ones as they are. */
 export async function seedTestLogins(context: BackendContext): Promise<void> {
   const {pool, getNow} = context;
   const year = getYear(getJapanDate(getNow()));
 
-  async function createMissingUser(
-    email: string,
-    tier: string,
-    source: string,
-  ): Promise<string | null> {
-    const {rowCount} = await pool.query('SELECT FROM users WHERE email = $1', [email]);
-    if (rowCount !== 0) return null;
-    const userId = await insertUser(pool, email, TEST_LOGIN_PASSWORD);
-    await pool.query('UPDATE users SET plan_tier = $2, plan_source = $3 WHERE id = $1', [
-      userId,
-      tier,
-      source,
-    ]);
-    return userId;
+  async function createMissingUser(email: string): Promise<string | null> {
+    return (await findUserByEmail(pool, email))
+      ? null
+      : insertUser(pool, email, TEST_LOGIN_PASSWORD);
   }
 
-  await createMissingUser(TEST_LOGINS.free.email, 'free', 'none');
-  const premiumUserId = await createMissingUser(TEST_LOGINS.premium.email, 'premium', 'store');
-  if (premiumUserId) await seedSampleYear(context, premiumUserId, year - 1);
-  const webUserId = await createMissingUser(TEST_LOGINS.web.email, 'standard', 'web');
-  if (webUserId)
+  await createMissingUser(TEST_LOGINS.free.email);
+  const premiumUserId = await createMissingUser(TEST_LOGINS.premium.email);
+  if (premiumUserId) {
+    await seedPremiumSubscription(context, premiumUserId);
+    await seedSampleYear(context, premiumUserId, year - 1);
+  }
+  const webUserId = await createMissingUser(TEST_LOGINS.web.email);
+  if (webUserId) {
+    await setWebPlan(pool, webUserId, 'standard', getNow());
     await seedBooks(
       context,
       webUserId,
@@ -92,4 +101,5 @@ export async function seedTestLogins(context: BackendContext): Promise<void> {
         entries: [],
       }),
     );
+  }
 }

@@ -6,6 +6,7 @@ import {browserImages} from './browserImages';
 import {browserPickers} from './browserPickers';
 import {browserSecurity} from './browserSecurity';
 import {browserShare} from './browserShare';
+import {browserStoreCheckout} from './browserStoreCheckout';
 
 export const browserServices: Services = {
   apiBaseUrl: `${location.origin}/api`,
@@ -20,4 +21,5 @@ export const browserServices: Services = {
   ...browserSecurity,
   share: browserShare,
   DateInput: BrowserDateInput,
+  storeCheckout: browserStoreCheckout,
 };

@@ -33,13 +33,16 @@ function createSharedConfig(backend: LocalBackend): InlineConfig {
   };
 }
 
-/** The backend is proxied under /api, so it needs no CORS. */
+/** The backend and the local store's checkout are proxied, so they need no CORS. */
 function createListenOptions(backend: LocalBackend, port: number) {
   return {
     host: '127.0.0.1',
     port,
     strictPort: true,
-    proxy: {'/api/': {target: backend.url, rewrite: (path: string) => path.replace('/api', '')}},
+    proxy: {
+      '/api/': {target: backend.url, rewrite: (path: string) => path.replace('/api', '')},
+      '/checkout/': backend.store.url,
+    },
   };
 }
 

@@ -21,11 +21,16 @@ function SignInForm({onSignedIn}: {onSignedIn: (session: Session) => void}) {
       email,
       password,
     });
+    if ('mfaRequired' in session) return;
     await keychain.saveSecret(JSON.stringify(session), {requiresBiometrics: false});
     onSignedIn(session);
   });
   return (
-    <Screen footer={<Button label={t('auth.signIn')} onPress={signIn.run} className="flex-1" />}>
+    <Screen
+      footer={
+        <Button label={t('auth.modes.signIn.submit')} onPress={signIn.run} className="flex-1" />
+      }
+    >
       <TextField label={t('auth.email')} value={email} onChangeText={setEmail} />
       <TextField
         label={t('auth.password')}
@@ -44,7 +49,7 @@ export function AuthGate({children}: {children: ReactNode}) {
   const [session, setSession] = useState<Session | null>();
   useEffect(() => {
     void keychain
-      .readSecret({title: t('auth.signIn'), cancel: t('common.cancel')})
+      .readSecret({title: t('auth.modes.signIn.submit'), cancel: t('common.cancel')})
       .then(secret => setSession(secret ? sessionSchema.parse(JSON.parse(secret)) : null));
   }, [keychain, t]);
 

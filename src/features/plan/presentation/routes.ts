@@ -1,5 +1,7 @@
+import {PlanScreen} from './PlanScreen';
+
 export type PlanParamList = {
   Plan: undefined;
 };
 
-export const PLAN_SCREENS = {};
+export const PLAN_SCREENS = {Plan: PlanScreen};
