@@ -28,7 +28,7 @@ export const journal: typeof ja = {
     any: 'Any',
     noCounterparty: 'No counterparty',
     searchCounterparty: 'Search by name',
-    moreCounterparties: 'Search by name to find the others.',
+    moreChoices: 'Search to find the others.',
     linkedEntries: 'Related entries only',
     includesVoided: 'Show deleted entries',
     includesVoidedHint: 'They are left out of the total',

@@ -26,7 +26,7 @@ export const journal = {
     any: 'すべて',
     noCounterparty: '取引先なし',
     searchCounterparty: '取引先を探す',
-    moreCounterparties: 'ほかの取引先は、名前で探してください。',
+    moreChoices: 'ほかの候補は、ことばで探してください。',
     linkedEntries: '関係する仕訳のみ',
     includesVoided: '削除済みも表示',
     includesVoidedHint: '合計には含めません',

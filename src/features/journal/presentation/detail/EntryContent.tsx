@@ -88,9 +88,7 @@ export function EntryContent({entry, isEditable}: {entry: Entry; isEditable: boo
         />
       </ListCard>
       <EntryEvidence entry={entry} isEditable={isEditable} />
-      {isPosted(entry) && isTransactionEntry(entry) && (
-        <RelatedActions entry={entry} isEditable={isEditable} />
-      )}
+      {isPosted(entry) && isTransactionEntry(entry) && <RelatedActions entry={entry} />}
     </>
   );
 }

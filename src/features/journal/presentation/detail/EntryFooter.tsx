@@ -6,12 +6,16 @@ import {useMainNavigation} from '@/navigation/routes';
 import {useSelectYear, useUserRuntime} from '@/store/hooks';
 import {getYear} from '@aotoji/books/dates';
 import {isYearEndEntry} from '@aotoji/books/entries/entries';
-import type {Entry} from '@aotoji/books/records/entry';
+import type {Entry, EntrySource} from '@aotoji/books/records/entry';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useTranslation} from 'react-i18next';
 import {buildHistory, findStatusBeforeDeletion} from '../../domain/entryHistory';
 import {useUpdateEntry} from './useUpdateEntry';
+
+const YEAR_END_SCREENS: Partial<
+  Record<EntrySource, 'Apportionment' | 'FixedAssets' | 'Inventory'>
+> = {apportion: 'Apportionment', depreciation: 'FixedAssets', inventory: 'Inventory'};
 
 /** Edit and delete, or whichever single action applies to an entry that cannot be edited here. */
 export function EntryFooter({entry, isYearClosed}: {entry: Entry; isYearClosed: boolean}) {
@@ -24,7 +28,7 @@ export function EntryFooter({entry, isYearClosed}: {entry: Entry; isYearClosed: 
 
   const openYearEnd = useAction(async () => {
     if (entry.date) await selectYear(getYear(entry.date));
-    navigation.navigate('YearEnd');
+    navigation.navigate(isYearClosed ? 'YearEnd' : (YEAR_END_SCREENS[entry.source] ?? 'YearEnd'));
   });
 
   const deleteEntry = useAction(async () => {

@@ -1,6 +1,7 @@
 import {SearchField} from '@/components/form/SearchField';
 import {IconButton} from '@/components/ui/Button';
 import {Chip} from '@/components/ui/Chip';
+import {ChipScroller} from '@/components/ui/ChipScroller';
 import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks} from '@/store/hooks';
@@ -10,7 +11,7 @@ import {formatYen} from '@aotoji/books/yen';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {type JournalFilter, parseAmountRange} from '../../domain/journalFilter';
 import {FilterSheet, type FilterControl} from './FilterSheet';
 
@@ -60,8 +61,8 @@ export function FilterBar({filter, matchCount, onChange}: FilterControl) {
   const sheet = useSheet();
   const conditions = useConditions(filter);
   return (
-    <View className="gap-2">
-      <View className="flex-row items-center gap-2 px-5">
+    <View className="gap-2 px-5">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <SearchField
             placeholder={t('journal.filter.search')}
@@ -77,12 +78,7 @@ export function FilterBar({filter, matchCount, onChange}: FilterControl) {
         />
       </View>
       {conditions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-5"
-        >
+        <ChipScroller>
           {conditions.map(({label, reset}) => (
             <Chip
               key={Object.keys(reset).join()}
@@ -91,7 +87,7 @@ export function FilterBar({filter, matchCount, onChange}: FilterControl) {
               onPress={() => onChange({...filter, ...reset})}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
       {sheet.control.isOpen && (
         <FilterSheet

@@ -3,6 +3,7 @@ import {AmountField} from '@/components/form/AmountField';
 import {DateField} from '@/components/form/DateField';
 import {Button} from '@/components/ui/Button';
 import {Chip} from '@/components/ui/Chip';
+import {ChipScroller} from '@/components/ui/ChipScroller';
 import {SwitchRow} from '@/components/ui/ListRow';
 import {Sheet} from '@/components/ui/Sheet';
 import {useFormatters} from '@/i18n/useFormatters';
@@ -12,7 +13,7 @@ import {type DateRange, getMonthRange} from '@aotoji/books/dates';
 import {formatNumber} from '@aotoji/books/yen';
 import {Children, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {type JournalFilter, parseAmountRange} from '../../domain/journalFilter';
 import {CounterpartyFilterField} from './CounterpartyFilterField';
 
@@ -33,12 +34,7 @@ function MonthChips({
   const year = useSelectedYear();
   const ranges = Array.from({length: 12}, (_, index) => getMonthRange(year, index + 1));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-5"
-      contentContainerClassName="gap-2 px-5"
-    >
+    <ChipScroller>
       {ranges.map(range => (
         <Chip
           key={range.from}
@@ -47,7 +43,7 @@ function MonthChips({
           onPress={() => onSelect(range)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 

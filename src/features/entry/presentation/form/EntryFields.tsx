@@ -1,0 +1,84 @@
+import {EntryLinesCard} from '@/components/books/EntryLinesCard';
+import {Button} from '@/components/ui/Button';
+import {showToast} from '@/components/ui/Toast';
+import {useMainNavigation} from '@/navigation/routes';
+import {useBooks} from '@/store/hooks';
+import type {Entry} from '@aotoji/books/records/entry';
+import {toEntryLines} from '@aotoji/books/simpleEntry/buildLines';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {EntryForm} from '../../domain/entryForm';
+import {readTemplateContent} from '../../domain/transactionForm';
+import {findFirstError, validateEntryForm, validateTransactionForm} from '../../domain/validation';
+import {DateRow} from './DateRow';
+import {EvidenceField} from './EvidenceField';
+import type {FormControl} from './formControl';
+import {OpenInvoices} from './OpenInvoices';
+import {OutstandingBalance} from './OutstandingBalance';
+import {TransactionFields} from './TransactionFields';
+import {useValidatedForm} from './useValidatedForm';
+
+export function useEntryForm(createForm: () => EntryForm) {
+  const books = useBooks();
+  const state = useValidatedForm(createForm, form => validateEntryForm(books, form));
+  const control: FormControl = {
+    form: state.values.transaction,
+    errors: state.errors,
+    onChange: transaction => state.setValues(form => ({...form, transaction})),
+  };
+  return {...state, control};
+}
+
+interface EntryFieldsProps {
+  state: ReturnType<typeof useEntryForm>;
+  /** The entry being edited. Absent for a new one. */
+  original?: Entry;
+  /** Shown under the fields. */
+  notice?: ReactNode;
+}
+
+export function EntryFields({state, original, notice}: EntryFieldsProps) {
+  const {t} = useTranslation();
+  const navigation = useMainNavigation();
+  const {values, setValues, control} = state;
+  const {simple} = values.transaction;
+  const content = readTemplateContent(values.transaction);
+
+  function openTemplateForm() {
+    const message = findFirstError(validateTransactionForm(values.transaction, {isOptional: true}));
+    if (message) showToast({message, isError: true});
+    else navigation.push('TemplateForm', {content});
+  }
+
+  return (
+    <>
+      <TransactionFields
+        {...control}
+        autoFocus={simple.amountText === ''}
+        dateRow={
+          <DateRow date={values.date} onChange={date => setValues(form => ({...form, date}))} />
+        }
+      >
+        {!original && simple.type === 'collection' && <OpenInvoices {...control} />}
+        {!original && <OutstandingBalance accountId={simple.accountId} date={values.date} />}
+      </TransactionFields>
+      {notice}
+      <EvidenceField
+        savedEvidenceIds={original?.evidenceIds ?? []}
+        edits={values.evidenceEdits}
+        onUpdate={update =>
+          setValues(form => ({...form, evidenceEdits: update(form.evidenceEdits)}))
+        }
+      />
+      {!values.transaction.advancedLines && <EntryLinesCard lines={toEntryLines(content.lines)} />}
+      <Button
+        variant="text"
+        size="compact"
+        icon={Bookmark}
+        label={t('journal.actions.template')}
+        onPress={openTemplateForm}
+      />
+    </>
+  );
+}
