@@ -7,11 +7,11 @@ import {
   toEntryWrite,
   voidEntry,
 } from '../entries/entries';
+import {getEntryAmountYen} from '../entries/lines';
 import type {Template} from '../records/template';
 import type {Author} from '../revisions/revision';
 import {listYears} from '../years';
 import {toEntryLines} from './buildLines';
-import {areLinesEquivalent} from './parseLines';
 
 function getFareDescription(route: Template): string {
   return route.description || route.name;
@@ -52,15 +52,15 @@ export function voidFares(books: Books, batchId: string): RecordWrite[] {
 /** "sameRoute": the route is recorded that day. "otherFare": another cost of its account is. */
 export type FareMark = 'sameRoute' | 'otherFare';
 
-/** Keyed by date. An imported or typed entry with the route's lines counts as the route. */
+/** Keyed by date. An imported or typed entry of the same account and amount counts as the route. */
 export function findFareMarks(books: Books, route: Template): Map<string, FareMark> {
-  const routeLines = toEntryLines(route.lines);
-  const accountId = routeLines.find(line => line.side === 'debit')?.accountId;
+  const fareYen = getEntryAmountYen(route);
+  const accountId = route.lines.find(line => line.side === 'debit')?.accountId;
   const marks = new Map<string, FareMark>();
   const entries = listYears(books).flatMap(year => listPostedEntries(books, year));
   for (const {date, description, lines} of entries) {
     if (!lines.some(line => line.side === 'debit' && line.accountId === accountId)) continue;
-    if (description === getFareDescription(route) || areLinesEquivalent(lines, routeLines))
+    if (description === getFareDescription(route) || getEntryAmountYen({lines}) === fareYen)
       marks.set(date, 'sameRoute');
     else if (!marks.has(date)) marks.set(date, 'otherFare');
   }

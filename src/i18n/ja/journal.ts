@@ -42,7 +42,7 @@ export const journal = {
     source: '入力方法',
     withheld: '源泉徴収',
     clearFlags: '確認済みにする',
-    voided: 'この仕訳は削除済みです。集計には含まれません。',
+    voided: '削除済みです。集計には含まれません。',
     yearClosed: '{{year}}年は締め済みです。直すには、決算の画面で締めを解除してください。',
     missingTitle: 'この仕訳は帳簿にありません',
     missingMessage: '入力した内容は下の履歴で確かめられます。必要なら記帳し直してください。',

@@ -35,6 +35,13 @@ function clearTypedAdjustmentAmounts(simple: SimpleForm): SimpleForm {
   return {...simple, adjustments};
 }
 
+export function editAmount(form: TransactionForm, amountText: string): TransactionForm {
+  const simple = form.ownValues.simple.adjustments
+    ? form.simple
+    : clearTypedAdjustmentAmounts(form.simple);
+  return editSimpleForm({...form, simple}, {amountText});
+}
+
 /**
  * Sets the payee and fills in whatever the user has not set from that payee's last entry of the
  * same type. An unknown payee resets those fields, so a name matched halfway leaves no trace.
@@ -84,9 +91,7 @@ export function selectInvoice(
 ): TransactionForm {
   const filledForm = editPayee(
     books,
-    editSimpleForm(editDescription(form, description), {
-      amountText: toAmountText(invoice.remainingYen),
-    }),
+    editAmount(editDescription(form, description), toAmountText(invoice.remainingYen)),
     getCounterpartyName(books, invoice),
   );
   if (!invoice.entry || getWithheldYen(invoice.entry) === 0) return filledForm;

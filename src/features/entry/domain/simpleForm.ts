@@ -1,3 +1,4 @@
+import {isProfitAndLossAccount} from '@aotoji/books/accounts/accounts';
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {type Books, getAccount} from '@aotoji/books/books';
 import {LIMITS} from '@aotoji/books/limits';
@@ -12,6 +13,7 @@ import {
 } from '@aotoji/books/simpleEntry/buildLines';
 import {
   isMainAccount,
+  isPurchasedAsset,
   listPaymentAccountIds,
   TRANSACTION_RULES,
   type TransactionType,
@@ -55,6 +57,13 @@ export function toAccountFields(
   account: Account | undefined,
 ): Pick<AmountForm, 'accountId' | 'taxCategory'> {
   return {accountId: account?.id ?? null, taxCategory: account?.taxDefault ?? 'outside'};
+}
+
+/** False for accounts that consumption tax never applies to, such as cash. */
+export function hasTaxCategory(books: Books, {accountId, taxCategory}: AmountForm): boolean {
+  if (accountId === null) return false;
+  const account = getAccount(books, accountId);
+  return taxCategory !== 'outside' || isProfitAndLossAccount(account) || isPurchasedAsset(account);
 }
 
 export function createAdjustmentForm(books: Books, type: AdjustmentType): AdjustmentForm {

@@ -8,7 +8,7 @@ import {formatYen} from '@aotoji/books/yen';
 import {t} from 'i18next';
 import type {EntryForm} from './entryForm';
 import {computeDifferenceYen, isBlankLine, type LineForm} from './lineForms';
-import {computeFormRemainders, type SimpleForm} from './simpleForm';
+import {type AdjustmentForm, computeFormRemainders, type SimpleForm} from './simpleForm';
 import {isRouteForm, type TemplateForm} from './templateForm';
 import type {TransactionForm} from './transactionForm';
 
@@ -42,16 +42,27 @@ function validateRemainders(form: SimpleForm): string | null {
     : validateAmountText(String(paymentYen), {isOptional: true});
 }
 
+/** 0 is accepted but an empty field is not, so that a loan's interest cannot be overlooked. */
+function validateAdjustmentAmount(
+  {type, amountText, formula}: AdjustmentForm,
+  {isOptional}: ValidationOptions,
+): string | null {
+  if (formula) return null;
+  return amountText.trim() === '' && !isOptional
+    ? t('entry.validation.adjustmentRequired', {name: t(`entry.adjustments.${type}.name`)})
+    : validateAmountText(amountText, {isOptional: true});
+}
+
 function validateSimpleForm(form: SimpleForm, options: ValidationOptions): FormErrors {
   const errors: FormErrors = {
     amount: validateAmountText(form.amountText, options),
     account: validateAccount(form.accountId),
     payment: form.paymentAccountId === form.accountId ? t('entry.validation.sameAccount') : null,
   };
-  form.adjustments.forEach(({type, accountId, amountText, formula}, index) => {
-    if (ADJUSTMENT_RULES[type].isSelectableAccount)
-      errors[`account.${index}`] = validateAccount(accountId);
-    if (!formula) errors[`amount.${index}`] = validateAmountText(amountText, {isOptional: true});
+  form.adjustments.forEach((adjustment, index) => {
+    if (ADJUSTMENT_RULES[adjustment.type].isSelectableAccount)
+      errors[`account.${index}`] = validateAccount(adjustment.accountId);
+    errors[`amount.${index}`] = validateAdjustmentAmount(adjustment, options);
   });
   return {...errors, total: errors.amount ? null : validateRemainders(form)};
 }

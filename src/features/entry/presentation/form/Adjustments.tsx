@@ -1,7 +1,6 @@
 import {FieldError} from '@/components/form/FormField';
 import {IconButton} from '@/components/ui/Button';
 import {Chip, ChipRow} from '@/components/ui/Chip';
-import {ChipScroller} from '@/components/ui/ChipScroller';
 import {ChoiceSheet} from '@/components/ui/ChoiceSheet';
 import {Text} from '@/components/ui/Text';
 import {useSheet} from '@/hooks/useSheet';
@@ -18,6 +17,7 @@ import {
   type AdjustmentForm,
   createAdjustmentForm,
   getAdjustmentYen,
+  hasTaxCategory,
   listAddableAdjustments,
   toAmountText,
 } from '../../domain/simpleForm';
@@ -27,14 +27,21 @@ import {AccountRow, AmountRow, TaxCategoryRow} from './rows';
 
 const CHIP_COUNT = 2;
 
-function AdjustmentCard({form, errors, onChange, index}: FormControl & {index: number}) {
+function AdjustmentCard({
+  form,
+  errors,
+  onChange,
+  adjustment,
+}: FormControl & {adjustment: AdjustmentForm}) {
   const {t} = useTranslation();
+  const books = useBooks();
   const {adjustments} = form.simple;
-  const adjustment = adjustments[index];
-  if (!adjustment) return null;
+  const index = adjustments.indexOf(adjustment);
   const {type, formula} = adjustment;
   const {formulas, isSelectableAccount} = ADJUSTMENT_RULES[type];
   const name = t(`entry.adjustments.${type}.name`);
+  const overlapsPrivateShare =
+    type === 'reducedRate' && adjustments.some(other => other.type === 'privateShare');
   const amountText = formula
     ? toAmountText(getAdjustmentYen(form.simple, adjustment))
     : adjustment.amountText;
@@ -54,7 +61,11 @@ function AdjustmentCard({form, errors, onChange, index}: FormControl & {index: n
         <View className="flex-1 pt-3">
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="muted">
-            {t(`entry.adjustments.${type}.hint`)}
+            {t(
+              overlapsPrivateShare
+                ? 'entry.form.businessShareOnly'
+                : `entry.adjustments.${type}.hint`,
+            )}
           </Text>
         </View>
         <IconButton
@@ -73,18 +84,18 @@ function AdjustmentCard({form, errors, onChange, index}: FormControl & {index: n
           onChange={editAdjustment}
         />
       )}
-      <View className="flex-row flex-wrap gap-x-3">
-        <AmountRow
-          accessibilityLabel={name}
-          value={{...adjustment, amountText}}
-          error={errors[`amount.${index}`]}
-          onChange={fields => editAdjustment({...fields, formula: undefined})}
-        />
-        {type !== 'reducedRate' && <TaxCategoryRow value={adjustment} onChange={editAdjustment} />}
-      </View>
+      <AmountRow
+        accessibilityLabel={name}
+        value={{...adjustment, amountText}}
+        error={errors[`amount.${index}`]}
+        onChange={fields => editAdjustment({...fields, formula: undefined})}
+      />
+      {type !== 'reducedRate' && hasTaxCategory(books, adjustment) && (
+        <TaxCategoryRow value={adjustment} onChange={editAdjustment} />
+      )}
       {formulas && (
         <View className="pb-3">
-          <ChipScroller container="card">
+          <ChipRow>
             {formulas.map(option => (
               <Chip
                 key={formatFormula(option)}
@@ -93,7 +104,7 @@ function AdjustmentCard({form, errors, onChange, index}: FormControl & {index: n
                 onPress={() => editAdjustment({formula: option})}
               />
             ))}
-          </ChipScroller>
+          </ChipRow>
         </View>
       )}
     </View>
@@ -120,8 +131,8 @@ export function Adjustments(control: FormControl) {
 
   return (
     <>
-      {adjustments.map((_, index) => (
-        <AdjustmentCard key={index} index={index} {...control} />
+      {adjustments.map((adjustment, index) => (
+        <AdjustmentCard key={index} adjustment={adjustment} {...control} />
       ))}
       <FieldError error={errors.total} />
       {choices.length > 0 && (

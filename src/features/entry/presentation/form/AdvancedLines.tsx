@@ -4,6 +4,7 @@ import {HeroCard, HeroTiles} from '@/components/ui/HeroCard';
 import {SwitchRow} from '@/components/ui/ListRow';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {Text} from '@/components/ui/Text';
+import {useBooks} from '@/store/hooks';
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {LIMITS} from '@aotoji/books/limits';
 import type {Side} from '@aotoji/books/records/entry';
@@ -19,6 +20,7 @@ import {
   sumSideYen,
 } from '../../domain/lineForms';
 import {removeAt, updateAt} from '../../domain/listEdits';
+import {hasTaxCategory} from '../../domain/simpleForm';
 import type {FormErrors} from '../../domain/validation';
 import {AccountRow, AmountRow, TaxCategoryRow} from './rows';
 
@@ -32,6 +34,7 @@ interface AdvancedLinesProps {
 
 function LineEditor({line, lines, errors, onChange}: AdvancedLinesProps & {line: LineForm}) {
   const {t} = useTranslation();
+  const books = useBooks();
   const index = lines.indexOf(line);
   const position = lines.filter(({side}) => side === line.side).indexOf(line) + 1;
   const name = t('entry.advanced.lineName', {side: t(`common.${line.side}`), position});
@@ -50,15 +53,13 @@ function LineEditor({line, lines, errors, onChange}: AdvancedLinesProps & {line:
           onPress={() => onChange(removeAt(lines, index))}
         />
       </View>
-      <View className="flex-row flex-wrap gap-x-3">
-        <AmountRow
-          accessibilityLabel={t('entry.advanced.lineAmount', {name})}
-          value={line}
-          error={errors[`amount.${index}`]}
-          onChange={editLine}
-        />
-        <TaxCategoryRow value={line} onChange={editLine} />
-      </View>
+      <AmountRow
+        accessibilityLabel={t('entry.advanced.lineAmount', {name})}
+        value={line}
+        error={errors[`amount.${index}`]}
+        onChange={editLine}
+      />
+      {hasTaxCategory(books, line) && <TaxCategoryRow value={line} onChange={editLine} />}
       {line.side === 'debit' && line.accountId === ACCOUNT_ID.ownerDrawings && (
         <SwitchRow
           title={t('entry.advanced.isWithholding')}

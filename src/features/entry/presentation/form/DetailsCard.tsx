@@ -11,29 +11,24 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {editPayee} from '../../domain/prefill';
+import {hasTaxCategory} from '../../domain/simpleForm';
 import {editDescription, editSimpleForm} from '../../domain/transactionForm';
 import type {FormControl} from './formControl';
 import {ChoiceRow, TaxCategoryRow} from './rows';
 import {usePaymentOptions} from './usePaymentOptions';
 
-function PaymentAndTaxRow({form, errors, onChange}: FormControl) {
+function PaymentRow({form, errors, onChange}: FormControl) {
   const {t} = useTranslation();
   const {simple} = form;
   const labelKey = simple.type === 'moneyTransfer' ? simple.type : getMainSide(simple.type);
   return (
     <View className={errors.payment ? 'pb-2' : ''}>
-      <View className="flex-row flex-wrap gap-x-3">
-        <ChoiceRow
-          label={t(`entry.form.paymentLabels.${labelKey}`)}
-          choices={usePaymentOptions(simple)}
-          value={simple.paymentAccountId}
-          onSelect={paymentAccountId => onChange(editSimpleForm(form, {paymentAccountId}))}
-        />
-        <TaxCategoryRow
-          value={simple}
-          onChange={fields => onChange(editSimpleForm(form, fields))}
-        />
-      </View>
+      <ChoiceRow
+        label={t(`entry.form.paymentLabels.${labelKey}`)}
+        choices={usePaymentOptions(simple)}
+        value={simple.paymentAccountId}
+        onSelect={paymentAccountId => onChange(editSimpleForm(form, {paymentAccountId}))}
+      />
       <FieldError error={errors.payment} />
     </View>
   );
@@ -78,10 +73,17 @@ function PayeeRow({form, errors, onChange}: FormControl) {
 
 export function DetailsCard({dateRow, ...control}: FormControl & {dateRow?: ReactNode}) {
   const {t} = useTranslation();
+  const books = useBooks();
   const {form, errors, onChange} = control;
   return (
     <ListCard>
-      {!form.advancedLines && <PaymentAndTaxRow {...control} />}
+      {!form.advancedLines && <PaymentRow {...control} />}
+      {!form.advancedLines && hasTaxCategory(books, form.simple) && (
+        <TaxCategoryRow
+          value={form.simple}
+          onChange={fields => onChange(editSimpleForm(form, fields))}
+        />
+      )}
       {dateRow}
       <PayeeRow {...control} />
       <FieldRow label={t('common.description')} error={errors.description}>

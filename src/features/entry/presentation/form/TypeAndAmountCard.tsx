@@ -1,5 +1,6 @@
 import {regroupAmountText} from '@/components/form/AmountField';
 import {BareInput} from '@/components/form/TextField';
+import {IconButton} from '@/components/ui/Button';
 import {ChoiceSheet} from '@/components/ui/ChoiceSheet';
 import {HeroTiles} from '@/components/ui/HeroCard';
 import {Icon} from '@/components/ui/Icon';
@@ -16,15 +17,18 @@ import {
 } from '@aotoji/books/simpleEntry/transactionTypes';
 import {formatYen} from '@aotoji/books/yen';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
-import {editTransactionType} from '../../domain/prefill';
+import {Pressable, type TextInput, View} from 'react-native';
+import {editAmount, editTransactionType} from '../../domain/prefill';
 import {computeFormRemainders, readAmountYen} from '../../domain/simpleForm';
-import {editSimpleForm} from '../../domain/transactionForm';
 import type {FormControl} from './formControl';
 
 /** These kinds have no usual type, so choosing one asks which. */
 const AMBIGUOUS_KINDS: readonly EntryKind[] = ['transfer', 'owner'];
+/** A longer amount does not fit beside the clear button on a narrow phone. */
+const MAX_CLEARABLE_LENGTH = '99,999,999'.length;
 
 export function TypeAndAmountCard({
   form,
@@ -36,10 +40,16 @@ export function TypeAndAmountCard({
   const colors = useColors();
   const books = useBooks();
   const typeSheet = useSheet();
+  const amountRef = useRef<TextInput>(null);
   const {type, amountText} = form.simple;
   const {kind} = TRANSACTION_RULES[type];
   const {paymentYen} = computeFormRemainders(form.simple);
   const paymentLabel = t(`entry.form.settledAmount.${getMainSide(type)}`);
+
+  function clearAmount() {
+    onChange(editAmount(form, ''));
+    amountRef.current?.focus();
+  }
 
   function selectKind(newKind: EntryKind) {
     const [defaultType] = listTransactionTypes(newKind);
@@ -71,6 +81,7 @@ export function TypeAndAmountCard({
             ¥
           </Text>
           <BareInput
+            ref={amountRef}
             aria-label={t('common.amount')}
             className="min-h-14 min-w-0 flex-1 p-0 font-strong text-[30px] text-on-primary outline-none"
             inputMode="numeric"
@@ -78,12 +89,12 @@ export function TypeAndAmountCard({
             placeholder="0"
             placeholderTextColor={colors['hero-label']}
             autoFocus={autoFocus}
-            selectTextOnFocus
             value={amountText}
-            onChangeText={text =>
-              onChange(editSimpleForm(form, {amountText: regroupAmountText(text)}))
-            }
+            onChangeText={text => onChange(editAmount(form, regroupAmountText(text)))}
           />
+          {amountText !== '' && amountText.length <= MAX_CLEARABLE_LENGTH && (
+            <IconButton variant="onDark" icon={X} label={t('common.clear')} onPress={clearAmount} />
+          )}
         </View>
         <Text
           role={errors.amount ? 'alert' : undefined}

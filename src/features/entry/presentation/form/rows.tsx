@@ -9,9 +9,7 @@ import {Text} from '@/components/ui/Text';
 import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks} from '@/store/hooks';
-import {isProfitAndLossAccount} from '@aotoji/books/accounts/accounts';
 import type {Account} from '@aotoji/books/records/account';
-import {isPurchasedAsset} from '@aotoji/books/simpleEntry/transactionTypes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {type AmountForm, toAccountFields} from '../../domain/simpleForm';
@@ -40,13 +38,9 @@ interface AmountFormRowProps {
   onChange: (fields: Partial<AmountForm>) => void;
 }
 
-/** Hidden for accounts that consumption tax never applies to, such as cash. */
-export function TaxCategoryRow({value: {accountId, taxCategory}, onChange}: AmountFormRowProps) {
+export function TaxCategoryRow({value: {taxCategory}, onChange}: AmountFormRowProps) {
   const {t} = useTranslation();
   const choices = useTaxCategoryChoices();
-  const account = useBooks().accounts.get(accountId ?? '');
-  const isTaxRelevant = account && (isProfitAndLossAccount(account) || isPurchasedAsset(account));
-  if (!isTaxRelevant && taxCategory === 'outside') return null;
   return (
     <ChoiceRow
       label={t('accounts.taxCategory')}
@@ -95,20 +89,17 @@ export function AmountRow({
 }: AmountFormRowProps & {accessibilityLabel: string}) {
   const {t} = useTranslation();
   return (
-    <View className="grow basis-44">
-      <FieldRow label={t('common.amount')} error={error}>
-        <Text variant="bodyStrong">¥</Text>
-        <BareInput
-          aria-label={accessibilityLabel}
-          variant="bodyStrong"
-          inputMode="numeric"
-          returnKeyType="done"
-          placeholder="0"
-          selectTextOnFocus
-          value={amountText}
-          onChangeText={text => onChange({amountText: regroupAmountText(text)})}
-        />
-      </FieldRow>
-    </View>
+    <FieldRow label={t('common.amount')} error={error}>
+      <Text variant="bodyStrong">¥</Text>
+      <BareInput
+        aria-label={accessibilityLabel}
+        variant="bodyStrong"
+        inputMode="numeric"
+        returnKeyType="done"
+        placeholder="0"
+        value={amountText}
+        onChangeText={text => onChange({amountText: regroupAmountText(text)})}
+      />
+    </FieldRow>
   );
 }

@@ -84,7 +84,7 @@ function Journal({initialFilter}: {initialFilter: JournalFilter}) {
       ) : (
         <>
           <View className="flex-row items-center pl-5 pr-2">
-            <Text testID="journal-summary" variant="label" color="label" className="flex-1">
+            <Text testID="journal-summary" variant="label" color="label" className="flex-1 py-2">
               {summary}
             </Text>
             <Button
