@@ -70,6 +70,12 @@ class InvoiceQueue {
   }
 }
 
+function sumReceivableYen({lines}: PostedEntry): number {
+  return sumYen(lines, line =>
+    line.accountId === ACCOUNT_ID.accountsReceivable ? getSignedYen(line) : 0,
+  );
+}
+
 /** Applies payments to invoices (消込). Post entries in journal order. */
 export class ReceivableLedger {
   private readonly opening: OpenInvoice;
@@ -88,10 +94,8 @@ export class ReceivableLedger {
     this.allInvoices.add(this.opening);
   }
 
-  postEntry(entry: PostedEntry): void {
-    const signedYen = sumYen(entry.lines, line =>
-      line.accountId === ACCOUNT_ID.accountsReceivable ? getSignedYen(line) : 0,
-    );
+  /** A positive signedYen is an invoice and a negative one a payment. Pass it to replay 買掛金. */
+  postEntry(entry: PostedEntry, signedYen = sumReceivableYen(entry)): void {
     if (signedYen > 0) this.addInvoice(entry, signedYen);
     if (signedYen < 0) this.applyPayment(entry, -signedYen);
   }

@@ -26,8 +26,11 @@ import {checkReceiptMismatch} from './unfinished/receiptMismatch';
 import {checkUnappliedChange} from './unfinished/unappliedChange';
 import {checkUnbalancedEntry} from './unfinished/unbalancedEntry';
 import {checkUnpostedDrafts} from './unfinished/unpostedDrafts';
+import {checkAssetLedger} from './yearEnd/assetLedger';
+import {checkDepreciationMethod} from './yearEnd/depreciationMethod';
+import {checkYearEndStep} from './yearEnd/yearEndStep';
 
-/** The keys are stored in resolutions. Never rename one. */
+/** In order of running. The keys are stored in resolutions, so never rename one. */
 export const CHECKS = {
   needsReview: checkNeedsReview,
   amountUnconfirmed: checkAmountUnconfirmed,
@@ -37,13 +40,13 @@ export const CHECKS = {
   unbalancedEntry: checkUnbalancedEntry,
   unappliedChange: checkUnappliedChange,
   receiptMismatch: checkReceiptMismatch,
+  paymentAsSale: checkPaymentAsSale,
+  nonBusinessIncome: checkNonBusinessIncome,
+  netOfWithholding: checkNetOfWithholding,
   negativeBalance: checkNegativeBalance,
   wrongSide: checkWrongSide,
   oldReceivable: checkOldReceivable,
   openSuspense: checkOpenSuspense,
-  paymentAsSale: checkPaymentAsSale,
-  netOfWithholding: checkNetOfWithholding,
-  nonBusinessIncome: checkNonBusinessIncome,
   privateExpense: checkPrivateExpense,
   loanPrincipal: checkLoanPrincipal,
   depositExpensed: checkDepositExpensed,
@@ -57,6 +60,9 @@ export const CHECKS = {
   wrongTaxCategory: checkWrongTaxCategory,
   oddTaxCategory: checkOddTaxCategory,
   salesThreshold: checkSalesThreshold,
+  yearEndStep: checkYearEndStep,
+  depreciationMethod: checkDepreciationMethod,
+  assetLedger: checkAssetLedger,
 };
 
 export type CheckId = keyof typeof CHECKS;
@@ -70,7 +76,7 @@ const NOT_AN_EXPENSE: readonly CheckId[] = [
   'cardBillExpensed',
 ];
 
-/** A finding is left out when these more specific checks name all of its entries. */
+/** A finding is left out when these earlier, more specific checks name all of its entries. */
 export const SUPERSEDING_CHECKS: Partial<Record<CheckId, readonly CheckId[]>> = {
   oldReceivable: ['paymentAsSale'],
   netOfWithholding: ['paymentAsSale', 'nonBusinessIncome'],

@@ -1,5 +1,8 @@
+import type {MethodProblem} from '../closing/methods';
+import type {PostingStep} from '../closing/plannedEntry';
 import type {Entry} from '../records/entry';
 import type {TaxCategory} from '../records/fields';
+import type {FixedAsset} from '../records/fixedAsset';
 import type {Fix} from './fixes';
 
 /** Selects the explanation that the user reads. A check has one cause or several. */
@@ -51,17 +54,24 @@ export type Cause =
   | 'untaxedItem'
   | 'standardRateItem'
   | 'oddTaxCategory'
-  | 'salesThreshold';
+  | 'salesThreshold'
+  | 'stepMissing'
+  | 'stepOutOfDate'
+  | 'manualDepreciation'
+  | 'methodNotAllowed'
+  | 'ledgerDifference';
 
 /** Values that a cause's explanation mentions, beyond the finding's own date, account and yen. */
 interface FindingDetails {
   payee?: string;
-  count?: number;
   actualYen?: number;
   expectedYen?: number;
   expectedAccountId?: string;
   actualTaxCategory?: TaxCategory;
   expectedTaxCategory?: TaxCategory;
+  step?: PostingStep;
+  asset?: FixedAsset;
+  methodProblem?: MethodProblem;
 }
 
 export interface Finding {

@@ -1,5 +1,5 @@
 import {computeProfitYen, sumEntries} from '../balances';
-import {applyWrites, type Books, type RecordWrite} from '../books';
+import {type Books, type RecordWrite} from '../books';
 import {isPosted, voidEntry} from '../entries/entries';
 import type {Entry} from '../records/entry';
 import {hasSameContent} from '../revisions/conflicts';
@@ -18,12 +18,8 @@ export function listEntryEdits(books: Books, writes: readonly RecordWrite[]): En
 
 export function computeProfitChangeYen(books: Books, writes: readonly RecordWrite[]): number {
   const edits = listEntryEdits(books, writes);
-  const booksWithAccounts = applyWrites(
-    books,
-    writes.filter(write => write.collection === 'accounts'),
-  );
   const sumProfitYen = (entries: Entry[]) =>
-    computeProfitYen(booksWithAccounts, sumEntries(entries.filter(isPosted)));
+    computeProfitYen(books, sumEntries(entries.filter(isPosted)));
   return (
     sumProfitYen(edits.map(edit => edit.after)) -
     sumProfitYen(edits.flatMap(edit => edit.before ?? []))

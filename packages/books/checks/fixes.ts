@@ -1,6 +1,8 @@
 import {isProfitAndLossAccount} from '../accounts/accounts';
 import {ACCOUNT_ID} from '../accounts/defaultChart';
 import {type Books, getAccount, getRecord, type RecordWrite} from '../books';
+import type {PostingStep} from '../closing/plannedEntry';
+import {postStep} from '../closing/steps';
 import {mergeDuplicates} from '../duplicates/mergeDuplicates';
 import {toEntryWrite} from '../entries/entries';
 import {createLine, getEntryAmountYen} from '../entries/lines';
@@ -38,6 +40,7 @@ export type Fix =
   | {kind: 'payPrivately'; entries: readonly Entry[]; cashAccountId: string}
   /** amountYen is absent where the entry has too many lines for one amount to determine them. */
   | {kind: 'addEntry'; entry: Entry; date: string; amountYen?: number | null}
+  | {kind: 'postStep'; year: number; step: PostingStep}
   | {kind: 'reapplyChange'; writes: readonly RecordWrite[]};
 
 type FixOf<Kind extends Fix['kind']> = Extract<Fix, {kind: Kind}>;
@@ -129,7 +132,7 @@ function payPrivately(books: Books, entry: Entry, cashAccountId: string): Entry 
 
 function buildFixedEntries(
   books: Books,
-  fix: Exclude<Fix, {kind: 'reapplyChange'}>,
+  fix: Exclude<Fix, {kind: 'postStep' | 'reapplyChange'}>,
   now: string,
 ): Entry[] {
   switch (fix.kind) {
@@ -165,6 +168,7 @@ function buildFixedEntries(
 /** The writes of one change. Empty while the fix lacks a value or its amountYen is out of range. */
 export function buildFixWrites(books: Books, fix: Fix, now: string): readonly RecordWrite[] {
   if (fix.kind === 'reapplyChange') return fix.writes;
+  if (fix.kind === 'postStep') return postStep(books, fix.year, fix.step, now);
   if ('amountYen' in fix && typeof fix.amountYen === 'number') {
     const {minYen, maxYen} = getAmountRange(fix);
     if (fix.amountYen < minYen || fix.amountYen > maxYen) return [];

@@ -1,4 +1,5 @@
 import type {CheckResolution} from '../records/checkResolution';
+import {compareText} from '../text';
 import {sumYen} from '../yen';
 import {CHECK_IDS, type CheckId, CHECKS, SUPERSEDING_CHECKS} from './catalog';
 import type {Finding} from './finding';
@@ -26,6 +27,7 @@ export interface CheckReport {
   input: CheckInput;
   /** Non-empty groups. They and their findings list certain errors first, then by yen at stake. */
   groups: FindingGroup[];
+  /** Newest first. */
   resolved: ResolvedFinding[];
   openCount: number;
   errorCount: number;
@@ -70,6 +72,9 @@ export function* runChecksInSteps(input: CheckInput): Generator<void, CheckRepor
     yield;
   }
   report.groups.sort(compareUrgency);
+  report.resolved.sort((left, right) =>
+    compareText(right.resolution.resolvedAt, left.resolution.resolvedAt),
+  );
   return report;
 }
 

@@ -63,7 +63,7 @@ function getRoutineKey(entry: Entry): string {
 export class DuplicateIndex {
   private readonly datedEntries: DatedEntry[];
   private readonly entriesByAmount: Map<number, DatedEntry[]>;
-  private readonly entriesByHash = new Map<string, Entry[]>();
+  private readonly entriesByOrigin = new Map<string, Entry[]>();
   private readonly statementHashes = new Set<string | undefined>();
   private entriesByRoutineKey: Map<string, DatedEntry[]> | undefined;
 
@@ -77,9 +77,9 @@ export class DuplicateIndex {
     }
     for (const {entry} of listDraftProposals(books)) entries.push(entry);
     for (const entry of entries) {
-      for (const hash of this.listDocumentHashes(entry)) {
-        const holders = this.entriesByHash.get(hash);
-        if (!holders) this.entriesByHash.set(hash, [entry]);
+      for (const key of this.listOriginKeys(entry)) {
+        const holders = this.entriesByOrigin.get(key);
+        if (!holders) this.entriesByOrigin.set(key, [entry]);
         else if (holders.length < MAX_ALIKE_ENTRIES) holders.push(entry);
       }
     }
@@ -98,11 +98,11 @@ export class DuplicateIndex {
     return hashes;
   }
 
-  /** Other entries that hold one of the candidate's documents. */
-  listDocumentHolders(candidate: Entry): Entry[] {
+  /** Other entries made from one of the candidate's documents, or from its statement row. */
+  listSameOriginEntries(candidate: Entry): Entry[] {
     const holders: Entry[] = [];
-    for (const hash of this.listDocumentHashes(candidate)) {
-      for (const entry of this.entriesByHash.get(hash) ?? [])
+    for (const key of this.listOriginKeys(candidate)) {
+      for (const entry of this.entriesByOrigin.get(key) ?? [])
         if (entry.id !== candidate.id && !holders.includes(entry)) holders.push(entry);
     }
     return holders;
@@ -132,6 +132,12 @@ export class DuplicateIndex {
     this.entriesByRoutineKey ??= groupBy(this.datedEntries, getRoutineKey);
     const payeeEntries = this.entriesByRoutineKey.get(getRoutineKey(entry)) ?? [];
     return describeRoutine(groupBySource(payeeEntries).get(entry.source) ?? []);
+  }
+
+  private listOriginKeys(entry: Entry): string[] {
+    const keys = this.listDocumentHashes(entry);
+    if (entry.importRowKey) keys.push(entry.importRowKey);
+    return keys;
   }
 
   private listIndexedNeighbors(

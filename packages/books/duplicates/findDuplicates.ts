@@ -89,7 +89,7 @@ function describesSameTransaction(books: Books, left: Entry, right: Entry): bool
 export function findDuplicates(books: Books, candidate: Entry): Entry[] {
   if (!isTransactionEntry(candidate)) return [];
   const index = getIndex(books);
-  const duplicates = index.listDocumentHolders(candidate);
+  const duplicates = index.listSameOriginEntries(candidate);
   if (!isDated(candidate)) return duplicates;
   for (const saved of index.listNeighbors(candidate)) {
     if (

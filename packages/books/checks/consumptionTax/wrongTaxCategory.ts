@@ -46,6 +46,7 @@ const OUTSIDE_INCOME = compileKeywords(
   `補助金 助成金 給付金 支援金 協力金 保険金 賠償金 ホジョキン ジョセイキン`,
 );
 const PAID_SERVICE = compileKeywords(`報酬 代行 申請 相談 作成 サポート 車検`);
+const COMMUTING_ALLOWANCE = /^[^給]*(?:通勤|交通費)/;
 const HOME = compileKeywords(`自宅 住居 居住 社宅`);
 const PARKING = compileKeywords(`駐車 ガレージ 倉庫`);
 const STANDARD_RATE_GOODS = compileKeywords(String.raw`
@@ -84,7 +85,7 @@ function findExpectedCategory(books: Books, transaction: Transaction, line: Entr
   // A commuting allowance is the one taxable part of wages.
   if (
     account.id === ACCOUNT_ID.wages &&
-    (!isMainLine || /^[^給]*(?:通勤|交通費)/.test(transaction.searchText))
+    (!isMainLine || COMMUTING_ALLOWANCE.test(transaction.searchText))
   )
     return undefined;
   const category = findCategoryByAccount(account, line);

@@ -1,12 +1,12 @@
 import {ACCOUNT_ID} from '../../accounts/defaultChart';
 import {type Books, getAccount} from '../../books';
+import {MIN_ASSET_COST_YEN} from '../../closing/methods';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
 import {isSameAccountAndSide} from '../fixes';
 import {compileKeywords} from '../keywords';
 import {type CheckInput, type Expense, listExpenses} from '../transactions';
 
-const MIN_ASSET_COST_YEN = 100_000;
 /** Matches the built-in 消耗品費 and 雑費, and accounts that users add for the same purpose. */
 const SUPPLIES_ACCOUNT_NAME = /消耗|雑費|備品|事務用品|工具|器具|機材/;
 const SUPPLIES_ACCOUNT_IDS: readonly string[] = [ACCOUNT_ID.supplies, ACCOUNT_ID.miscellaneous];
