@@ -1,5 +1,19 @@
-import type {Route} from '../http/route';
+import {importEndpoint, readDocumentEndpoint} from '@aotoji/books/api/imports';
+import type {BackendContext} from '../context';
+import {readFile} from '../evidence/fileStore';
+import {defineRoute, type Route} from '../http/route';
+import {parseDocument} from './parseDocument';
+import {saveImport} from './saveImport';
 
-export function createImportRoutes(): Route[] {
-  return [];
+export function createImportRoutes(context: BackendContext): Route[] {
+  return [
+    defineRoute(readDocumentEndpoint, async ({input, userId, response}) => {
+      // OCR of the remaining pages stops when the caller cancels.
+      const controller = new AbortController();
+      response.once('close', () => controller.abort());
+      const file = await readFile(context.pool, userId, input.fileKey);
+      return parseDocument(await context.reader.readPages(file, controller.signal), file.mime);
+    }),
+    defineRoute(importEndpoint, ({input, userId}) => saveImport(context, userId, input)),
+  ];
 }

@@ -1,0 +1,248 @@
+import {buildBooks, formatLines} from '../../../test/support/books';
+import {readCsv, readFixture} from '../../../test/support/statements';
+import {applyWrites} from '../books';
+import {proposeEntry} from '../drafts/proposal';
+import {confirmDrafts, isReadyToConfirm, listDraftReviews} from '../drafts/review';
+import {toEntryWrite, voidEntry} from '../entries/entries';
+import {createImportDraft, deriveRowKey, getRowFingerprint} from './importDraft';
+import {applyQuota, previewRows} from './preview';
+
+const HEADER = '日付,内容,出金,入金';
+const BANK = 'ordinaryDeposit';
+const CARD = 'otherPayables';
+const PREPAID = 'prepayments';
+
+/** `content` is a fixture's name or the lines below HEADER. */
+function previewFile(books, accountId, content) {
+  const statement = readCsv(Array.isArray(content) ? [HEADER, ...content] : readFixture(content));
+  const {issuer} = statement.layout;
+  const id = `batch${books.importBatches.size}`;
+  const format = issuer?.format ?? 'csv';
+  const source = {
+    requestId: id,
+    accountId,
+    batchId: id,
+    evidenceId: id,
+    createdAt: '2027-01-08T01:00:00.000Z',
+    format,
+    issuerKind: issuer?.accountKind ?? null,
+  };
+  const rows = [...previewRows(books, statement.rows, source)];
+  const drafts = rows.map(({importRow}) =>
+    createImportDraft(
+      importRow,
+      deriveRowKey(accountId, getRowFingerprint(importRow), importRow.occurrenceIndex),
+      source,
+    ),
+  );
+  return {
+    rows,
+    exclusions: rows.map(row => row.exclusionReason),
+    entries: drafts.map(draft => formatLines(books, proposeEntry(books, draft).entry.lines)),
+    savedBooks: applyWrites(books, [
+      {collection: 'importBatches', record: {id, accountId, format}},
+      ...drafts.map(toEntryWrite),
+    ]),
+  };
+}
+
+test.each([
+  [BANK, 'ＡＴＭ　セブン銀行,20000,', '現金 20000 / 普通預金 20000'],
+  [BANK, 'カ－ド セブンギンコウ,20000,', '現金 20000 / 普通預金 20000'],
+  [BANK, 'カード,,10000', '普通預金 10000 / 現金 10000'],
+  [BANK, 'ＡＴＭ手数料,110,', '支払手数料 110 / 普通預金 110'],
+  [BANK, 'ｻﾝﾌﾟﾙｶ-ﾄﾞ (ｶ,47720,', '未払金 47720 / 普通預金 47720'],
+  [BANK, 'ラクテンカ－ト゛サ－ヒ゛ス,46502,', '未払金 46502 / 普通預金 46502'],
+  [BANK, '利息,,57', '普通預金 57 / 事業主借 57'],
+  [BANK, '国税,8,', '事業主貸 8 / 普通預金 8'],
+  [BANK, '振込 カ）ミホン,,33000', '普通預金 33000 / 売上高 33000'],
+  [CARD, '新宿駅　オートチャージ,3000,', '前払金 3000 / 未払金 3000'],
+  [CARD, 'モバイルＳｕｉｃａ（Ａｐｐｌｅ）,3000,', '前払金 3000 / 未払金 3000'],
+  [CARD, '航空券 燃油サーチャージ,3000,', '旅費交通費 3000 / 未払金 3000'],
+  [CARD, 'みなと書店,,2200', '未払金 2200 / 新聞図書費 2200'],
+  [PREPAID, '現金チャージ,,1000', '前払金 1000 / 現金 1000'],
+  [PREPAID, '口座出金,5000,', '普通預金 5000 / 前払金 5000'],
+  ['cash', '売上 返金,,△2000', '売上高 2000 / 現金 2000'],
+  ['ownerContributions', 'タクシー,900,', '旅費交通費 900 / 事業主借 900'],
+])('on %s, "%s" becomes %s', (accountId, row, expected) => {
+  expect(previewFile(buildBooks(), accountId, [`2026/3/2,${row}`]).entries).toEqual([expected]);
+});
+
+test('a bank transfer made by card is neither a withdrawal nor a card settlement', () => {
+  expect(
+    previewFile(buildBooks(), BANK, ['2026/3/2,カード振込 ｻﾝﾌﾟﾙｲﾝｻﾂ,25000,']).rows[0].category,
+  ).toBe('ordinary');
+});
+
+test('tolls become travel', () => {
+  expect(previewFile(buildBooks(), CARD, 'etc-13col.csv').entries[0]).toBe(
+    '旅費交通費 1060 / 未払金 1060',
+  );
+});
+
+test('shopping with a transit card needs review', () => {
+  const {rows} = previewFile(buildBooks(), PREPAID, 'sfcard-viewer.csv');
+  expect(
+    rows
+      .filter(row => row.importRow.flags.includes('needsReview'))
+      .map(row => row.importRow.description),
+  ).toEqual(['物販']);
+});
+
+test('a PayPay payment by credit card leaves the prepaid balance alone', () => {
+  expect(previewFile(buildBooks(), PREPAID, 'paypay.csv').entries).toContain(
+    '旅費交通費 1200 / 未払金 1200',
+  );
+});
+
+test('a shop gets the account chosen for it before', () => {
+  const books = buildBooks(['2026-01-10 カクウ商会 | 広告宣伝費 900 / 現金 900']);
+  expect(previewFile(books, CARD, ['2026/3/2,ｶｸｳ商会,1500,']).entries).toEqual([
+    '広告宣伝費 1500 / 未払金 1500',
+  ]);
+});
+
+describe('a deposit', () => {
+  const books = buildBooks(['2026-02-28 ロゴ制作 | 売掛金 110,000 / 売上高 110,000']);
+
+  test('settles an open invoice once', () => {
+    expect(
+      previewFile(books, BANK, ['2026/3/31,振込 ミホン,,110000', '2026/3/31,振込 カクウ,,110000'])
+        .entries,
+    ).toEqual(['普通預金 110000 / 売掛金 110000', '普通預金 110000 / 売上高 110000']);
+  });
+
+  test('settles an invoice net of withholding and a bank fee', () => {
+    expect(previewFile(books, BANK, ['2026/3/31,振込 ミホン,,99350']).entries).toEqual([
+      '普通預金 99350 + 事業主貸 10210 + 支払手数料 440 / 売掛金 110000',
+    ]);
+  });
+
+  test('does not settle an invoice that a draft already settles', () => {
+    const {savedBooks} = previewFile(books, BANK, ['2026/3/31,振込 ミホン,,110000']);
+    expect(previewFile(savedBooks, BANK, ['2026/4/30,振込 ミホン,,110000']).rows[0].category).toBe(
+      'ordinary',
+    );
+  });
+
+  test('settles its own month’s invoice in a file that lists the newest row first', () => {
+    const monthlyBooks = buildBooks([
+      '2026-01-31 保守 | 売掛金 55,000 / 売上高 55,000',
+      '2026-02-28 保守 | 売掛金 55,000 / 売上高 55,000',
+    ]);
+    const {rows} = previewFile(monthlyBooks, BANK, [
+      '2026/3/25,振込 ミホン,,55000',
+      '2026/2/25,振込 ミホン,,55000',
+    ]);
+    expect(rows.map(row => row.category)).toEqual(['settlement', 'settlement']);
+  });
+});
+
+test('two identical rows are two new drafts, neither flagged', () => {
+  const {exclusions, savedBooks} = previewFile(buildBooks(), 'cash', [
+    '2026/01/06,バス,210,',
+    '2026/01/06,バス,210,',
+  ]);
+  expect(exclusions).toEqual([null, null]);
+  expect(listDraftReviews(savedBooks).filter(isReadyToConfirm)).toHaveLength(2);
+});
+
+describe('importing again', () => {
+  const PARKING_LINES = ['02', '08', '11'].map(day => `2026-02-${day},駐車場,600,`);
+  const {savedBooks} = previewFile(buildBooks(), CARD, PARKING_LINES);
+
+  test.each([
+    ['drafts', []],
+    ['posted', confirmDrafts(savedBooks, listDraftReviews(savedBooks))],
+    ['discarded', listDraftReviews(savedBooks).map(({entry}) => voidEntry(entry))],
+  ])('recognizes every row while its entries are %s', (_, writes) => {
+    expect(previewFile(applyWrites(savedBooks, writes), CARD, PARKING_LINES).exclusions).toEqual(
+      Array(3).fill('imported'),
+    );
+  });
+
+  test('picks up a charge that was posted late', () => {
+    const lines = ['2026/7/30,書店,900,', '2026/7/31,文具,500,', '2026/8/1,喫茶,700,'];
+    const firstImport = previewFile(buildBooks(), CARD, [lines[0], lines[2]]);
+    expect(previewFile(firstImport.savedBooks, CARD, lines).exclusions).toEqual([
+      'imported',
+      null,
+      'imported',
+    ]);
+  });
+
+  test('keeps a repeated row out of bulk confirmation', () => {
+    const repeats = listDraftReviews(
+      previewFile(savedBooks, CARD, PARKING_LINES).savedBooks,
+    ).filter(({entry}) => !savedBooks.entries.has(entry.id));
+    expect(repeats.map(isReadyToConfirm)).toEqual([false, false, false]);
+  });
+
+  test('costs quota only for new rows', () => {
+    const {rows} = previewFile(savedBooks, CARD, [
+      ...PARKING_LINES,
+      '2026-03-01,文具,500,',
+      '2026-03-02,切手,110,',
+    ]);
+    expect(applyQuota(rows, 1)).toEqual({
+      quotaCost: 1,
+      processedRows: rows.slice(0, 4),
+      deferredRows: new Set([rows[4]]),
+    });
+  });
+});
+
+test('the row key stays the same between releases', () => {
+  const fingerprint = getRowFingerprint({
+    date: '2026-02-02',
+    direction: 'out',
+    amountYen: 600,
+    description: 'ﾊﾟｰｷﾝｸﾞ 本町',
+  });
+  expect(deriveRowKey(CARD, fingerprint, 0)).toBe('row:2185547257834d8de1d58a29');
+});
+
+describe('a movement on two statements', () => {
+  const cardImport = previewFile(buildBooks(), CARD, ['2026/3/2,モバイルSuica,3000,']);
+
+  test('is left out of the second, once for each entry', () => {
+    const {exclusions} = previewFile(cardImport.savedBooks, PREPAID, [
+      '2026/3/2,カードチャージ,,3000',
+      '2026/3/3,カードチャージ,,3000',
+    ]);
+    expect(exclusions).toEqual(['alreadyBooked', null]);
+  });
+
+  test('is not confused with the next top-up of the same card', () => {
+    expect(
+      previewFile(cardImport.savedBooks, CARD, ['2026/3/3,モバイルSuica,3000,']).exclusions,
+    ).toEqual([null]);
+  });
+
+  test('includes a withdrawal that was typed by hand', () => {
+    const books = buildBooks(['2026-03-01 つり銭 | 現金 20,000 / 普通預金 20,000']);
+    expect(previewFile(books, BANK, ['2026/3/2,ATM,20000,']).exclusions).toEqual(['alreadyBooked']);
+  });
+
+  test('includes a toll on the statement of the card that it is billed to', () => {
+    const {savedBooks} = previewFile(buildBooks(), CARD, 'etc-13col.csv');
+    expect(previewFile(savedBooks, CARD, ['2026/5/16,ＥＴＣカード売上,1350,']).exclusions).toEqual([
+      'alreadyBooked',
+    ]);
+  });
+});
+
+test('a transfer on a private statement is left out', () => {
+  expect(
+    previewFile(buildBooks(), 'ownerContributions', 'view-card.csv').exclusions.slice(0, 2),
+  ).toEqual(['privateTransfer', null]);
+});
+
+test('a row of a closed year is left out', () => {
+  const books = applyWrites(buildBooks(), [
+    {collection: 'yearClosings', record: {id: '2026', year: 2026, status: 'closed'}},
+  ]);
+  expect(
+    previewFile(books, CARD, ['2026/12/30,文具,500,', '2027/1/4,文具,700,']).exclusions,
+  ).toEqual(['yearClosed', null]);
+});
