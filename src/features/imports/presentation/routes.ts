@@ -1,5 +1,7 @@
+import {ImportScreen} from './ImportScreen';
+
 export type ImportParamList = {
   Import: undefined;
 };
 
-export const IMPORT_SCREENS = {};
+export const IMPORT_SCREENS = {Import: ImportScreen};
