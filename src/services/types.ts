@@ -1,4 +1,4 @@
-import type {PlanTier} from '@aotoji/books/api/plan';
+import type {PlanTier, StorePurchase} from '@aotoji/books/api/plan';
 import type {ComponentType, ReactNode} from 'react';
 
 /** A temporary file from the camera or a picker. */
@@ -111,12 +111,6 @@ export interface ShareService {
     orientation: 'portrait' | 'landscape';
   }): Promise<void>;
   copyText(text: string): Promise<void>;
-}
-
-export interface StorePurchase {
-  store: 'apple' | 'google';
-  /** Apple's transaction id or Google's purchase token. */
-  purchaseToken: string;
 }
 
 export interface StoreCheckoutService {

@@ -18,7 +18,7 @@ export function FieldRow({
   return (
     <View className={error ? 'pb-2' : ''}>
       <View className="min-h-12 flex-row items-center gap-2">
-        <Text variant="secondary" color="muted" className="min-w-12">
+        <Text variant="secondary" color="muted" className="min-w-12 shrink-0">
           {label}
         </Text>
         {children}
@@ -45,7 +45,7 @@ export function PickerRow({
       className="max-w-full grow active:opacity-60"
     >
       <FieldRow label={label}>
-        <Text variant="bodyStrong" className="shrink grow">
+        <Text variant="bodyStrong" className="shrink grow py-1.5">
           {value}
         </Text>
         <Icon icon={ChevronRight} color="muted" size={18} />
