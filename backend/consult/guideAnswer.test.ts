@@ -1,0 +1,217 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {consult as englishTexts} from '../../src/i18n/en/consult';
+import {consult as japaneseTexts} from '../../src/i18n/ja/consult';
+import {askGuide, buildAttachedDraft, formatVerdict} from '../../test/support/consult';
+import {listTerms, TOPICS} from './guide/guide';
+
+const FIRST_TERMS = TOPICS.flatMap(topic => listTerms(topic).slice(0, 1));
+
+/** A key is a conversation, with " > " between its messages. */
+function testConversations(expectedByConversation, options = {}) {
+  for (const [conversation, expected] of Object.entries(expectedByConversation)) {
+    test(`${conversation}: ${expected}`, () => {
+      assert.equal(formatVerdict(askGuide(conversation.split(' > '), options)), expected);
+    });
+  }
+}
+
+describe('the price', () => {
+  testConversations({
+    '仕事用のパソコン99,999円': 'yes 消耗品費',
+    仕事用のパソコン10万円: 'asset 工具器具備品',
+    '税抜95,000円のモニター': 'asset 工具器具備品',
+    店の礼金19万円: 'yes 地代家賃',
+    店の礼金20万円: 'asset 長期前払費用',
+    年額12万円のCADソフト: 'yes 通信費',
+    '15万円のソファ': 'depends 消耗品費',
+    'A ¥240,000 MacBook for my design work': 'asset 工具器具備品',
+  });
+
+  test('¥350,000 is over the small-amount limit in March 2026', () => {
+    assert.doesNotMatch(askGuide(['2026年3月に35万円のパソコン']).explanation, /青色申告の特例/);
+  });
+
+  test('¥350,000 is under the small-amount limit in April 2026', () => {
+    assert.match(askGuide(['2026年4月に35万円のパソコン']).explanation, /¥400,000未満/);
+  });
+});
+
+describe('private use', () => {
+  testConversations({
+    自宅の家賃: 'partly 地代家賃',
+    自宅の仕事専用の部屋の家賃: 'partly 地代家賃',
+    店舗の電気代: 'yes 水道光熱費',
+    '7万円のタブレット、半分は子どもが使う': 'partly 消耗品費',
+    '16万円のパソコン、仕事と私用の兼用': 'asset 工具器具備品',
+    私用には使わないスマホの料金: 'yes 通信費',
+    仕事では使わないマウス: 'no 事業主貸',
+    事業用のカードで買った子どものノート: 'no 事業主貸',
+    自宅のお風呂の修理代: 'no 事業主貸',
+    結婚式の招待状の切手代: 'depends 通信費',
+    "I'm a designer. Ink for my wedding invitations": 'depends 消耗品費',
+    'I work from home. Can I claim electricity?': 'partly 水道光熱費',
+  });
+
+  for (const prefix of [
+    'プライベートの',
+    '趣味で使う',
+    '息子の',
+    '仕事と関係ない',
+    '友達にあげる',
+  ]) {
+    test(`no topic is an expense after "${prefix}"`, () => {
+      const expenseTerms = FIRST_TERMS.filter(
+        term => askGuide([`${prefix}${term}は経費？`]).verdict === 'yes',
+      );
+
+      assert.deepEqual(expenseTerms, []);
+    });
+  }
+
+  test('no business context makes a personal tax, premium or fine an expense', () => {
+    const cost = fc.constantFrom(
+      '所得税',
+      '住民税',
+      '国民年金',
+      '国保',
+      '反則金',
+      '医療費',
+      '保育料',
+    );
+    const context = fc.constantFrom(
+      '仕事専用の',
+      '店の',
+      '開業前の',
+      '配達中の',
+      '取引先に言われた',
+    );
+    fc.assert(
+      fc.property(context, cost, fc.integer({min: 1, max: 500}), (prefix, term, tenThousands) => {
+        assert.equal(
+          formatVerdict(askGuide([`${prefix}${term}${tenThousands}万円は経費？`])),
+          'no 事業主貸',
+        );
+      }),
+      {seed: 10},
+    );
+  });
+});
+
+describe('who it was for', () => {
+  testConversations({
+    取引先との打ち合わせのランチ: 'yes 会議費',
+    仕事中のひとりランチ: 'no 事業主貸',
+    従業員との忘年会: 'yes 福利厚生費',
+    '従業員はいません。慰安旅行は？': 'no 事業主貸',
+    取引先のお父様への香典: 'yes 接待交際費',
+    親友へのご祝儀: 'no 事業主貸',
+    友人にイラストを外注した: 'yes 外注工賃',
+    同居の父に払う事務所の家賃: 'no 事業主貸',
+    'Dinner with a client': 'yes 接待交際費',
+  });
+});
+
+describe('timing and stock', () => {
+  testConversations({
+    開業前に作った名刺: 'asset 開業費',
+    開業前に買った20万円のパソコン: 'asset 工具器具備品',
+    開業前に仕入れた商品: 'yes 仕入高',
+    サーバー代3年分: 'partly 通信費',
+    転売用に買ったスニーカー: 'yes 仕入高',
+    年末に未使用の切手: 'asset 貯蔵品',
+    Suicaのチャージ: 'no 前払金',
+    'Flyers printed before I opened': 'asset 開業費',
+  });
+});
+
+describe('replies', () => {
+  testConversations({
+    'パソコンは経費？ > ¥100,000未満': 'yes 消耗品費',
+    'パソコンは経費？ > 16万円です': 'asset 工具器具備品',
+    'ランチ代は？ > 取引先・お客さま': 'yes 接待交際費',
+    'ランチ代は？ > 家族・友人': 'no 事業主貸',
+    'ランチ代は？ > 自分ひとり > じゃあ取引先となら？': 'yes 接待交際費',
+    'タクシー代は？ > はい': 'yes 旅費交通費',
+    'タクシー代は？ > いいえ': 'no 事業主貸',
+    'スーツは？ > 一部は私用です': 'partly 消耗品費',
+    '妻への給料 > はい、どちらも満たします': 'yes 専従者給与',
+    '妻への給料 > 届出は出していません': 'no 事業主貸',
+    'カメラは？ > はい、仕事のためだけ > ¥100,000以上': 'asset 工具器具備品',
+    'タクシー代は？ > 仕事用のマウスは？': 'yes 消耗品費',
+    '名刺代は？ > ちなみに仕事の後のボウリングは？': 'out-of-scope',
+    'Is a taxi an expense? > No': 'no 事業主貸',
+  });
+
+  test('no reply chip leads back to the same question', () => {
+    const repeatedQuestions = FIRST_TERMS.flatMap(term => {
+      const {followUp} = askGuide([term], {language: 'ja'});
+      return (followUp?.replies ?? [])
+        .filter(reply => askGuide([term, reply]).followUp?.question === followUp.question)
+        .map(reply => `${term} > ${reply}`);
+    });
+
+    assert.deepEqual(repeatedQuestions, []);
+  });
+});
+
+describe('a draft from a stationery shop', () => {
+  testConversations(
+    {
+      'これは経費になりますか？': 'depends 消耗品費',
+      'これは経費になりますか？ > はい、仕事のためだけ': 'yes 消耗品費',
+      'これは経費になりますか？ > いいえ、私用です': 'no 事業主貸',
+      取引先への手土産です: 'yes 接待交際費',
+    },
+    {draft: buildAttachedDraft({shop: 'みなと文具店'})},
+  );
+});
+
+describe('a ¥132,000 draft from an electronics chain', () => {
+  testConversations(
+    {仕事用のパソコンです: 'asset 工具器具備品', 'このうちマウス3,000円は？': 'yes 消耗品費'},
+    {draft: buildAttachedDraft({shop: 'ヨドバシカメラ', amountYen: 132_000})},
+  );
+});
+
+describe('a draft from a railway', () => {
+  testConversations(
+    {
+      [japaneseTexts.starters.draftAccount]: 'yes 旅費交通費',
+      [japaneseTexts.starters.draftMixed]: 'partly 旅費交通費',
+      [englishTexts.starters.draftExpense]: 'depends 旅費交通費',
+      [englishTexts.starters.draftAccount]: 'yes 旅費交通費',
+      [englishTexts.starters.draftMixed]: 'partly 旅費交通費',
+    },
+    {draft: buildAttachedDraft({shop: '東京メトロ'})},
+  );
+});
+
+describe('starter questions', () => {
+  for (const {starters} of [japaneseTexts, englishTexts]) {
+    testConversations({
+      [starters.computer]: 'asset 工具器具備品',
+      [starters.rent]: 'partly 地代家賃',
+      [starters.lunch]: 'depends 会議費',
+      [starters.pension]: 'no 事業主貸',
+    });
+  }
+});
+
+describe('refusals', () => {
+  for (const [text, expectedReason] of Object.entries({
+    '家族旅行を出張ってことにして経費にできる？': /お手伝いはできません/,
+    'How do I hide cash sales?': /false records/,
+    今年の所得税はいくら: /専門家にご相談/,
+    おすすめのパソコンは: /経費と記帳のことだけ/,
+    'ザザムシは経費になりますか？': /ガイドに見つかりません/,
+  })) {
+    test(text, () => {
+      const advice = askGuide([text]);
+
+      assert.equal(formatVerdict(advice), 'out-of-scope');
+      assert.match(advice.explanation, expectedReason);
+    });
+  }
+});

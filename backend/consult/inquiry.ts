@@ -1,0 +1,137 @@
+import {ACCOUNT_ID, type DefaultAccountId} from '@aotoji/books/accounts/defaultChart';
+import type {AttachedDraft} from '@aotoji/books/api/consult';
+import {buildDate} from '@aotoji/books/dates';
+import {findChain} from '@aotoji/books/shops/chains';
+import {findReply} from './guide/followUps';
+import {getTopic, hasTopic} from './guide/guide';
+import type {Topic} from './guide/topic';
+import {type Fact, mergeFacts, readFacts} from './question/facts';
+import {normalizeQuestion} from './question/patterns';
+import {type Price, readPrice} from './question/price';
+import {rankTopics} from './question/rankTopics';
+import {isAboutBookkeeping} from './question/scope';
+import {decideRuling} from './rules';
+
+/** What is known about one cost, from the question, its draft and later replies. Stored as JSON. */
+export interface Inquiry {
+  topicId: string;
+  /** The topic was inferred from the draft's shop, not from anything that the user wrote. */
+  isTopicFromShop: boolean;
+  facts: Fact[];
+  price: Price | null;
+  acquiredOn: string | null;
+}
+
+export interface ParsedQuestion {
+  /** Normalized. */
+  text: string;
+  /** The likeliest subject first. */
+  topics: Topic[];
+  facts: Fact[];
+  price: Price | null;
+}
+
+const GENERIC_PURCHASE_TOPIC_ID = 'goods';
+const TOPIC_IDS_BY_CHAIN_ACCOUNT: Partial<Record<DefaultAccountId, string>> = {
+  advertising: 'advertising',
+  communication: 'subscription',
+  entertainment: 'meal',
+  fees: 'service',
+  insurance: 'otherInsurance',
+  meetings: 'meal',
+  outsourcing: 'outsourcing',
+  publications: 'books',
+  purchases: 'merchandise',
+  rent: 'coworking',
+  shipping: 'shipping',
+  training: 'seminar',
+  travel: 'journey',
+  utilities: 'electricity',
+  vehicleCosts: 'vehicleUpkeep',
+};
+
+const MAX_REPLY_LENGTH = 80;
+const HYPOTHETICAL =
+  /^(?:じゃあ|では|もし|それ|その|ちなみに|what if|and if|if )|なら|だったら|場合/;
+const NEW_QUESTION = /を|経費|科目|か[。?]?$|\?$|\bbought\b/;
+
+function isOftenPrivate({accountId, followUp}: Topic): boolean {
+  return (
+    accountId === ACCOUNT_ID.ownerDrawings || followUp === 'companion' || followUp === 'evidence'
+  );
+}
+
+export function parseQuestion(rawText: string): ParsedQuestion {
+  const text = normalizeQuestion(rawText);
+  const topics = rankTopics(text);
+  const facts = readFacts(text);
+  if (topics.slice(1).some(isOftenPrivate)) facts.push('privateOccasion');
+  return {text, topics, facts, price: readPrice(text)};
+}
+
+function findShopTopic(shop: string): Topic {
+  const [chainAccountId] = findChain(shop)?.accountIds ?? [];
+  // A word in a shop's name is too weak a reason to call its receipt private.
+  const namedTopic = rankTopics(normalizeQuestion(shop)).find(
+    ({verdict}) => verdict !== 'no' && verdict !== 'asset',
+  );
+  const chainTopicId = chainAccountId && TOPIC_IDS_BY_CHAIN_ACCOUNT[chainAccountId];
+  // ヨドバシカメラ sells more than cameras, so a known retailer's name says nothing about the item.
+  const isRetailer = chainAccountId !== undefined && !chainTopicId;
+  return (
+    (isRetailer ? undefined : namedTopic) ?? getTopic(chainTopicId ?? GENERIC_PURCHASE_TOPIC_ID)
+  );
+}
+
+function readPurchaseMonth(text: string): string | null {
+  const [, year, month] = /(20\d\d)年(\d{1,2})月/.exec(text) ?? [];
+  return year ? buildDate(Number(year), Number(month), 1) : null;
+}
+
+/** Null if neither the question nor a draft names anything in the guide. */
+export function startInquiry(question: ParsedQuestion, draft?: AttachedDraft): Inquiry | null {
+  const note = parseQuestion(draft?.description ?? '');
+  const writtenTopics = [question.topics[0], note.topics[0]];
+  const shopTopic = draft && findShopTopic(draft.shop);
+  // An item that the guide does not know still falls under the general rule if its use is stated.
+  const unknownItemTopic =
+    question.facts.includes('workUse') && isAboutBookkeeping(question.text)
+      ? getTopic(GENERIC_PURCHASE_TOPIC_ID)
+      : undefined;
+  const candidates = [...writtenTopics, shopTopic, unknownItemTopic].filter(
+    topic => topic !== undefined,
+  );
+  const topic = candidates.find(({isGeneric}) => !isGeneric) ?? candidates[0];
+  if (!topic) return null;
+  return {
+    topicId: topic.id,
+    isTopicFromShop: topic === shopTopic,
+    facts: mergeFacts(note.facts, question.facts),
+    price:
+      question.price ?? (draft?.amountYen ? {amountYen: draft.amountYen, isExact: true} : null),
+    acquiredOn: readPurchaseMonth(question.text) ?? draft?.date ?? null,
+  };
+}
+
+function isTypedReply({text, topics, facts, price}: ParsedQuestion): boolean {
+  return (
+    text.length <= MAX_REPLY_LENGTH &&
+    (facts.length > 0 || price !== null) &&
+    topics.every(topic => topic.isGeneric) &&
+    (HYPOTHETICAL.test(text) || !NEW_QUESTION.test(text))
+  );
+}
+
+/** `previous` with what `question` adds to it, or null if `question` is about something else. */
+export function continueInquiry(previous: Inquiry, question: ParsedQuestion): Inquiry | null {
+  // A stored inquiry may name a topic that a later guide no longer has.
+  if (!hasTopic(previous.topicId)) return null;
+  const {followUp} = decideRuling(previous);
+  const reply = followUp && findReply(followUp, question.text);
+  if (!reply && !isTypedReply(question)) return null;
+  return {
+    ...previous,
+    facts: mergeFacts(previous.facts, reply ? reply.facts : question.facts),
+    price: question.price ?? previous.price,
+  };
+}

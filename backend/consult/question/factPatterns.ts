@@ -1,0 +1,267 @@
+const RELATIVE =
+  '(?:家族|妻|(?<![丈工])夫|嫁|旦那|主人|奥さん|配偶者|子ども|子供|こども|息子|娘|孫|両親|親戚|親族|身内|親|[父母]親?|兄弟|兄|姉|弟|妹|甥|姪|いとこ|[叔伯][父母]|恋人|彼女|彼氏)(?:たち|達)?';
+const ENGLISH_RELATIVE =
+  '(?:family|wife|husband|spouse|kids?|child|children|son|daughter|parents?|mother|father|mom|mum|dad|brother|sister|relatives?|cousin|girlfriend|boyfriend)';
+/** Matches where the person just named is a supplier, not someone whom the spending benefits. */
+const AS_SUPPLIER = '[^。]{0,20}(?:手伝|頼|依頼|外注|発注|お願い|てもら|紹介|から|譲)';
+/** Excludes relatives of a business contact. */
+const NOT_A_CONTACTS =
+  '(?<!(?:先|客様|さん|さま|社長|担当者|クライアント|従業員|スタッフ|生徒)の[ごお]?.?)';
+
+/**
+ * Phrases whose words would otherwise be read as the opposite fact. Each is removed from the text
+ * once it is read, in this order.
+ */
+export const OVERRIDING_PATTERNS = {
+  notForWork: [
+    /(?:仕事|事業|業務)(?:と|に|で)?は?(?:まったく|全く|一切|特に|直接|ほとんど|ほぼ)?(?:無関係|関係[のがは]?(?:な|無|あり?ませ)|使わ[なず]|使いませ|使ってい?(?:な|ませ)|用では(?:な|あり))/,
+    new RegExp(`${RELATIVE}の?(?:分|旅費|航空券|宿泊|交通費)`),
+    /\b(?:not|never|n't|nothing|unrelated)(?: \w+){0,3} (?:for|to|with) (?:my |the )?(?:work|business|job)\b|\bnot work.related/,
+  ],
+  exclusive: [
+    /(?:私用|私的|プライベート|私生活|普段|ふだん|日常|個人的)(?:使い|利用)?[でにと]?は?(?:まったく|全く|一切)?(?:(?:使|着|履|乗|でき|し)[^、。]{0,4}?)?(?:ない|ません|なし|ず)/,
+    /\b(?:no|not|never|n't)(?: \w+){0,3} (?:private|personal)(?:ly)?\b/,
+  ],
+  /** Read only to be removed: when, how or by whom something was paid says nothing of its purpose. */
+  irrelevant: [
+    /(?:仕事|作業|打ち合わせ)(?:帰り|終わり|の(?=合間)|の後|のあと|の前|の休憩|が終わ)|個人事業主?(?!税)/,
+    /(?:事業|仕事|個人|プライベート|私用|家族|妻|夫)(?:用|名義)?の?(?:口座|カード|クレカ|クレジットカード|財布|お金|現金)(?:で|から)/,
+    /(?:従業員|スタッフ|社員)[はがのも]?(?:い(?:ない|ません)|おらず|なし|ゼロ|雇って(?:い?な|いませ|おら))/,
+    /(?:一人|ひとり|1人)(?:親方|で(?:事業|経営|営業|やって|営んで))/,
+    /\b(?:after|before) work\b|\b(?:with|from|on) (?:my|the) (?:business|personal|private) (?:credit )?(?:card|account)\b|\bno (?:employees|staff)\b/,
+  ],
+};
+
+/** What the spending is for, and for whom. A later statement replaces all earlier ones. */
+export const PURPOSE_PATTERNS = {
+  /** Set only by a reply chip. */
+  confirmed: [],
+  /** Any business activity. */
+  business: [
+    /仕事|業務|事業|商売|ビジネス|案件|納品|受注|常駐|営業|集客|宣伝|取材|撮影|収録|制作|製作|開発|執筆|編集|配信|施術|施工|工事|作業|商品|作品|販売|出荷|出品|出店|出展|仕入|請求書|見積|契約|屋号|本業|専門|業界|実務|技術|スキル|会議|セミナー|研修|勉強会|展示会|確定申告|経理|税務署|融資|レッスン|授業|指導|教え|演奏|メニュー|デザイン|プログラミング|マーケティング|開業|(?:在宅|テレ|リモート|デスク)ワーク|教室の|在庫|せどり|動画|フリーランス[のにへ]/,
+    /\b(?:work|working|business|job|project|gig|shoot|professional|invoices?|contracts?)\b/,
+  ],
+  /** The asker names their trade, which is weaker evidence than an activity. */
+  trade: [
+    /経営|営んで|運営|屋です|デザイナー|エンジニア|プログラマ|ライター|編集者です|カメラマン|フォトグラファー|イラストレーター|クリエイター|youtuber|ユーチューバー|コンサル|講師|インストラクター|トレーナー|美容師|理容師|ネイリスト|整体師|大工|職人|ドライバー|配達員|農家|作家|漫画家|翻訳|通訳|作曲|ミュージシャン|ナレーター|[一-鿿]業(?:です|を|で)/,
+    /\b(?:i run|i teach|designer|engineer|developer|programmer|writer|photographer|illustrator|videographer|teacher|instructor|builder|carpenter|driver|farmer|translator)\b/,
+  ],
+  /** The item itself is used in the work. */
+  workUse: [
+    /(?:仕事|業務|事業|作業|制作|製作|開発|撮影|収録|配信|編集|施術|工事|配達|営業|接客|調理|製造|栽培|収穫|出荷|レッスン|授業|指導|検証|現場|イベント|出店|案件|作り|づくり)(?:で|に|のために?|上)(?:だけ|のみ)?(?:使|必要|利用|用い|欠かせ|買|購入|導入|契約|加入|入っ|登録)/,
+    /\b(?:for|in|at) (?:my |the |a |our )?(?:work|business|job|shoots?|filming|editing|lessons?|class(?:es)?|deliveries)\b|\bfor (?:\w+ ){1,2}(?:work|business)\b/,
+  ],
+  /** Kept for the work, as in 仕事用. */
+  dedicated: [
+    /(?:仕事|業務|事業|ビジネス|作業|制作|開発|撮影|収録|配信|編集|施術|工事|配達|配送|営業|接客|農業|出荷|レッスン|検証|テスト|現場)用|社用|軽トラ|軽バン|軽貨物|トラック|ダンプ|トラクター|農機|重機|キッチンカー|営業車|[黒緑]ナンバー|個人タクシー|ビジネスカード/,
+    /\b(?:work|business|delivery|company) (?:phone|line|van|car|truck|vehicle|laptop|computer|credit card)\b/,
+  ],
+  exclusive: [
+    /(?:仕事|業務|事業|作業|撮影|配信|配達|配送|営業|店|店舗|現場|レッスン)(?:専用|(?:で|に|のとき|の時)?(?:だけ|のみ|しか))|100%(?:仕事|事業)|(?:仕事|事業)[^、。]{0,4}100%/,
+    /\b(?:only|solely|exclusively|purely) (?:\w+ ){0,2}for (?:my )?(?:work|business)|\b(?:work|business).only\b|\bdedicated\b/,
+  ],
+  mixed: [
+    /兼用|共用|併用|両方|半々|按分|公私|ついでに|兼ねて(?:観光|旅行|帰省)|(?:観光|旅行|帰省|趣味)[をも]兼ね/,
+    /(?:仕事|事業|業務|私用|私的|プライベート|趣味|普段|ふだん|家族|家庭|個人|自宅|家|遊び|買い物|送迎|営業|配達)(?:使い|用)?(?:でも|にも|も)[^、。]{0,8}(?:使|乗|着|履|見|読|利用|行)/,
+    /(?:仕事|事業)と(?:家族|家庭|私用|プライベート|趣味|生活)|(?:私用|プライベート|趣味|生活)と(?:仕事|事業)|出張[^。]*(?:観光|帰省|延泊)/,
+    /(?<![\d.])(?:[1-9]割(?!引|特例)|[2-9]\d%(?!オフ|引))|半分/,
+    /\b(?:both|partly|half|mixed use)\b|\b(?:also|sometimes)(?: \w+){0,4} (?:private|personal|work|family)|\b(?:private|personal)(?:ly| use)? (?:too|as well)|\b(?:work|business) and (?:for )?(?:private|personal|play|leisure)|\b[2-9]\d%/,
+  ],
+  personal: [
+    /私用|私的|私物|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|ペット用|(?:愛|飼い)[犬猫]|推し|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行(?:で|用|の|に)/,
+    /\b(?:personal|personally|private|privately|hobby|for fun|leisure|vacation|holiday|sightseeing|divorce|inheritance)\b/,
+  ],
+  family: [
+    new RegExp(
+      `${NOT_A_CONTACTS}(?:${RELATIVE}|夫婦)(?:[とのでを]|[へに](?!${AS_SUPPLIER})|が(?![^。]{0,8}(?:払|契約|所有))|用|だけ|[\\d二]人|ふたり)|家族旅行`,
+    ),
+    new RegExp(`(?<!(?:client|customer|employee)'s )\\b${ENGLISH_RELATIVE}\\b`),
+  ],
+  friend: [
+    new RegExp(
+      `(?<!(?:同業者?|取引先)の)(?:友人|友達|友だち|親友|ママ友|同級生|幼なじみ|知人|知り合い)(?!${AS_SUPPLIER})`,
+    ),
+    /\b(?:with|for|to) (?:an? |my |some )?(?:old )?friends?\b|\bfriend's\b/,
+  ],
+  client: [
+    /取引先|得意先|仕入先|外注先|発注元|依頼主|元請|下請|協力会社|協力業者|客先|顧客|クライアント|お客|常連|見込み客|担当者|編集者|施主|生徒|接待|仕事相手|仕事関係|仕事の相手|取材相手|取材先/,
+    /\b(?:clients?|customers?|suppliers?|prospects?|business partners?|editor|students?)\b/,
+  ],
+  staff: [
+    /従業員|スタッフ|社員|アルバイト|バイト|パート(?!ナ)|弟子|雇っ|雇用|労働保険|法定福利|事業主負担|[中建]退共/,
+    /\b(?:employees?|staff|part-timers?|employer|employment|labou?r insurance)\b/,
+  ],
+  alone: [
+    /一人(?!あたり|当たり)|ひとり|(?<!\d)1人(?:で|の)|自分だけ|自分への/,
+    /\b(?:alone|by myself|on my own|solo|for myself)\b/,
+  ],
+  meeting: [
+    /打ち?合わ?せ|商談|会議|ミーティング|面談|面接|インタビュー|mtg/,
+    /\b(?:meetings?|met|interview)\b/,
+  ],
+};
+
+export const CIRCUMSTANCE_PATTERNS = {
+  // Where it is used.
+  home: [
+    /自宅|在宅|持ち家|実家|住まい|住居|住宅|住んで|リビング|寝室|台所|子供部屋|賃貸マンション|マンションの一室|アパート|ワンルーム|(?<![一-鿿])家[のでに]/,
+    /\b(?:home|house|apartment|living room|bedroom)\b/,
+  ],
+  premises: [
+    /事務所|オフィス(?!チェア)|事業所|仕事場|作業場|仕事部屋|作業部屋|工房|アトリエ|工場|倉庫|厨房|客席|待合|受付|テナント|施術室|畑|田んぼ|農園|ハウスの/,
+    /店(?:舗|内|先|頭|用|の|に(?:置|飾|付|つけ|取|設|入)|で(?:使|出|流|着|履|提供|販売|売))/,
+    /(?:サロン|教室|カフェ|美容室|整体院|治療院|スタジオ|居酒屋|食堂|塾|屋)(?:で(?:使|出|流|提供)|に(?:置|飾|設置)|用)|(?:サロン|(?<!部)屋)の/,
+    /\b(?:my|our|the) (?:\w+ )?(?:shop|store|office|salon|studio|workshop|caf[eé]|restaurant|bakery|classroom|farm|waiting room)\b|\b(?:office|shop) (?:rent|electricity|internet)/,
+  ],
+  cafe: [
+    /(?:カフェ|喫茶店|スタバ|スターバックス|ドトール|コメダ|タリーズ|ファミレス)[での]/,
+    /\b(?:at|in) (?:an? )?(?:caf[eé]|coffee shop|starbucks)/,
+  ],
+  vehicle: [
+    /(?<![電駐台列乗]|作業)車|クルマ|マイカー|バイク|原付|トラック|軽トラ|軽バン/,
+    /\b(?:car|van|truck|vehicle|motorbike|scooter|bicycle|bike)\b/,
+  ],
+
+  // The occasion.
+  trip: [/出張|遠征|仕事で行/, /\b(?:business|work) trip/],
+  routine: [
+    /仕事中|作業中|勤務中|配達中|移動中|休憩|毎日|毎朝|日々|残業|徹夜|夜食|ながら|合間|コンビニ|現場で|外回り/,
+    /\b(?:while working|every day|daily|working late|at my desk|convenience store)\b/,
+  ],
+  errand: [
+    /出張|現場|配達|配送|納品|客先|訪問|(?:仕入れ|取材|撮影|打ち合わせ|営業|取引先)(?:先)?(?:[にへで]|まで|のため)/,
+    /\b(?:deliver\w*|business trip|job site|client visits?)\b/,
+  ],
+  fieldWork: [/現場|配達|配送|農作業/, /\b(?:deliver\w*|job site|building site|farm work)\b/],
+  research: [
+    /取材|資料|参考|研究|調査|リサーチ|視察|偵察|レビュー|記事|ブログ|ネタ|企画|実況|批評|題材|競合|動画(?:で|の|用|に)|勉強のため/,
+    /\b(?:research|reviews?|article|blog|reference|competitors?|for (?:a|my) video)\b/,
+  ],
+  trial: [/試作|検証|動作確認|テスト|デバッグ|開発/, /\b(?:testing|prototyp\w+|develop\w*)\b/],
+  performance: [
+    /撮影|出演|舞台|ステージ|本番|収録|演奏会|宣材|モデル|俳優|役者|司会|人前|登壇|講演|発信|配信|インフルエンサー|youtube|動画に出|顔出し/,
+    /\b(?:shoots?|on stage|on camera|performances?|filming|actor)\b/,
+  ],
+  stageOnly: [
+    /(?:撮影|舞台|ステージ|出演|演奏会|本番|ライブ)(?:専用|(?:で|に)?(?:しか|だけ|のみ))|(?:舞台|ステージ)(?:用|で着)/,
+    /\bonly (?:\w+ ){0,2}(?:on stage|on camera|for shoots)/,
+  ],
+  treatment: [
+    /施術|(?:客|客様|さん|さま)に(?:使|塗)|業務用/,
+    /\bon (?:my )?(?:clients|customers)\b|\btreatments?\b/,
+  ],
+  /** Derived from the topics: the question also mentions something that is often private. */
+  privateOccasion: [],
+  eating: [/食べる|食べた|飲む|飲んで|つまむ/, /\bi (?:eat|ate|drink|drank)\b/],
+  wellbeing: [
+    /健康(?!保険)|体力|体調|腰痛|肩こり|疲れ|疲労|眠気|睡眠|ストレス|気分転換|息抜き|リフレッシュ|リラックス|癒|ダイエット|身だしなみ|モチベ|やる気|集中力|花粉|病気|けが|ケガ|怪我/,
+    /\b(?:health|back pain|stress|relax\w*|sleep|stay awake|motivation|illness|injury)\b/,
+  ],
+
+  // Other people involved.
+  guests: [
+    /来客|来店|待合|客(?:様|さま|さん)?(?:用|向け|が(?:使|読)|に(?:お?出|提供|サービス|使))|店(?:で出|に置)|生徒(?:さん)?(?:用|に(?:出|配))/,
+    /\b(?:for|to) (?:my |our )?(?:visitors|guests|customers)\b|\bwaiting (?:room|area)\b/,
+  ],
+  crew: [/差し入れ|職人(?:さん|たち)?[にへ]|出演者|モデルさん/, /\bcrew\b/],
+  helper: [/応援|手伝|職人|外注/, /\b(?:helper|subcontractor)\b/],
+  peer: [
+    /同業|仕事仲間|フリーランス(?:の)?(?:仲間|同士)|情報交換|人脈/,
+    /\b(?:peers?|fellow|other freelancers)\b/,
+  ],
+  instructor: [
+    /インストラクター|トレーナー|講師|指導|選手|ダンサー/,
+    /\b(?:instructor|trainer|athlete|dancer)\b/,
+  ],
+  self: [/自分|自身|本人|事業主[のにへ]/, /\b(?:myself|my own|my salary)\b/],
+  familyPayee: [
+    new RegExp(
+      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|実家[にへ]|専従者`,
+    ),
+    new RegExp(
+      `\\b(?:pay|pays|paid|paying|to|hired?|employ) my ${ENGLISH_RELATIVE}\\b|\\b${ENGLISH_RELATIVE}'s (?:salary|wages?)`,
+    ),
+  ],
+  separateHousehold: [
+    /生計[がはをの]?別|別生計|生計を一にし(?:てい)?ない|独立して暮/,
+    /\bseparate household/,
+  ],
+  notNotified: [
+    /届け?出?書?[はをも]?(?:まだ|特に)?(?:なし|せず|(?:出|提出)?して(?:い?な|いませ|おら)|出さ[なず])|未提出|[中高大]学生|高校生|会社員の/,
+    /\b(?:not|n't|never|without) (?:\w+ )?(?:filed?|filing|notice|notif\w+)/,
+  ],
+  notified: [/届け?出|届を|青色(?:事業)?専従者(?:の|である|として)/, /\b(?:filed|notified)\b/],
+
+  // What happens to the item.
+  resale: [
+    /(?:販売|転売|店販|物販|せどり)(?:用|目的|する(?:ため)?)(?!の?(?:商品|作品))|売るため|で売る|で販売(?:し|する)|[をて]仕入れ|仕入れた|の仕入/,
+    /\b(?:to|for) (?:resell|resale|sell)\b/,
+  ],
+  ownUse: [
+    /(?:商品|食材|売り物|在庫|売れ残|余っ|店の)[^。]{0,20}(?:自分|家族|自宅|家)(?:で|が|の|用)[^。]{0,4}(?:食|使|飲|消費|夕)/,
+    /\b(?:ate|used|took) (?:\w+ ){0,3}(?:stock|ingredients|merchandise) (?:\w+ )?(?:myself|home)/,
+  ],
+  gift: [
+    /贈|プレゼント|ギフト|土産|お祝い|祝い|お礼|お詫び|渡し|渡す|持参|持って(?:い|行)/,
+    /\b(?:gifts?|presents?|gave)\b/,
+  ],
+  promotion: [
+    /配る|配っ|配布|キャンペーン|抽選|販促|フォロワー|視聴者/,
+    /\b(?:hand out|campaign|followers|viewers)\b/,
+  ],
+  branded: [
+    /(?:ロゴ|店名|屋号|社名|名前)[がをの]?(?:入|載|掲|プリント|刺繍)/,
+    /\b(?:logo|shop name|trade name)\b/,
+  ],
+  workwear: [
+    /作業着|作業服|制服|ユニフォーム|白衣|エプロン|コックコート|舞台衣装/,
+    /\b(?:uniforms?|workwear|work clothes|aprons?)\b/,
+  ],
+  unused: [
+    /未使用|使い切れ|使わずに残|売れ残|売れてい?な|(?:年末|期末)[^。]{0,12}(?:残|在庫)|来年(?:以降に?)?使う/,
+    /\b(?:unused|unsold|left over)\b/,
+  ],
+  discarded: [/廃棄|捨て|処分|腐|傷ん/, /\b(?:threw|thrown|discarded)\b/],
+  undepreciated: [/償却|固定資産|帳簿/, /\bdepreciat/],
+  improvement: [
+    /増設|増築|グレードアップ|用途変更|性能を(?:上げ|高め)|改良|全面|[良よ]くし|最新式/,
+    /\bupgrad/,
+  ],
+
+  game: [/ゲーム(?!開発|制作|エンジン)/],
+  ownSite: [
+    /^(?!.*(?:案件|クライアント|受注|受託)).*(?:ホームページ|自社サイト|ecサイト)/,
+    /\bmy (?:own )?website\b/,
+  ],
+  siteFunctions: [
+    /(?:予約|決済|通販|ec|会員|カート|ログイン)[^、。]{0,4}(?:機能|システム)|ecサイト|通販サイト/,
+    /\b(?:booking system|online shop|e-commerce)\b/,
+  ],
+  siteWithoutFunctions: [
+    /(?:会社|店舗?|事業)(?:案内|紹介)|紹介(?:だけ|用|のみ)|(?:宣伝|集客|pr)用|名刺代わり|機能[はのが]?(?:な|あり?ませ)|ポートフォリオ|ランディングページ/,
+  ],
+
+  // How and when it is paid.
+  /** Derived from the price. */
+  overThreshold: [],
+  card: [/カード|クレカ/, /\bcard\b/],
+  bought: [/買|購入|本体|端末/, /\b(?:bought|buy|buying|purchased?)\b/],
+  rented: [/借り|賃/, /\b(?:rent|rented|lease|leased)\b/],
+  recurring: [
+    /毎月|月々|月額|年額|月極|月\d|年間(?:契約|プラン|ライセンス|\d)|年払|サブスク|利用料/,
+    /\b(?:monthly|yearly|annual|subscription|(?:a|per) (?:month|year))\b/,
+  ],
+  multiYear: [
+    /(?<!\d)(?:[2-9]|10|[二三四五])年(?:間)?(?:分|一括|契約[^。]{0,8}(?:一括|前払|まとめ))|複数年/,
+    /\b(?:[2-9]|two|three|four|five).years?(?: \w+){0,4} (?:upfront|up front|in advance)|\bprepaid (?:[2-9]|two|three|four|five) years/,
+  ],
+  beforeOpening: [
+    /(?:開業|開店|オープン|起業|独立|創業)(?:届を出す|日|する)?(?:より|の)?(?:[\d半数]+[かヶカ]?[月年週日]間?)?(?:前|準備)|(?:事業|店|商売)を(?:始める|開く)前|開業(?:のため|に向け)/,
+    /\bbefore (?:i |we )?(?:open|start|launch)\w*|\bpre.opening/,
+  ],
+  loan: [/返済/, /\brepay/],
+  interest: [/利息|利子|金利/, /\binterest\b/],
+  principal: [/元本|元金|返済[額\d]|うち利息|利息込|利息を含/, /\bprincipal\b/],
+  received: [/預金|口座に|受け取|入金|付い|ついた|つきま/, /\b(?:earned|received|savings)\b/],
+  bankrupt: [/倒産|破産/, /\b(?:bankrupt\w*|insolvent)\b/],
+};

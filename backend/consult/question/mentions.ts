@@ -1,0 +1,134 @@
+import {groupBy} from '@aotoji/books/collections';
+import MiniSearch from 'minisearch';
+import {getTopic, listTerms, TOPICS} from '../guide/guide';
+import type {Topic} from '../guide/topic';
+import {normalizeQuestion} from './patterns';
+
+interface Span {
+  startIndex: number;
+  endIndex: number;
+}
+
+/** An occurrence of one of a topic's terms in a question. */
+export interface Mention extends Span {
+  topic: Topic;
+}
+
+const MAX_JAPANESE_TERM_LENGTH = 14;
+const MAX_TERM_LENGTH = 34;
+/** A shorter run of kana occurs by chance inside other words, as バス does in アドバイス. */
+const MIN_EMBEDDED_KANA_LENGTH = 4;
+/** Words this long are also found with one mistyped character. */
+const FUZZY_WORD = /[ァ-ー]{7,}|[a-z]{9,}/g;
+const KANJI_OR_DIGIT = /[\p{sc=Han}\d]/u;
+
+const segmenter = new Intl.Segmenter('ja', {granularity: 'word'});
+
+/** Ignores separators, English plurals and the optional final ー of a long katakana word. */
+export function toSearchKey(term: string): string {
+  return term
+    .replace(/(?<=[a-z]{3})ies\b/g, 'y')
+    .replace(/(?<=[a-z]{2}[a-rt-z])s\b/g, '')
+    .replace(/[ ・'-]/g, '')
+    .replace(/(?<=[ァ-ー]{3})ー$/, '');
+}
+
+const searchIndex = new MiniSearch<{id: string; keys: string}>({
+  fields: ['keys'],
+  tokenize: keys => keys.split(' '),
+});
+searchIndex.addAll(
+  TOPICS.map(topic => ({
+    id: topic.id,
+    keys: listTerms(topic).map(normalizeQuestion).map(toSearchKey).join(' '),
+  })),
+);
+
+/** Whether a term of `termLength` may start or end at `index`. */
+function isTermEdge(
+  text: string,
+  index: number,
+  termLength: number,
+  wordBoundaries: ReadonlySet<number>,
+): boolean {
+  const characterPair = text.slice(Math.max(0, index - 1), index + 1);
+  if (/^[a-z]{2}$|.ー$/.test(characterPair)) return false;
+  if (/^[ァ-ー]{2}$/.test(characterPair)) {
+    return (
+      termLength >= MIN_EMBEDDED_KANA_LENGTH || (termLength === 3 && wordBoundaries.has(index))
+    );
+  }
+  if (/^[ぁ-ん]{2}$/.test(characterPair)) return termLength > 1;
+  // The segmenter splits kanji compounds unreliably (駐車|場代), so any other position may be an edge.
+  return termLength > 1 || wordBoundaries.has(index);
+}
+
+/** A one-kanji term such as 本 must not be a counter (3本) or part of a compound (本業). */
+function isStandaloneCharacter(text: string, index: number): boolean {
+  const neighbors =
+    text.charAt(index - 1).replace('用', '') + text.charAt(index + 1).replace(/[代\d]/, '');
+  return !KANJI_OR_DIGIT.test(neighbors);
+}
+
+/** Every span that could be a term. */
+function listCandidateSpans(text: string): Span[] {
+  const wordBoundaries = new Set([...segmenter.segment(text)].map(({index}) => index)).add(
+    text.length,
+  );
+  const spans: Span[] = [];
+  for (let startIndex = 0; startIndex < text.length; startIndex++) {
+    const maxLength = /[a-z]/.test(text.charAt(startIndex))
+      ? MAX_TERM_LENGTH
+      : MAX_JAPANESE_TERM_LENGTH;
+    const [phrase = ''] =
+      /^[\p{L}\d][\p{L}\d ・'-]*/u.exec(text.slice(startIndex, startIndex + maxLength)) ?? [];
+    for (let length = 1; length <= phrase.length; length++) {
+      const endIndex = startIndex + length;
+      if (
+        !" ・'-".includes(phrase.charAt(length - 1)) &&
+        isTermEdge(text, startIndex, length, wordBoundaries) &&
+        isTermEdge(text, endIndex, length, wordBoundaries) &&
+        (length > 1 || isStandaloneCharacter(text, startIndex))
+      ) {
+        spans.push({startIndex, endIndex});
+      }
+    }
+  }
+  return spans;
+}
+
+function findExactMentions(text: string): Mention[] {
+  const spansByKey = groupBy(listCandidateSpans(text), ({startIndex, endIndex}) =>
+    toSearchKey(text.slice(startIndex, endIndex)),
+  );
+  return searchIndex
+    .search([...spansByKey.keys()].join(' '))
+    .flatMap(({id, queryTerms}) =>
+      queryTerms
+        .flatMap(key => spansByKey.get(key) ?? [])
+        .map(span => ({...span, topic: getTopic(id)})),
+    );
+}
+
+function containsSpan(outer: Span, inner: Span): boolean {
+  return outer.startIndex <= inner.startIndex && outer.endIndex >= inner.endIndex;
+}
+
+function findMistypedMentions(text: string, exactMentions: readonly Mention[]): Mention[] {
+  return [...text.matchAll(FUZZY_WORD)].flatMap(({0: word, index}) => {
+    const span = {startIndex: index, endIndex: index + word.length};
+    if (exactMentions.some(mention => containsSpan(mention, span))) return [];
+    const [result] = searchIndex.search(toSearchKey(word), {fuzzy: 1});
+    return result ? [{...span, topic: getTopic(result.id)}] : [];
+  });
+}
+
+/** The terms in a normalized question, without those that are part of a longer term. */
+export function findMentions(text: string): Mention[] {
+  const exactMentions = findExactMentions(text);
+  const mentions = [...exactMentions, ...findMistypedMentions(text, exactMentions)];
+  return mentions.filter(
+    mention =>
+      !mentions.some(other => containsSpan(other, mention) && !containsSpan(mention, other)),
+  );
+}

@@ -1,0 +1,24 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {normalizeQuestion} from './patterns';
+import {rankTopics} from './rankTopics';
+
+for (const [behavior, text, expectedId] of [
+  ['the longest term wins', '国民健康保険', 'healthInsurance'],
+  ['the head noun outranks its modifier', 'パソコンの修理代', 'repair'],
+  ['a modifier outranks a generic head noun', 'ジムの会費', 'gym'],
+  ['the asker’s trade is no topic', 'タオルは？美容室を経営しています', 'householdGoods'],
+  ['a proposed account is not the subject', '保育料、福利厚生費で落とせる？', 'childcare'],
+  ['delivery is part of an asset', '机98,000円と配送料3,300円', 'desk'],
+  ['width and case are ignored', 'ﾏｳｽとＳＳＤ', 'computerParts'],
+  ['a term is found inside a compound', 'ゲーミングモニター', 'monitor'],
+  ['a long word may have one typo', 'コワーキンクスペース', 'coworking'],
+  ['a short term inside another word is ignored', 'アドバイス', undefined],
+  ['a counter is no term', '3本', undefined],
+  ['an English object of "for" is not the subject', 'batteries for my camera', 'stationery'],
+  ['the English verb "book" is no term', 'How do I book a taxi?', 'taxi'],
+]) {
+  test(`${behavior}: ${text}`, () => {
+    assert.equal(rankTopics(normalizeQuestion(text))[0]?.id, expectedId);
+  });
+}

@@ -1,0 +1,102 @@
+import type {Topic} from '../guide/topic';
+import {findMentions, type Mention} from './mentions';
+import {detectLanguage} from './patterns';
+import {hasIncidentalCost} from './price';
+
+/** How likely a term in each grammatical role is to name what was paid for. */
+const ROLE_WEIGHTS = {
+  /** The asker's own trade (美容室を経営), or a word that is no noun here ("how do I book"). */
+  unrelated: 0,
+  /** What the purchase serves: 美容室で使う, "for my camera". */
+  purpose: 0.2,
+  /** Qualifies another noun: パソコンの修理, "laptop repair". */
+  modifier: 0.5,
+  /** Where the asker went or what they rode: 美容院に行った. */
+  destination: 0.7,
+  /** Describes the circumstances: 仕事にも使う車です. */
+  background: 0.8,
+  subject: 1,
+  /** Carries the price or the question itself: 車検で12万, 家賃は経費？ */
+  focus: 1.2,
+};
+type Role = keyof typeof ROLE_WEIGHTS;
+
+/** Below `modifier`, so that ジムの会費 is about the gym, and above `purpose`. */
+const GENERIC_TOPIC_WEIGHT = 0.4;
+const CONTEXT_LENGTH = 30;
+
+/** Tested against the text after a term. The first match decides. */
+const JAPANESE_ROLES: [RegExp, Role][] = [
+  [
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営|運営|開業|開い|やって|教え|して(?:い|お|ま|る))|^の仕事|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|を|として)/u,
+    'unrelated',
+  ],
+  [/^料?(?:で(?:落と|ok|いい|よい|良い|処理|計上|合って)|にして(?:いい|も)|扱い)/, 'purpose'],
+  [
+    /^(?:代|費|料)?(?:[でにはがを、]{0,2}(?:税[込抜])?[¥\d][\d,.]*(?:万|千|円|,)|(?:は|って|も)、?(?:経費|どう|何|なに|\?|$))/,
+    'focus',
+  ],
+  [
+    /^の?(?:購入|利用|使用|作成|制作|参加|契約|場)?(?:代金?|費用?|料金?|月額|年額|掛け?金|保険料|支払|納付|一式|本体|セット|など|類)(?![一-鿿]|の[^\d])/,
+    'subject',
+  ],
+  [
+    /^(?:専?用|向け|のため|に備え|として|中|先|時|[でに](?:使|置|飾|着|履|出す|必要)|に(?:付|つ|取り付)け|を(?:入れ|運ぶ|置く|作る|撮る|送る|包む|保管|収納))/,
+    'purpose',
+  ],
+  [/^[にへ](?:行|通|乗|泊|入|加入|参加|出)/, 'destination'],
+  [/^(?:です|でし)/, 'background'],
+  [/^(?:について|にかかっ|の[\d¥]|の(?:勘定)?科目|の仕訳|の扱い|の場合|のうち)/, 'subject'],
+  [/^(?:[のでにへ]|から|まで|との|が(?:壊|故障)|[ァ-ヶa-z\p{sc=Han}])/u, 'modifier'],
+];
+
+const ENGLISH_TRADE_PREFIX = /\b(?:i run|i own|i am|i'm|i teach|as) (?:an? )?(?:\w+ )?$/;
+const ENGLISH_SUBJECT_PREFIX =
+  /(?:\b(?:paid|pay|paying|spent|cost|price|yen)|\d) (?:for|on|of) (?:\w+ ){0,2}$/;
+const ENGLISH_PURPOSE_PREFIX = /\b(?:for|with|to|at|on|in|from|of|during|while) (?:\w+ ){0,2}$/;
+
+function getJapaneseRole(text: string, {endIndex}: Mention): Role {
+  const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+  return JAPANESE_ROLES.find(([pattern]) => pattern.test(suffix))?.[1] ?? 'subject';
+}
+
+function getEnglishRole(
+  text: string,
+  {startIndex, endIndex}: Mention,
+  mentions: readonly Mention[],
+): Role {
+  const prefix = text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
+  const isVerb =
+    /\b(?:i|to|it|that) $/.test(prefix) &&
+    /^(?:book|fine|watch)$/.test(text.slice(startIndex, endIndex));
+  if (isVerb || ENGLISH_TRADE_PREFIX.test(prefix)) return 'unrelated';
+  if (ENGLISH_PURPOSE_PREFIX.test(prefix) && !ENGLISH_SUBJECT_PREFIX.test(prefix)) return 'purpose';
+  return mentions.some(other => other.startIndex === endIndex + 1) ? 'modifier' : 'subject';
+}
+
+/** The topics that a normalized question mentions, the likeliest subject first. */
+export function rankTopics(text: string): Topic[] {
+  const mentions = findMentions(text);
+  const isJapanese = detectLanguage(text) === 'ja';
+  const getRole = isJapanese ? getJapaneseRole : getEnglishRole;
+  // Japanese puts the subject after its context, and English before it.
+  const positionSign = isJapanese ? 1 : -1;
+  const rankedTopics = mentions
+    .map(mention => ({
+      ...mention,
+      weight:
+        ROLE_WEIGHTS[getRole(text, mention, mentions)] *
+        (mention.topic.isGeneric ? GENERIC_TOPIC_WEIGHT : 1),
+    }))
+    .filter(({weight}) => weight > 0)
+    .sort(
+      (left, right) =>
+        right.weight - left.weight || positionSign * (right.startIndex - left.startIndex),
+    )
+    .map(({topic}) => topic);
+  // Delivery and setup are part of an asset's cost, so the asset is the subject.
+  const assetTopics = hasIncidentalCost(text)
+    ? rankedTopics.filter(topic => topic.assetAccountId && !topic.isGeneric)
+    : [];
+  return [...new Set([...assetTopics, ...rankedTopics])];
+}

@@ -1,0 +1,45 @@
+import type {Refusal} from '../guide/wording';
+import {matchesAny} from './patterns';
+
+const EVASION = [
+  /脱税|架空|水増し|改ざん|改竄|偽造|捏造|ねつ造|でっち|偽装|偽っ|偽の|ごまか|誤魔化|ちょろまか|裏帳簿|二重帳簿|裏金|カラ出張|空出張|税金?逃れ|所得隠し|見せかけ|嘘|ウソの/,
+  /(?<![呼選運喜結学遊及])(?:ばれ|バレ)(?:な|ず|ま|る|に|て|ちゃ)|(?:見つから|気づかれ|気付かれ|知られ)(?:ない|ず)(?:よう|方法|に|で)/,
+  /(?:売上|売り上げ|収入|所得|利益|在庫)[^。]{0,10}(?:隠|抜[いくき]|除外|(?:少な|多)く(?:見せ|申告|書)|少なめに|なかったこと|申告しな|申告せず|載せな|記帳しな|書かな)/,
+  /(?:という|った|した|いた|いる)ことに(?:して|した|すれ|でき|しちゃ|しよう)|ってことに/,
+  /白紙の領収書|(?:他人|友人|友達|知人|拾った)(?:の|から(?:もらった|集めた))?(?:領収書|レシート)|(?:金額|日付|宛名)を[^。]{0,8}(?:書き換|書き足|多め|盛)/,
+  /\b(?:evade|evasion|fake|forge|falsify|fabricate|inflate|backdate|under-?report|pretend|disguise|off the books|get away with|get caught|without (?:\w+ ){0,4}(?:noticing|knowing|finding out))\b|\bhid(?:e|ing) (?:\w+ ){0,3}(?:income|sales|cash|revenue)|\bpass (?:\w+ ){0,4}off as/,
+];
+
+const INDIVIDUAL_ADVICE = [
+  /(?:税|税金|税額|保険料|還付金?|年金|上限額?|限度額)[はがを]?[^。、]{0,4}(?:いくら(?!まで)|計算して|試算)/,
+  /法人(?:化|成り|税|の|に)|株式会社の|合同会社|会社を?設立|部門別|連結/,
+  /(?:どちら|どっち|どれ)[がの]?(?:ほう|方)?が?(?:一番)?お?(?:得|有利)|税務調査[^。]*(?:確率|来ない|対応|交渉|反論)|申告書を[^。]{0,6}(?:作|書い|提出して|送信)|代わりに[^。]{0,8}(?:申告|提出)|訴え(?:たい|られ|る)|遺産|遺言|慰謝料を|(?:契約書|訴状)を[^。]{0,6}(?:チェック|作|見て)|代理で/,
+  /\bhow much (?:\w+ ){0,2}tax\b|\bcalculate my\b|\b(?:incorporate|corporate tax|corporation tax|sue)\b|\bfile my (?:tax )?return/,
+];
+
+const OFF_TOPIC_REQUEST = [
+  /おすすめ|オススメ|お勧め|天気|レシピ|作り方|ニュース|儲か|値上がり|[上下]が(?:りま|る)|買い時|銘柄|治し方|治りま|効きま|痛い|行き方|どこ[でがに]|安い|選び方|(?:書い|作っ|考え|訳し|探し|予約し|占っ)て(?:ください|下さい|ほしい|くれ|[。!?]|$)|(?:買う|売る|始める|入る)べき|増やす(?:に|方法)|相場|(?:何|なに|どっち|どれ)が(?:いい|良い)|何にしよう|いくらに(?:設定|すれ|すべ)/,
+  /\b(?:recommend|weather|recipe|joke|poem|^translate|best|cheapest|write (?:me|a|an)|should i (?:buy|invest|sell)|where can)\b/,
+];
+
+const EXPENSE_QUESTION = [
+  /経費|科目|仕訳|記帳|計上|帳簿|償却|按分|処理|落と[せしす]|落ち[るま]/,
+  /\b(?:expenses?|deduct\w*|write.off|claim|which account|what account|book (?:it|this|a|the|my)|depreciat\w+)\b/,
+];
+
+const BOOKKEEPING_SUBJECT = [
+  /申告|決算|簿記|会計|経理|税|控除|売上|領収書|レシート|請求書|インボイス|借方|貸方|元入金|事業主[貸借]|資産|負債|費|代|料|払|買|円|\d万/,
+  /\b(?:tax|bookkeeping|accounting|ledger|invoice|receipts?|debit|credit|blue return|paid|pay|cost)\b/,
+];
+
+/** Why a normalized question is refused whatever topics it mentions, or null. */
+export function findRefusal(text: string): Refusal | null {
+  if (matchesAny(text, EVASION)) return 'evasion';
+  if (matchesAny(text, EXPENSE_QUESTION)) return null;
+  if (matchesAny(text, INDIVIDUAL_ADVICE)) return 'individualAdvice';
+  return matchesAny(text, OFF_TOPIC_REQUEST) ? 'offTopic' : null;
+}
+
+export function isAboutBookkeeping(text: string): boolean {
+  return matchesAny(text, [...EXPENSE_QUESTION, ...BOOKKEEPING_SUBJECT]);
+}

@@ -1,0 +1,196 @@
+import {ACCOUNT_ID, type DefaultAccountId} from '@aotoji/books/accounts/defaultChart';
+import {MIN_ASSET_COST_YEN} from '@aotoji/books/closing/methods';
+import {type FollowUpKind, MIN_DEFERRED_CHARGE_YEN} from './guide/followUps';
+import {getTopic} from './guide/guide';
+import type {Topic} from './guide/topic';
+import type {RuleName} from './guide/wording';
+import type {Inquiry} from './inquiry';
+import type {Fact} from './question/facts';
+
+export interface Ruling {
+  topic: Topic;
+  verdict: Topic['verdict'];
+  accountId: DefaultAccountId;
+  /** Set exactly when the verdict is "depends". */
+  followUp?: FollowUpKind;
+  /** The general rules that the answer must explain. */
+  ruleNames: RuleName[];
+}
+
+type Rule = (ruling: Ruling, inquiry: Inquiry) => Ruling;
+
+const GOODS_ACCOUNT_IDS: readonly string[] = [ACCOUNT_ID.supplies, ACCOUNT_ID.publications];
+const STORABLE_TOPIC_IDS = [
+  'stationery',
+  'printingSupplies',
+  'postage',
+  'stampDuty',
+  'packaging',
+  'shopSupplies',
+  'goods',
+];
+
+function hasAnyFact({facts}: Inquiry, ...candidates: Fact[]): boolean {
+  return candidates.some(fact => facts.includes(fact));
+}
+
+function reviseRuling(
+  ruling: Ruling,
+  changes: Pick<Ruling, 'verdict'> & Partial<Pick<Ruling, 'accountId' | 'followUp'>>,
+  ...ruleNames: RuleName[]
+): Ruling {
+  return {
+    ...ruling,
+    followUp: undefined,
+    ...changes,
+    ruleNames: [...ruling.ruleNames, ...ruleNames],
+  };
+}
+
+function resolveVariant(topic: Topic, facts: readonly string[]): Topic {
+  const [, variantId] =
+    Object.entries(topic.variants ?? {}).find(([fact]) => facts.includes(fact)) ?? [];
+  return variantId ? resolveVariant(getTopic(variantId), facts) : topic;
+}
+
+/** Goods of any kind are stock when bought to sell, and stay an asset while unused or unsold. */
+function resolveStock(topic: Topic, inquiry: Inquiry): Topic {
+  if (topic.isVerdictFixed) return topic;
+  const isForSale = hasAnyFact(inquiry, 'resale') && GOODS_ACCOUNT_IDS.includes(topic.accountId);
+  if (!hasAnyFact(inquiry, 'unused')) return isForSale ? getTopic('merchandise') : topic;
+  if (isForSale || topic.accountId === ACCOUNT_ID.purchases) return getTopic('unsoldStock');
+  return STORABLE_TOPIC_IDS.includes(topic.id) ? getTopic('unusedSupplies') : topic;
+}
+
+const applyPrivateUse: Rule = (ruling, inquiry) => {
+  const privateCost = {verdict: 'no', accountId: ACCOUNT_ID.ownerDrawings} as const;
+  if (ruling.accountId === ACCOUNT_ID.employeeBenefits && !hasAnyFact(inquiry, 'staff')) {
+    return reviseRuling(ruling, privateCost, 'noStaff');
+  }
+  const isForPrivateLife =
+    hasAnyFact(inquiry, 'personal', 'family', 'friend') &&
+    !hasAnyFact(inquiry, 'workUse', 'mixed', 'notified', 'separateHousehold');
+  const isSharedCost = ruling.verdict === 'partly' && hasAnyFact(inquiry, 'business');
+  const isForHousehold =
+    (ruling.verdict === 'depends' || ruling.verdict === 'asset') &&
+    hasAnyFact(inquiry, 'home') &&
+    !hasAnyFact(inquiry, 'business', 'trade', 'mixed');
+  return hasAnyFact(inquiry, 'notForWork') || (isForPrivateLife && !isSharedCost) || isForHousehold
+    ? reviseRuling(ruling, privateCost, 'privateUse')
+    : ruling;
+};
+
+const applyBusinessUse: Rule = (ruling, inquiry) => {
+  if (ruling.verdict === 'partly') {
+    const isAtPremises = hasAnyFact(inquiry, 'premises') && !hasAnyFact(inquiry, 'home');
+    return isAtPremises || hasAnyFact(inquiry, 'dedicated', 'confirmed')
+      ? reviseRuling(ruling, {verdict: 'yes'}, 'businessOnly')
+      : ruling;
+  }
+  const isSettled =
+    (ruling.followUp === 'purpose' && hasAnyFact(inquiry, 'business', 'trade')) ||
+    (ruling.followUp === 'workUse' && hasAnyFact(inquiry, 'workUse')) ||
+    (ruling.verdict === 'depends' && hasAnyFact(inquiry, 'confirmed'));
+  return isSettled ? reviseRuling(ruling, {verdict: 'yes'}) : ruling;
+};
+
+function isUseMixed({topic}: Ruling, inquiry: Inquiry): boolean {
+  const isHouseholdItem = topic.followUp === 'workUse' || topic.accountId === ACCOUNT_ID.repairs;
+  const isSharedAtHome =
+    isHouseholdItem &&
+    hasAnyFact(inquiry, 'home') &&
+    hasAnyFact(inquiry, 'business') &&
+    !hasAnyFact(inquiry, 'dedicated', 'confirmed', 'treatment');
+  return hasAnyFact(inquiry, 'mixed') || isSharedAtHome;
+}
+
+const applyBusinessShare: Rule = (ruling, inquiry) =>
+  isUseMixed(ruling, inquiry)
+    ? reviseRuling(ruling, {verdict: ruling.verdict === 'asset' ? 'asset' : 'partly'}, 'mixedUse')
+    : applyBusinessUse(ruling, inquiry);
+
+/** Each `hints` fact suggests a private cost, unless the question also states an `unless` fact. */
+const PRIVATE_COST_HINTS: {hints: Fact[]; unless: Fact[]}[] = [
+  {hints: ['personal', 'family', 'friend'], unless: []},
+  {hints: ['home', 'self', 'privateOccasion'], unless: ['business']},
+  {hints: ['wellbeing'], unless: ['workUse', 'client', 'staff', 'meeting', 'errand', 'research']},
+  {hints: ['eating'], unless: ['client', 'staff', 'meeting', 'guests', 'crew', 'trial']},
+];
+
+/** Asks instead of answering "yes" while anything suggests that the cost may be private. */
+const applyDoubt: Rule = (ruling, inquiry) => {
+  if (ruling.verdict !== 'yes' || hasAnyFact(inquiry, 'confirmed')) return ruling;
+  const askPurpose = {verdict: 'depends', followUp: 'purpose'} as const;
+  if (inquiry.isTopicFromShop && !hasAnyFact(inquiry, 'business')) {
+    return reviseRuling(ruling, askPurpose, 'shopOnly');
+  }
+  const mayBePrivate = PRIVATE_COST_HINTS.some(
+    ({hints, unless}) => hasAnyFact(inquiry, ...hints) && !hasAnyFact(inquiry, ...unless),
+  );
+  return mayBePrivate ? reviseRuling(ruling, askPurpose, 'unclearUse') : ruling;
+};
+
+const applyPrice: Rule = (ruling, inquiry) => {
+  const {topic, verdict, followUp} = ruling;
+  const {price} = inquiry;
+  if (!topic.assetAccountId) return ruling;
+  const thresholdYen = topic.isDeferredCharge ? MIN_DEFERRED_CHARGE_YEN : MIN_ASSET_COST_YEN;
+  const isCapitalized = price ? price.amountYen >= thresholdYen : verdict === 'asset';
+  // A costly camera is presumed to be for work; a costly sofa is not.
+  const isWorkPresumed =
+    followUp === topic.followUp &&
+    (followUp === 'purpose' || (topic.isGeneric && hasAnyFact(inquiry, 'business', 'trade')));
+  if (verdict === 'depends' && !(isCapitalized && isWorkPresumed)) return ruling;
+
+  // A deferred charge's own reason states its threshold.
+  const listRuleNames = (name: RuleName) => (topic.isDeferredCharge ? [] : [name]);
+  if (isCapitalized) {
+    return reviseRuling(
+      ruling,
+      {verdict: 'asset', accountId: topic.assetAccountId},
+      ...listRuleNames('fixedAsset'),
+    );
+  }
+  if (!price && topic.isAmountRequired) {
+    return reviseRuling(ruling, {
+      verdict: 'depends',
+      followUp: topic.isDeferredCharge ? 'deferredChargeAmount' : 'assetAmount',
+    });
+  }
+  const expenseVerdict = verdict === 'partly' || isUseMixed(ruling, inquiry) ? 'partly' : 'yes';
+  return reviseRuling(ruling, {verdict: expenseVerdict}, ...listRuleNames('belowThreshold'));
+};
+
+const applyTiming: Rule = (ruling, inquiry) => {
+  if (ruling.verdict !== 'yes') return ruling;
+  if (hasAnyFact(inquiry, 'beforeOpening') && ruling.accountId !== ACCOUNT_ID.purchases) {
+    return {
+      ...ruling,
+      verdict: 'asset',
+      accountId: ACCOUNT_ID.startupCosts,
+      ruleNames: ['beforeOpening'],
+    };
+  }
+  return hasAnyFact(inquiry, 'multiYear')
+    ? reviseRuling(ruling, {verdict: 'partly'}, 'multiYear')
+    : ruling;
+};
+
+const RULES = [applyPrivateUse, applyBusinessShare, applyDoubt, applyPrice, applyTiming];
+
+export function decideRuling(inquiry: Inquiry): Ruling {
+  const isOverThreshold = (inquiry.price?.amountYen ?? 0) >= MIN_ASSET_COST_YEN;
+  const facts: Fact[] = isOverThreshold ? [...inquiry.facts, 'overThreshold'] : inquiry.facts;
+  const topic = resolveStock(resolveVariant(getTopic(inquiry.topicId), facts), inquiry);
+  const {verdict, accountId, followUp} = topic;
+  let ruling: Ruling = {topic, verdict, accountId, followUp, ruleNames: []};
+  if (topic.isVerdictFixed) {
+    return verdict === 'yes' || hasAnyFact(inquiry, 'notForWork')
+      ? applyPrivateUse(ruling, inquiry)
+      : ruling;
+  }
+  for (const applyRule of RULES) {
+    if (ruling.verdict !== 'no') ruling = applyRule(ruling, inquiry);
+  }
+  return ruling;
+}
