@@ -1,3 +1,38 @@
 import type {consult as ja} from '../ja/consult';
 
-export const consult: typeof ja = {};
+export const consult: typeof ja = {
+  title: 'Ask AI',
+  intro: {
+    title: 'Is this an expense?',
+    message: 'Say what you paid for, why, and how much. You get a verdict and the account to use.',
+    draftTitle: 'Ask about this draft',
+    draftMessage: 'Its shop and amount go with your question. Say what you bought and why.',
+  },
+  starters: {
+    title: 'Example questions',
+    show: 'Show example questions',
+    computer: 'Is a ¥160,000 laptop an expense?',
+    rent: 'Can I expense the rent for my home?',
+    lunch: 'Is lunch an expense?',
+    pension: 'How do I book my national pension?',
+    draftExpense: 'Is this an expense?',
+    draftAccount: 'It is for work. Which account?',
+    draftMixed: 'I use it for both work and private life',
+  },
+  inputLabel: 'Question',
+  placeholder: 'Type a question',
+  send: 'Send',
+  thinking: 'Looking it up…',
+  offline: 'You are offline. Your text is kept; send it when you are back online.',
+  historyFailed: 'Your earlier questions could not be loaded.',
+  showEarlier: 'Show earlier questions',
+  attachedDraft: 'Attached draft',
+  noShop: 'No shop name',
+  aboutDraft: 'About a draft',
+  account: 'Account',
+  candidateAccount: 'Account, if it is an expense',
+  proof: 'What to keep',
+  modelAnswer: 'AI answer, beyond the guide',
+  apply: 'Use this account on the draft',
+  applied: 'Account set to {{account}}',
+};

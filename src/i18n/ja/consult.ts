@@ -1,1 +1,38 @@
-export const consult = {};
+export const consult = {
+  title: 'AI相談',
+  intro: {
+    title: 'これは経費になる？',
+    message:
+      '「何を・何のために・いくらで」払ったかを書くと、経費になるかと勘定科目をお答えします。',
+    draftTitle: 'この下書きについて相談',
+    draftMessage: 'お店と金額は質問と一緒に送られます。何を・何のために買ったかを書いてください。',
+  },
+  starters: {
+    title: '質問の例',
+    show: '質問の例を見る',
+    computer: '16万円のパソコンは経費になる？',
+    rent: '自宅の家賃は経費にできる？',
+    lunch: 'ランチ代は経費になる？',
+    pension: '国民年金はどう記帳する？',
+    draftExpense: 'これは経費になりますか？',
+    draftAccount: '仕事用です。勘定科目はどれ？',
+    draftMixed: '仕事と私用の両方に使います',
+  },
+  inputLabel: '質問',
+  placeholder: '質問を入力',
+  send: '送信',
+  thinking: '調べています…',
+  offline:
+    'オフラインのため送信できません。入力した質問は残ります。通信が戻ったら送信してください。',
+  historyFailed: 'これまでの相談を読み込めませんでした。',
+  showEarlier: '以前の相談を見る',
+  attachedDraft: '相談中の下書き',
+  noShop: '取引先なし',
+  aboutDraft: '下書きについて',
+  account: '勘定科目',
+  candidateAccount: '経費になる場合の勘定科目',
+  proof: '残しておくもの',
+  modelAnswer: 'ガイド外・AIの回答',
+  apply: '下書きにこの科目を使う',
+  applied: '勘定科目を「{{account}}」にしました',
+};
