@@ -16,9 +16,11 @@ export const auth: typeof ja = {
   backToSignIn: 'Back to sign-in',
   sessionExpired:
     'Your sign-in has expired. Unsent entries are still on this device and sync once you sign in.',
+  tooManyAttempts:
+    'You were signed out after too many wrong passwords. Your books are still on this device.',
   modes: {
     signIn: {
-      title: 'Welcome back',
+      title: 'Welcome',
       subtitle: 'From a receipt photo to blue-return books.',
       submit: 'Sign in',
     },
@@ -69,8 +71,6 @@ export const auth: typeof ja = {
     withBiometrics: 'Open with {{kind}}',
     withPassword: 'Open with password',
     signInAgain: 'Sign in again',
-    tooManyAttempts:
-      'You were signed out after too many wrong passwords. Your books are still on this device.',
   },
   security: {
     title: 'Sign-in and security',

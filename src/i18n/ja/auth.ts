@@ -14,9 +14,11 @@ export const auth = {
   backToSignIn: 'ログインに戻る',
   sessionExpired:
     'ログインの期限が切れました。未送信の記帳はこの端末に残っていて、ログインすると同期されます。',
+  tooManyAttempts:
+    'パスワードを続けて間違えたため、ログアウトしました。帳簿はこの端末に残っています。',
   modes: {
     signIn: {
-      title: 'おかえりなさい',
+      title: 'ようこそ',
       subtitle: 'レシートを撮るだけで、青色申告の帳簿に。',
       submit: 'ログイン',
     },
@@ -68,8 +70,6 @@ export const auth = {
     withBiometrics: '{{kind}}で開く',
     withPassword: 'パスワードで開く',
     signInAgain: 'ログインし直す',
-    tooManyAttempts:
-      'パスワードを続けて間違えたため、ログアウトしました。帳簿はこの端末に残っています。',
   },
   security: {
     title: 'ログインとセキュリティ',

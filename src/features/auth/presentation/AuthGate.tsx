@@ -1,70 +1,49 @@
-import {createApiClient} from '@/api/client';
-import {TextField} from '@/components/form/TextField';
-import {Button} from '@/components/ui/Button';
+import {ErrorScreen} from '@/components/ui/ErrorBoundary';
 import {LoadingScreen} from '@/components/ui/LoadingScreen';
-import {Screen} from '@/components/ui/Screen';
-import {useAction} from '@/hooks/useAction';
+import {showErrorToast} from '@/hooks/useAction';
 import {useServices} from '@/services/context';
 import {UserRuntimeProvider} from '@/store/UserRuntimeProvider';
-import {loginEndpoint, type Session, sessionSchema} from '@aotoji/books/api/auth';
+import {useMutation} from '@tanstack/react-query';
 import {type ReactNode, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {SignOutContext} from './useSignOut';
+import {createSessionManager} from '../data/sessionManager';
+import {BiometricsOfferScreen} from './lock/BiometricsOfferScreen';
+import {LockGate} from './lock/LockGate';
+import {LockScreen} from './lock/LockScreen';
+import {SignInNavigator} from './signIn/SignInNavigator';
+import {SessionManagerContext, useSessionManager, useSessionState} from './useSession';
 
-function SignInForm({onSignedIn}: {onSignedIn: (session: Session) => void}) {
-  const {t} = useTranslation();
-  const {apiBaseUrl, files, keychain} = useServices();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const signIn = useAction(async () => {
-    const session = await createApiClient({baseUrl: apiBaseUrl, files}).call(loginEndpoint, {
-      email,
-      password,
-    });
-    if ('mfaRequired' in session) return;
-    await keychain.saveSecret(JSON.stringify(session), {requiresBiometrics: false});
-    onSignedIn(session);
-  });
+function SessionContent({children}: {children: ReactNode}) {
+  const {endSession} = useSessionManager();
+  const {status, session, deviceSignIn, offerPassword} = useSessionState();
+  if (status === 'loading') return <LoadingScreen />;
+  // The key clears the prefilled address when its account is deleted.
+  if (status === 'signedOut') return <SignInNavigator key={deviceSignIn?.user.id} />;
+  if (!session) return <LockScreen />;
+  if (offerPassword) return <BiometricsOfferScreen password={offerPassword} />;
   return (
-    <Screen
-      footer={
-        <Button label={t('auth.modes.signIn.submit')} onPress={signIn.run} className="flex-1" />
-      }
-    >
-      <TextField label={t('auth.email')} value={email} onChangeText={setEmail} />
-      <TextField
-        label={t('auth.password')}
-        value={password}
-        onChangeText={setPassword}
-        secureTextEntry
-      />
-    </Screen>
+    <LockGate>
+      <UserRuntimeProvider
+        key={session.token}
+        session={session}
+        onSessionExpired={() => endSession('sessionExpired').catch(showErrorToast)}
+      >
+        {children}
+      </UserRuntimeProvider>
+    </LockGate>
   );
 }
 
 /** Renders its children, inside the user's runtime, only while someone is signed in. */
 export function AuthGate({children}: {children: ReactNode}) {
-  const {t} = useTranslation();
-  const {keychain} = useServices();
-  const [session, setSession] = useState<Session | null>();
-  useEffect(() => {
-    void keychain
-      .readSecret({title: t('auth.modes.signIn.submit'), cancel: t('common.cancel')})
-      .then(secret => setSession(secret ? sessionSchema.parse(JSON.parse(secret)) : null));
-  }, [keychain, t]);
+  const services = useServices();
+  const [sessionManager] = useState(() => createSessionManager(services));
+  const {mutate: restoreSession, error} = useMutation({mutationFn: sessionManager.restoreSession});
+  useEffect(() => restoreSession(), [restoreSession]);
 
-  async function signOut() {
-    await keychain.clearSecret();
-    setSession(null);
-  }
-
-  if (session === undefined) return <LoadingScreen />;
-  if (session === null) return <SignInForm onSignedIn={setSession} />;
+  if (error) return <ErrorScreen error={error} onRetry={restoreSession} />;
   return (
-    <SignOutContext value={signOut}>
-      <UserRuntimeProvider key={session.token} session={session} onSessionExpired={signOut}>
-        {children}
-      </UserRuntimeProvider>
-    </SignOutContext>
+    <SessionManagerContext value={sessionManager}>
+      <SessionContent>{children}</SessionContent>
+    </SessionManagerContext>
   );
 }
