@@ -1,3 +1,137 @@
 import type {settings as ja} from '../ja/settings';
 
-export const settings: typeof ja = {};
+export const settings: typeof ja = {
+  title: 'Settings',
+  sections: {books: 'Business and books', user: 'Your account', other: 'Other'},
+  language: 'Language (言語)',
+  deviceLanguage: 'Same as the device',
+  licenses: 'Licences',
+  name: 'Name',
+  nameTaken: 'This name is already in use. Choose another.',
+  archive: 'Archive',
+  archiveHint: 'It is no longer offered. Past entries stay as they are.',
+  archived: 'Archived',
+  yearClosed: '{{year}} is closed. To change this, reopen the year on the Year-end screen.',
+  profile: {
+    title: 'Business profile',
+    nameHint: 'Shown on Home and on reports.',
+    fiscalYear: 'Fiscal year',
+    fiscalYearHint: '1 January to 31 December, as for every sole proprietor.',
+    method: 'Bookkeeping method',
+    methodHint: 'Double entry, with tax included in amounts',
+  },
+  tax: {
+    title: 'Consumption tax status',
+    specialRule: 'Taxable only as an invoice issuer',
+    specialRuleHint:
+      'Turn this on if you would be exempt without registering. The 20% or 30% special rule is then worked out for the years it covers.',
+  },
+  opening: {
+    title: 'Opening balances',
+    explanation:
+      'Your balances on 1 January {{year}}, when these books begin. Later years carry them over by themselves.',
+  },
+  accounts: {
+    title: 'Chart of accounts',
+    hint: 'Add categories, banks and cards',
+    search: 'Search by name or use',
+    add: 'Add an account',
+    edit: 'Edit account',
+    added: 'Added',
+    kind: 'Kind',
+    kindHint: 'The kind cannot be changed later.',
+    kinds: {
+      expense: 'Expense',
+      revenue: 'Income',
+      bank: 'Bank account',
+      card: 'Credit card',
+      prepaid: 'E-money or payment app',
+      asset: 'Other asset',
+      liability: 'Other liability',
+    },
+    examples: {
+      expense: 'e.g. Research',
+      revenue: 'e.g. Lecture fees',
+      bank: 'e.g. Minato Bank',
+      card: 'e.g. Aoba Card',
+      prepaid: 'e.g. Work IC card',
+      asset: 'e.g. Co-op shares',
+      liability: 'e.g. Deposits held',
+    },
+    taxDefault: 'Usual tax category',
+    taxDefaultHint: 'For new entries. Posted entries do not change.',
+    blockers: {
+      builtIn:
+        'This is a standard account. Statements and automatic entries rely on it, so it cannot be renamed or archived.',
+      hasBalance:
+        'It has a balance, so it cannot be archived. Enter a transfer that brings it to ¥0 first.',
+      usedInOpenYear:
+        'An entry or draft in an open year uses it. You can archive it once that year is closed.',
+      usedInTemplate: 'A template uses it. Edit or delete the template before archiving it.',
+    },
+  },
+  counterparties: {
+    title: 'Counterparties',
+    hint: 'Names and invoice registration',
+    search: 'Search by name',
+    add: 'Add a counterparty',
+    edit: 'Edit counterparty',
+    emptyTitle: 'No counterparties yet',
+    emptyMessage: 'Shops and customers appear here as you post receipts and entries.',
+    unregistered: 'Not an invoice issuer',
+    unregisteredHint:
+      'Their receipts have no registration number starting with “T”. Under the general method you can deduct less tax, in past years’ summaries too.',
+  },
+  signOut: {
+    title: 'Sign out?',
+    synced: 'All of your books are saved on the server.',
+    unsynced:
+      'Some entries or photos have not been sent yet. They stay on this device and are sent when you sign in with the same account. Do not remove the app until then.',
+    confirm: 'Yes, sign out',
+  },
+  export: {
+    title: 'Export data',
+    hint: 'Books, history and evidence in one file',
+    explanation: 'Puts every year’s data in one ZIP file, which opens without Aotoji.',
+    contents: {
+      postedEntryCount: 'Journal',
+      revisionCount: 'Records and history',
+      fileCount: 'Evidence files',
+    },
+    contentHints: {
+      postedEntryCount: 'A CSV file for spreadsheets',
+      revisionCount: 'Edits, deletions, accounts and consultations',
+      fileCount: 'Receipt photos, PDFs and statements',
+    },
+    itemCount: '{{formattedCount}}',
+    caution:
+      'Many photos make a large file, so Wi-Fi is best. The file has no password: keep it somewhere safe.',
+    refusedFiles:
+      'Files that the server refused are left out ({{count}}). Attach them to their entries again.',
+    start: 'Export',
+    syncing: 'Syncing unsent entries and photos…',
+    downloading: 'Exporting… {{percent}}%',
+    ready: 'The file is ready. Save it somewhere before you leave this screen.',
+    share: 'Save or share',
+  },
+  deletion: {
+    title: 'Delete account',
+    retentionTitle: 'You must keep your books for 7 years',
+    retention:
+      'The law requires you to keep books and receipts, even after closing the business. Keep those for {{year}} until the end of March {{endYear}}. They cannot be retrieved after deletion.',
+    exportFirst: 'Export my data first',
+    storePlan:
+      'This does not cancel your paid plan. Cancel it in the store’s subscription settings.',
+    webPlan: 'This does not cancel your paid plan. Cancel it on the website where you bought it.',
+    otherDevices:
+      'Your other devices are signed out. Remove the app there to erase their copy of the books.',
+    proceed: 'Continue to deletion',
+    warning:
+      'All entries, history, evidence and consultations are erased from the server and this device. This cannot be undone.',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete for good?',
+    confirmMessage: 'All data of {{email}} will be erased.',
+    confirm: 'Delete everything',
+    deleted: 'Your account has been deleted',
+  },
+};

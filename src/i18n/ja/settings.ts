@@ -1,1 +1,132 @@
-export const settings = {};
+export const settings = {
+  title: '設定',
+  sections: {books: '事業と帳簿', user: 'アカウント', other: 'その他'},
+  language: '言語（Language）',
+  deviceLanguage: '端末の設定に合わせる',
+  licenses: 'ライセンス',
+  name: '名前',
+  nameTaken: '同じ名前がすでにあります。別の名前にしてください。',
+  archive: '使わないので隠す',
+  archiveHint: '入力の候補に出なくなります。過去の仕訳はそのままです。',
+  archived: '非表示',
+  yearClosed: '{{year}}年は締め済みです。変更するには、決算の画面で締めを解除してください。',
+  profile: {
+    title: '事業の情報',
+    nameHint: 'ホームとレポートに表示されます。',
+    fiscalYear: '会計期間',
+    fiscalYearHint: '1月1日〜12月31日。個人事業では変更できません。',
+    method: '記帳のしかた',
+    methodHint: '複式簿記・税込経理',
+  },
+  tax: {
+    title: '消費税の設定',
+    specialRule: 'インボイス登録で課税事業者になった',
+    specialRuleHint:
+      '登録しなければ免税だった年はオンにします。対象の年なら、2割特例・3割特例の税額も計算します。',
+  },
+  opening: {
+    title: '開始残高',
+    explanation: '記帳を始めた{{year}}年1月1日の残高です。翌年からの残高は、自動で引き継がれます。',
+  },
+  accounts: {
+    title: '勘定科目・口座',
+    hint: '科目、銀行口座、カードの追加',
+    search: '名前や内容で探す',
+    add: '科目・口座を追加',
+    edit: '科目・口座の設定',
+    added: '追加',
+    kind: '種類',
+    kindHint: '種類はあとから変えられません。',
+    kinds: {
+      expense: '経費の科目',
+      revenue: '収入の科目',
+      bank: '銀行口座',
+      card: 'クレジットカード',
+      prepaid: '電子マネー・決済アプリ',
+      asset: 'そのほかの資産',
+      liability: 'そのほかの負債',
+    },
+    examples: {
+      expense: '例：取材費',
+      revenue: '例：講師料収入',
+      bank: '例：みなと銀行',
+      card: '例：あおばカード',
+      prepaid: '例：仕事用のICカード',
+      asset: '例：出資金',
+      liability: '例：預り保証金',
+    },
+    taxDefault: 'いつもの税区分',
+    taxDefaultHint: 'これからの入力に使います。記帳済みの仕訳は変わりません。',
+    blockers: {
+      builtIn: '標準の科目です。決算書や自動仕訳で使うため、名前を変えたり隠したりはできません。',
+      hasBalance: '残高があるため隠せません。先に、振替の入力で残高を0円にしてください。',
+      usedInOpenYear:
+        '記帳中の年の仕訳か下書きで使っているため、隠せません。その年を締めると隠せます。',
+      usedInTemplate: 'ひな形で使っているため隠せません。先にひな形を直すか、削除してください。',
+    },
+  },
+  counterparties: {
+    title: '取引先',
+    hint: '名前、インボイス登録の有無',
+    search: '名前で探す',
+    add: '取引先を追加',
+    edit: '取引先の設定',
+    emptyTitle: '取引先はまだありません',
+    emptyMessage: 'レシートや取引を記帳すると、お店や相手の名前がここに並びます。',
+    unregistered: 'インボイス未登録',
+    unregisteredHint:
+      '領収書に「T」で始まる登録番号がない支払先です。一般課税では、差し引ける消費税が減ります。過去の年の集計にも反映されます。',
+  },
+  signOut: {
+    title: 'ログアウトしますか？',
+    synced: '帳簿はすべてサーバーに保存されています。',
+    unsynced:
+      'まだサーバーに送っていない記帳や写真があります。この端末に残り、同じアカウントでログインすると送信されます。それまでアプリを削除しないでください。',
+    confirm: 'ログアウトする',
+  },
+  export: {
+    title: 'データの書き出し',
+    hint: '帳簿、履歴、証憑をまとめて保存',
+    explanation: 'すべての年のデータを、ひとつのZIPファイルにします。あおとじがなくても開けます。',
+    contents: {
+      postedEntryCount: '仕訳帳',
+      revisionCount: 'すべての記録と履歴',
+      fileCount: '証憑ファイル',
+    },
+    contentHints: {
+      postedEntryCount: '表計算ソフトで開けるCSV',
+      revisionCount: '訂正・削除、科目、相談の履歴も',
+      fileCount: 'レシートの写真、PDF、明細',
+    },
+    itemCount: '{{formattedCount}}件',
+    caution:
+      '写真が多いと大きなファイルになるため、Wi-Fiでの利用をおすすめします。パスワードはかかりません。安全な場所に保管してください。',
+    refusedFiles:
+      'サーバーが受け付けなかったファイル{{count}}件は含まれません。その仕訳に添付し直してください。',
+    start: '書き出す',
+    syncing: '未送信の記帳と写真を同期しています…',
+    downloading: '書き出しています… {{percent}}%',
+    ready: 'ファイルができました。この画面を閉じる前に、保存先を選んでください。',
+    share: '保存先を選ぶ',
+  },
+  deletion: {
+    title: 'アカウントの削除',
+    retentionTitle: '帳簿には7年間の保存義務があります',
+    retention:
+      '事業をやめても、帳簿と領収書は法律で保存が必要です。{{year}}年分は{{endYear}}年3月末まで残してください。削除したあとは取り出せません。',
+    exportFirst: '先にデータを書き出す',
+    storePlan:
+      '有料プランは自動では解約されません。ストアのサブスクリプション設定で解約してください。',
+    webPlan: '有料プランは自動では解約されません。お申し込みをしたWebサイトで解約してください。',
+    otherDevices:
+      'ほかの端末はログアウトされます。その端末に残る帳簿の控えは、アプリを削除すると消えます。',
+    proceed: '削除の手続きへ',
+    warning:
+      '仕訳、履歴、証憑、相談の履歴を、サーバーとこの端末からすべて消します。元には戻せません。',
+    submit: 'アカウントを削除',
+    confirmTitle: '本当に削除しますか？',
+    confirmMessage: '{{email}} のデータがすべて消えます。',
+    confirm: '完全に削除する',
+    deleted: 'アカウントを削除しました',
+  },
+};

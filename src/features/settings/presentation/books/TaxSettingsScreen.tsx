@@ -1,0 +1,82 @@
+import {ListCard} from '@/components/ui/Card';
+import {Chip, ChipRow} from '@/components/ui/Chip';
+import {ListRow, SwitchRow} from '@/components/ui/ListRow';
+import {Text} from '@/components/ui/Text';
+import {TaxStatusFields} from '@/features/onboarding/presentation/TaxStatusFields';
+import {useBooks, useSelectedYear} from '@/store/hooks';
+import type {Books, RecordWrite} from '@aotoji/books/books';
+import type {YearSettings} from '@aotoji/books/records/yearSettings';
+import {getYearSettings, getYearState, listYears} from '@aotoji/books/years';
+import Lock from 'lucide-react-native/icons/lock';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ClosedYearNotice} from './ClosedYearNotice';
+import {RecordFormScreen} from './RecordFormScreen';
+import {useEdits} from './useEdits';
+
+export function TaxSettingsScreen() {
+  const {t} = useTranslation();
+  const books = useBooks();
+  const [year, setYear] = useState(useSelectedYear());
+  const {
+    edits: editsByYear,
+    isEdited,
+    applyEdits,
+  } = useEdits<Record<number, Partial<YearSettings>>>();
+  const settings = {...getYearSettings(books, year), ...editsByYear[year]};
+
+  function editYear(fields: Partial<YearSettings>) {
+    applyEdits({[year]: {...editsByYear[year], ...fields}});
+  }
+
+  function buildWrites(currentBooks: Books): RecordWrite[] {
+    return Object.entries(editsByYear).map(([editedYear, fields]) => ({
+      collection: 'yearSettings',
+      record: {...getYearSettings(currentBooks, Number(editedYear)), ...fields},
+    }));
+  }
+
+  return (
+    <RecordFormScreen title={t('settings.tax.title')} isEdited={isEdited} buildWrites={buildWrites}>
+      <ChipRow>
+        {listYears(books).map(option => (
+          <Chip
+            key={option}
+            label={t('common.year', {year: option})}
+            isSelected={option === year}
+            onPress={() => setYear(option)}
+          />
+        ))}
+      </ChipRow>
+      {getYearState(books, year) === 'closed' ? (
+        <>
+          <ClosedYearNotice year={year} />
+          <ListCard>
+            <ListRow
+              icon={Lock}
+              tone="neutral"
+              title={t(`onboarding.tax.statuses.${settings.taxStatus}`)}
+            />
+          </ListCard>
+        </>
+      ) : (
+        <>
+          <Text variant="secondary" color="label">
+            {t('onboarding.tax.subtitle')}
+          </Text>
+          <TaxStatusFields value={settings} onChange={editYear} />
+          {settings.taxStatus !== 'exempt' && (
+            <ListCard>
+              <SwitchRow
+                title={t('settings.tax.specialRule')}
+                subtitle={t('settings.tax.specialRuleHint')}
+                isOn={settings.isSpecialRuleEligible}
+                onChange={isSpecialRuleEligible => editYear({isSpecialRuleEligible})}
+              />
+            </ListCard>
+          )}
+        </>
+      )}
+    </RecordFormScreen>
+  );
+}
