@@ -24,3 +24,9 @@ body {
 * {
   scrollbar-width: none;
 }
+/* A covered screen keeps its layout, as on a phone. With display: none, FlashList measures every
+   row as 0 high and renders them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
