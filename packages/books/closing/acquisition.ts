@@ -1,5 +1,6 @@
 import {type Books, getAccount, type RecordWrite} from '../books';
 import {groupBy} from '../collections';
+import {getYear} from '../dates';
 import {isPosted, isTransactionEntry, toEntryWrite} from '../entries/entries';
 import {createLine} from '../entries/lines';
 import {deriveId} from '../ids';
@@ -36,8 +37,14 @@ export function findConvertibleExpense(
     .sort((left, right) => right.amountYen - left.amountYen)[0];
 }
 
+/** True for an asset acquired before the business's first year in these books. */
+export function isBroughtForward(books: Books, acquiredOn: string): boolean {
+  return getYear(acquiredOn) < getFirstYear(books);
+}
+
 /** The book value on 1 January of the business's first year. */
 export function computeBroughtForwardYen(books: Books, asset: FixedAsset): number {
+  if (!isBroughtForward(books, asset.acquiredOn)) return 0;
   return findScheduleRow(books, asset, getFirstYear(books))?.openingYen ?? 0;
 }
 

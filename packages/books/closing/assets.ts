@@ -77,3 +77,20 @@ export function getBusinessUseRatio(asset: FixedAsset, year: number): number {
   const change = asset.ratioChanges.filter(({fromYear}) => fromYear <= year).pop();
   return change?.ratio ?? asset.businessUseRatio;
 }
+
+/** Changes the ratio from `fromYear` on. Earlier years keep theirs. */
+export function changeBusinessUseRatio(
+  asset: FixedAsset,
+  fromYear: number,
+  ratio: number,
+): FixedAsset {
+  if (getBusinessUseRatio(asset, fromYear) === ratio) return asset;
+  const ratioChanges = [
+    ...asset.ratioChanges.filter(change => change.fromYear !== fromYear),
+    {fromYear, ratio},
+  ];
+  return {
+    ...asset,
+    ratioChanges: ratioChanges.sort((left, right) => left.fromYear - right.fromYear),
+  };
+}
