@@ -1,0 +1,127 @@
+import {Button} from '@/components/ui/Button';
+import {ListCard} from '@/components/ui/Card';
+import {EmptyState} from '@/components/ui/EmptyState';
+import {ListRow} from '@/components/ui/ListRow';
+import {Notice} from '@/components/ui/Notice';
+import {Screen} from '@/components/ui/Screen';
+import {SectionHeader} from '@/components/ui/SectionHeader';
+import {Text} from '@/components/ui/Text';
+import {useFormatters} from '@/i18n/useFormatters';
+import {type ScreenProps, useMainNavigation} from '@/navigation/routes';
+import {useBooks, useSelectedYear} from '@/store/hooks';
+import {listFixedAssets} from '@aotoji/books/closing/assets';
+import {computeYearSchedule, differsOnFilingSite} from '@aotoji/books/closing/schedule';
+import {planStep, postStep} from '@aotoji/books/closing/steps';
+import type {ScheduleRow} from '@aotoji/books/records/fixedAsset';
+import {getYearState} from '@aotoji/books/years';
+import {formatYen} from '@aotoji/books/yen';
+import Laptop from 'lucide-react-native/icons/laptop';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {PostStepButton} from '../PostStepButton';
+import {StepBadge} from '../StepBadge';
+import {StepEntries} from '../StepEntries';
+import {StepSummary} from '../StepSummary';
+import {getAssetIcon} from './assetIcons';
+import {LedgerNotices} from './LedgerNotices';
+
+function HeldAssetRow({row}: {row: ScheduleRow}) {
+  const {t} = useTranslation();
+  const {joinParts} = useFormatters();
+  const navigation = useMainNavigation();
+  const disposalKind = row.disposal?.priceYen ? 'sale' : 'scrap';
+  return (
+    <ListRow
+      icon={getAssetIcon(row.accountId)}
+      title={row.name}
+      subtitle={joinParts(
+        t(`yearEnd.methods.${row.method}`),
+        row.disposal
+          ? t(`yearEnd.disposal.kinds.${disposalKind}`)
+          : t('yearEnd.ledger.remaining', {amount: formatYen(row.closingYen)}),
+      )}
+      numberOfLines={2}
+      trailing={<Text variant="label">{formatYen(row.expenseYen)}</Text>}
+      hasChevron={false}
+      onPress={() => navigation.navigate('FixedAssetDetail', {assetId: row.assetId})}
+    />
+  );
+}
+
+export function AssetLedgerScreen({navigation}: ScreenProps<'FixedAssets'>) {
+  const {t} = useTranslation();
+  const {formatYearMonth, joinParts} = useFormatters();
+  const books = useBooks();
+  const year = useSelectedYear();
+  const isOpen = getYearState(books, year) === 'open';
+  const plan = planStep(books, year, 'depreciation');
+  const rows = computeYearSchedule(books, year);
+  const otherAssets = listFixedAssets(books).filter(
+    ({id}) => !rows.some(row => row.assetId === id),
+  );
+
+  return (
+    <Screen
+      title={t('yearEnd.steps.depreciation.title')}
+      headerRight={<StepBadge status={plan.status} />}
+      footer={
+        isOpen && (
+          <PostStepButton
+            status={plan.status}
+            buildWrites={(currentBooks, {now}) => postStep(currentBooks, year, 'depreciation', now)}
+          />
+        )
+      }
+    >
+      <StepSummary step="depreciation" year={year} plan={plan} />
+      {isOpen && <LedgerNotices year={year} />}
+      {rows.length === 0 ? (
+        <EmptyState
+          icon={Laptop}
+          title={t('yearEnd.ledger.emptyTitle')}
+          message={t('yearEnd.ledger.emptyMessage')}
+        />
+      ) : (
+        <>
+          <SectionHeader title={t('yearEnd.ledger.title', {year})} />
+          <ListCard>
+            {rows.map(row => (
+              <HeldAssetRow key={row.assetId} row={row} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {isOpen && (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={Plus}
+          label={t('yearEnd.ledger.add')}
+          onPress={() => navigation.navigate('FixedAssetForm')}
+        />
+      )}
+      {rows.some(differsOnFilingSite) && (
+        <Notice tone="neutral" message={t('yearEnd.ledger.roundingNotice')} />
+      )}
+      <StepEntries plan={plan} />
+      {otherAssets.length > 0 && (
+        <>
+          <SectionHeader title={t('yearEnd.ledger.otherYears')} />
+          <ListCard>
+            {otherAssets.map(asset => (
+              <ListRow
+                key={asset.id}
+                icon={getAssetIcon(asset.accountId)}
+                tone="neutral"
+                title={asset.name}
+                subtitle={joinParts(formatYearMonth(asset.acquiredOn), formatYen(asset.costYen))}
+                numberOfLines={2}
+                onPress={() => navigation.navigate('FixedAssetDetail', {assetId: asset.id})}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import {Badge} from '@/components/ui/Badge';
+import {ListCard} from '@/components/ui/Card';
+import {ListRow} from '@/components/ui/ListRow';
+import {Notice} from '@/components/ui/Notice';
+import {SectionHeader} from '@/components/ui/SectionHeader';
+import {useMainNavigation} from '@/navigation/routes';
+import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
+import {useTranslation} from 'react-i18next';
+import {StepRow} from '../StepRow';
+import type {YearEndStep} from '../useYearEndSteps';
+
+/** What is unfinished in the year about to be closed. */
+export function OpenItems({
+  steps,
+  draftCount,
+}: {
+  steps: readonly YearEndStep[];
+  draftCount: number;
+}) {
+  const {t} = useTranslation();
+  const navigation = useMainNavigation();
+  if (steps.length === 0 && draftCount === 0)
+    return <Notice tone="success" message={t('yearEnd.close.ready')} />;
+  return (
+    <>
+      <SectionHeader title={t('yearEnd.close.openItems')} />
+      <ListCard testID="open-items">
+        {draftCount > 0 && (
+          <ListRow
+            icon={ReceiptJapaneseYen}
+            title={t('yearEnd.close.drafts')}
+            subtitle={t('yearEnd.close.draftsHint')}
+            trailing={<Badge tone="accent" label={t('common.itemCount', {count: draftCount})} />}
+            onPress={() => navigation.navigate('DraftList')}
+          />
+        )}
+        {steps.map(step => (
+          <StepRow key={step.id} step={step} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
