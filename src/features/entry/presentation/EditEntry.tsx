@@ -11,8 +11,9 @@ import {useTranslation} from 'react-i18next';
 import {buildEditWrites, NO_EVIDENCE_EDITS} from '../domain/entryForm';
 import {loadTransactionForm} from '../domain/transactionForm';
 import {DifferenceBadge} from './form/DifferenceBadge';
-import {EntryFields, useEntryForm} from './form/EntryFields';
+import {EntryFields} from './form/EntryFields';
 import {ModeToggle} from './form/TransactionFields';
+import {useEntryForm} from './form/useEntryForm';
 
 export function EditEntry({entry}: {entry: Entry}) {
   const {t} = useTranslation();

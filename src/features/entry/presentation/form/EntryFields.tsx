@@ -2,36 +2,23 @@ import {EntryLinesCard} from '@/components/books/EntryLinesCard';
 import {Button} from '@/components/ui/Button';
 import {showToast} from '@/components/ui/Toast';
 import {useMainNavigation} from '@/navigation/routes';
-import {useBooks} from '@/store/hooks';
 import type {Entry} from '@aotoji/books/records/entry';
 import {toEntryLines} from '@aotoji/books/simpleEntry/buildLines';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {EntryForm} from '../../domain/entryForm';
 import {readTemplateContent} from '../../domain/transactionForm';
-import {findFirstError, validateEntryForm, validateTransactionForm} from '../../domain/validation';
+import {findFirstError, validateTransactionForm} from '../../domain/validation';
 import {DateRow} from './DateRow';
 import {EvidenceField} from './EvidenceField';
-import type {FormControl} from './formControl';
 import {OpenInvoices} from './OpenInvoices';
 import {OutstandingBalance} from './OutstandingBalance';
 import {TransactionFields} from './TransactionFields';
-import {useValidatedForm} from './useValidatedForm';
-
-export function useEntryForm(createForm: () => EntryForm) {
-  const books = useBooks();
-  const state = useValidatedForm(createForm, form => validateEntryForm(books, form));
-  const control: FormControl = {
-    form: state.values.transaction,
-    errors: state.errors,
-    onChange: transaction => state.setValues(form => ({...form, transaction})),
-  };
-  return {...state, control};
-}
+import type {EntryFormState} from './useEntryForm';
 
 interface EntryFieldsProps {
-  state: ReturnType<typeof useEntryForm>;
+  state: EntryFormState;
   /** The entry being edited. Absent for a new one. */
   original?: Entry;
   /** Shown under the fields. */
@@ -43,6 +30,7 @@ export function EntryFields({state, original, notice}: EntryFieldsProps) {
   const navigation = useMainNavigation();
   const {values, setValues, control} = state;
   const {simple} = values.transaction;
+  const [isInitiallyBlank] = useState(simple.amountText === '');
   const content = readTemplateContent(values.transaction);
 
   function openTemplateForm() {
@@ -55,7 +43,7 @@ export function EntryFields({state, original, notice}: EntryFieldsProps) {
     <>
       <TransactionFields
         {...control}
-        autoFocus={simple.amountText === ''}
+        autoFocus={isInitiallyBlank}
         dateRow={
           <DateRow date={values.date} onChange={date => setValues(form => ({...form, date}))} />
         }

@@ -1,0 +1,88 @@
+import {Button} from '@/components/ui/Button';
+import {confirmAction} from '@/components/ui/Dialog';
+import {showToast} from '@/components/ui/Toast';
+import {showErrorToast, useAction} from '@/hooks/useAction';
+import {useFormatters} from '@/i18n/useFormatters';
+import {useBooks, useSaveChange, useSelectedYear, useSelectYear} from '@/store/hooks';
+import {getRecord} from '@aotoji/books/books';
+import {getCounterpartyName} from '@aotoji/books/counterparties';
+import {getYear} from '@aotoji/books/dates';
+import {voidEntry} from '@aotoji/books/entries/entries';
+import {getEntryAmountYen} from '@aotoji/books/entries/lines';
+import type {Entry} from '@aotoji/books/records/entry';
+import {formatYen} from '@aotoji/books/yen';
+import {useTranslation} from 'react-i18next';
+import {buildPostWrites, type EntryIdentity} from '../../domain/entryForm';
+import {readFormLines} from '../../domain/transactionForm';
+import {DifferenceBadge} from './DifferenceBadge';
+import type {EntryFormState} from './useEntryForm';
+
+interface PostButtonsProps {
+  state: EntryFormState;
+  identity: EntryIdentity;
+  duplicate: Entry | undefined;
+  /** Called after "post and next" has saved the entry. */
+  onContinue: () => void;
+}
+
+export function PostButtons({state, identity, duplicate, onContinue}: PostButtonsProps) {
+  const {t} = useTranslation();
+  const {formatFullDate, joinParts} = useFormatters();
+  const books = useBooks();
+  const saveChange = useSaveChange();
+  const selectedYear = useSelectedYear();
+  const selectYear = useSelectYear();
+  const {transaction, date} = state.values;
+
+  function confirmDuplicate(entry: Entry): Promise<boolean> {
+    const summary = joinParts(
+      entry.date && formatFullDate(entry.date),
+      entry.description || getCounterpartyName(books, entry),
+      formatYen(getEntryAmountYen(entry)),
+    );
+    return confirmAction({
+      title: t('entry.duplicate.title'),
+      message: t('entry.duplicate.message', {summary}),
+      confirmLabel: t('entry.duplicate.confirm'),
+    });
+  }
+
+  function undoPosting() {
+    saveChange(currentBooks => [voidEntry(getRecord(currentBooks, 'entries', identity.id))]).catch(
+      showErrorToast,
+    );
+  }
+
+  const postEntry = useAction(async (onPosted: () => void) => {
+    if (!state.validate() || (duplicate && !(await confirmDuplicate(duplicate)))) return;
+    await saveChange((currentBooks, {now}) =>
+      buildPostWrites(currentBooks, state.values, identity, now),
+    );
+    const amount = formatYen(getEntryAmountYen({lines: readFormLines(transaction)}));
+    showToast({
+      message: t('entry.posted', {date: formatFullDate(date), amount}),
+      action: {label: t('common.undo'), onPress: undoPosting},
+    });
+    onPosted();
+    // Home and the journal list the selected year only.
+    if (getYear(date) !== selectedYear) await selectYear(getYear(date));
+  });
+
+  return (
+    <>
+      <DifferenceBadge form={transaction}>
+        <Button
+          variant="secondary"
+          className="shrink"
+          label={t('entry.postAndContinue')}
+          onPress={() => postEntry.run(onContinue)}
+        />
+      </DifferenceBadge>
+      <Button
+        className="grow"
+        label={t('entry.post')}
+        onPress={() => postEntry.run(state.closeScreen)}
+      />
+    </>
+  );
+}
