@@ -1,7 +1,7 @@
 import {ApiError} from '@aotoji/books/api/errors';
 import {getJapanDate} from '@aotoji/books/dates';
 import {parseCsvTable} from '@aotoji/books/imports/csvTable';
-import {proposeLayout} from '@aotoji/books/imports/layout';
+import {proposeLayout, type StatementLayout} from '@aotoji/books/imports/layout';
 import {readStatement, type Statement} from '@aotoji/books/imports/readStatement';
 import type {Table} from '@aotoji/books/imports/table';
 import {readFile} from 'node:fs/promises';
@@ -12,9 +12,8 @@ import {createDocumentReader} from '../../backend/reader/createDocumentReader';
 import type {DocumentReader} from '../../backend/reader/types';
 
 /** Where the Import screen would ask for the year, the file's name answers. */
-function readTable(table: Table, file: string): Statement {
+function readWithNamedYear(table: Table, layout: StatementLayout, file: string): Statement {
   const today = getJapanDate(new Date());
-  const layout = proposeLayout(table, []);
   const statement = readStatement(table, layout, today);
   const yearText = /20\d\d/.exec(basename(file))?.[0];
   return statement.isAnswerNeeded && yearText
@@ -22,17 +21,24 @@ function readTable(table: Table, file: string): Statement {
     : statement;
 }
 
-function describeStatement({rows, unreadLines, isAnswerNeeded, isYearless}: Statement): object {
+/** `error` is whatever the Import screen would ask or list as unreadable. */
+function describeTable(table: Table, file: string): object {
+  const layout = proposeLayout(table, []);
+  const {rows, unreadLines, isAnswerNeeded, isYearless} = readWithNamedYear(table, layout, file);
   if (isAnswerNeeded)
     return {error: isYearless ? 'The year is unknown' : 'The order of day and month is ambiguous'};
+  const problems = unreadLines.map(({line, reason}) => `line ${line}: ${reason}`);
+  if (rows.length === 0) problems.push('No row is a transaction');
+  // On a bank statement a top-up is printed as "out", like every other transfer.
+  const isBank = layout.issuer?.accountKind === 'bank';
   return {
     rows: rows.map(({date, amountYen, direction, kind, description}) => ({
       date,
       amountYen,
-      direction: kind === 'topup' ? 'topup' : direction,
+      direction: kind === 'topup' && !isBank ? 'topup' : direction,
       description,
     })),
-    error: unreadLines.map(({line, reason}) => `line ${line}: ${reason}`).join('; ') || undefined,
+    error: problems.join('; ') || undefined,
   };
 }
 
@@ -40,9 +46,9 @@ async function inspectFile(reader: DocumentReader, file: string): Promise<object
   const content = await readFile(file);
   const isImage = /\.(jpe?g|png|webp)$/i.test(file);
   const mime = await identifyFile(content, isImage ? undefined : 'text/csv');
-  if (mime === 'text/csv') return describeStatement(readTable(parseCsvTable(content), file));
+  if (mime === 'text/csv') return describeTable(parseCsvTable(content), file);
   const document = parseDocument(await reader.readPages({content, mime}), mime);
-  if (document.kind === 'statement') return describeStatement(readTable(document.table, file));
+  if (document.kind === 'statement') return describeTable(document.table, file);
   const {date, amountYen, shop} = await reader.readReceipt({content, mime});
   return {rows: [{date, amountYen, direction: 'out', description: shop}]};
 }

@@ -1,8 +1,10 @@
-import {readFileSync} from 'node:fs';
+import {FONT_FAMILY} from '../../dev/receipts/renderPhoto';
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
 import {expect, expectAccessible, test} from '../support/browser';
 import {chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
+import {createPdf} from '../support/pdf';
+import {readFixture} from '../support/statements';
 
 const BANK_HEADER = '年月日,お引出し,お預入れ,お取り扱い内容,残高';
 
@@ -16,7 +18,7 @@ function chooseCsv(page, lines) {
 }
 
 function chooseFixture(page, name) {
-  const buffer = readFileSync(`test/fixtures/statements/${name}`);
+  const buffer = readFixture(name);
   return chooseFile(page, 'ファイルを選ぶ', {name, mimeType: 'application/octet-stream', buffer});
 }
 
@@ -148,6 +150,33 @@ test('a wrong or empty file gets a message that names the cause, and costs no qu
   await chooseCsv(page, ['PK\u0003\u0004']);
   await expect(page.getByRole('alert')).toContainText('Excelのブック');
   await expect(getVisibleText(page, 'あと3件')).toBeVisible();
+});
+
+test('a PDF invoice gives one draft', async ({page, openHome}) => {
+  const lines = [
+    '請求書',
+    'みなと制作室 御中',
+    '発行日 2026年11月30日',
+    'ご請求金額 ¥33,000',
+    '株式会社ひばり印刷',
+  ];
+  const buffer = createPdf(context => {
+    context.font = `14px "${FONT_FAMILY}"`;
+    lines.forEach((line, index) => context.fillText(line, 60, 100 + 30 * index));
+  });
+  await openHome();
+  await tapButton(page, '明細の取込');
+  await chooseFile(page, 'ファイルを選ぶ', {
+    name: 'invoice.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
+  await expect(getVisibleText(page, '1件の領収書・請求書のようです')).toBeVisible({
+    timeout: 30_000,
+  });
+  await expectAccessible(page);
+  await tapButton(page, '下書きを1件作る');
+  await expect(getVisibleText(page, '2026年11月30日')).toBeVisible();
 });
 
 test('reading a PDF shows progress and can be cancelled', async ({page, openHome}) => {

@@ -1,10 +1,12 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
 import type {Books} from '../books';
+import {memoizeByIdentity} from '../collections';
+import {ComparableText} from '../duplicates/entryText';
+import {compareEntries, isPosted} from '../entries/entries';
 import type {PaymentKind} from '../records/account';
 import type {Direction} from '../records/entry';
 import {findChain} from '../shops/chains';
-import {listPayeeEntries} from '../suggestions/payeeHistory';
-import {HISTORY_ENTRY_COUNT, suggestAccounts} from '../suggestions/suggestAccounts';
+import {suggestAccounts} from '../suggestions/suggestAccounts';
 import {foldText} from '../text';
 import type {StatementRow} from './readStatement';
 import {findPaymentAccountId, PRIVATE_ACCOUNT_ID} from './statementAccounts';
@@ -60,17 +62,21 @@ function findTransferKind(
   return row.direction === 'out' && CARD_COMPANY.test(foldedText) ? 'card' : null;
 }
 
+const indexLatestImports = memoizeByIdentity((entries: Books['entries']) => {
+  const importedEntries = [...entries.values()].filter(
+    entry => entry.source === 'import' && isPosted(entry),
+  );
+  return new Map(importedEntries.sort(compareEntries).map(entry => [entry.description, entry]));
+});
+
 /** The account that the user last set against this one for a row with the same description. */
 function findPastAccountId(books: Books, row: StatementRow, paymentAccountId: string) {
   const side = row.direction === 'out' ? 'debit' : 'credit';
-  return listPayeeEntries(books, row.description)
-    .slice(0, HISTORY_ENTRY_COUNT)
-    .find(
-      ({description, lines}) =>
-        description === row.description &&
-        lines.some(line => line.accountId === paymentAccountId && line.side !== side),
-    )
-    ?.lines.find(line => line.side === side)?.accountId;
+  const lines = indexLatestImports(books.entries).get(row.description)?.lines ?? [];
+  const isSameMovement = lines.some(
+    line => line.accountId === paymentAccountId && line.side !== side,
+  );
+  return isSameMovement ? lines.find(line => line.side === side)?.accountId : undefined;
 }
 
 function getPaymentAccountId(books: Books, row: StatementRow, accountId: string): string {
@@ -80,9 +86,26 @@ function getPaymentAccountId(books: Books, row: StatementRow, accountId: string)
   return findPaymentAccountId(books, row.fundingKind, '') ?? accountId;
 }
 
-/** The name that the draft's counterparty gets: a chain's own, or else as printed. */
-export function getPayeeName({payee}: StatementRow): string {
-  return findChain(payee)?.name ?? payee;
+const indexCounterpartyNames = memoizeByIdentity(
+  (counterparties: Books['counterparties']) =>
+    new Map(
+      [...counterparties.values()].map(({name}) => [new ComparableText(name).folded || name, name]),
+    ),
+);
+
+/** The draft's counterparty: a known one whatever its company form, else a chain, else as printed. */
+export function getPayeeName(books: Books, {payee}: StatementRow): string {
+  if (payee === '') return payee;
+  const knownName = indexCounterpartyNames(books.counterparties).get(
+    new ComparableText(payee).folded,
+  );
+  return knownName ?? findChain(payee)?.name ?? payee;
+}
+
+/** Account suggestions never offer a debt or another own account, so a monthly repayment is found here. */
+function findPastTransferAccountId(books: Books, row: StatementRow, paymentAccountId: string) {
+  const account = books.accounts.get(findPastAccountId(books, row, paymentAccountId) ?? '');
+  return account?.paymentKind || account?.id === ACCOUNT_ID.loansPayable ? account.id : undefined;
 }
 
 /** Decides what a row is in bookkeeping terms, from its own text and the statement's account. */
@@ -111,6 +134,12 @@ export function classifyRow(
           isUncertain: true,
         };
   }
+  const pastAccountId = findPastTransferAccountId(books, row, paymentAccountId);
+  if (pastAccountId) {
+    // A repayment includes interest, which differs from month to month.
+    const isUncertain = pastAccountId === ACCOUNT_ID.loansPayable;
+    return {category: 'transfer', paymentAccountId, accountId: pastAccountId, isUncertain};
+  }
   // Interest on deposits is taxed at source and is no business income.
   if (kind === 'bank' && (direction === 'in' ? BANK_INTEREST : INTEREST_TAX).test(foldedText))
     return {category: 'personal', paymentAccountId, accountId: getOwnerAccountId(direction)};
@@ -118,7 +147,7 @@ export function classifyRow(
   const isCardCredit = direction === 'in' && (kind === 'card' || row.kind === 'unnamedPurchase');
   if (row.isRefund || isCardCredit) {
     const [original] = suggestAccounts(books, {
-      payee: getPayeeName(row) || row.description,
+      payee: getPayeeName(books, row) || row.description,
       direction: direction === 'in' ? 'out' : 'in',
     });
     return {category: 'refund', paymentAccountId, accountId: original?.accountId};

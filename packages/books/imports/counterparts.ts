@@ -75,3 +75,22 @@ export function createCounterpartFinder(
     return counterpart ?? null;
   };
 }
+
+const indexTollTrips = memoizeByIdentity(({entries, importBatches}: Books) =>
+  groupBy(
+    [...entries.values()].filter(
+      ({status, importBatchId}) =>
+        status !== 'voided' && importBatches.get(importBatchId ?? '')?.format === 'toll',
+    ),
+    ({date, description}) => `${date} ${description}`,
+  ),
+);
+
+/** A toll marked 確認中 can return in a later file with another amount. */
+export function findRepricedToll(
+  books: Books,
+  {date, description, importBatchId}: Entry,
+): Entry | null {
+  const trips = indexTollTrips(books).get(`${date} ${description}`);
+  return trips?.find(trip => trip.importBatchId !== importBatchId) ?? null;
+}

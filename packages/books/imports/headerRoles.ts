@@ -32,10 +32,9 @@ const ROLE_PATTERNS = [
     'payee',
     /店名|店舗|店$|(利用|支払い?|取引|購入|仕入れ?|得意|請求|振込)先|利用箇所|相手[先方]?$|宛先/,
   ],
-  [
-    'payee',
-    /^(摘要内容|詳細2)$|顧客|依頼人|会社名|業者|payee|merchant|vendor|shop|store|counterparty/,
-  ],
+  ['payee', /顧客|依頼人|会社名|業者|payee|merchant|vendor|shop|store|counterparty/],
+  ['description', /^(摘要|詳細1)$/],
+  ['payee', /^(摘要内容|詳細2)$/],
   [
     'description',
     /摘要|適用|内容|詳細|明細$|品名|品目|件名|用途|項目|内訳|商品|場所|区間|駅|^処理$/,
@@ -68,12 +67,12 @@ export function findHeaderRole(cell: string): {role: HeaderRole; rank: number} |
   return role && {role, rank};
 }
 
-/** The columns of a header with this role, best first. */
-export function listRoleColumns(headerCells: readonly string[], role: HeaderRole): number[] {
+/** The columns of a header with one of these roles, best first. */
+export function listRoleColumns(headerCells: readonly string[], ...roles: HeaderRole[]): number[] {
   return headerCells
     .flatMap((cell, column) => {
       const match = findHeaderRole(cell);
-      return match?.role === role ? [{column, rank: match.rank}] : [];
+      return match && roles.includes(match.role) ? [{column, rank: match.rank}] : [];
     })
     .sort((left, right) => left.rank - right.rank || left.column - right.column)
     .map(({column}) => column);

@@ -102,6 +102,26 @@ test('a shop gets the account chosen for it before', () => {
   ]);
 });
 
+test('a payee in bank kana gets the account chosen for its usual spelling', () => {
+  const books = buildBooks(['2026-01-02 カクウデザイン | 外注工賃 900 / 現金 900']);
+  expect(previewFile(books, BANK, 'mufg.csv').entries).toContain('外注工賃 55000 / 普通預金 55000');
+});
+
+test('a row that the user once booked as a transfer is a transfer again', () => {
+  const books = buildBooks([
+    ['2026-01-27 ミホンシンパン | 未払金 900 / 普通預金 900', {source: 'import'}],
+  ]);
+  expect(previewFile(books, BANK, ['2026/2/27,ﾐﾎﾝｼﾝﾊﾟﾝ,1500,']).entries).toEqual([
+    '未払金 1500 / 普通預金 1500',
+  ]);
+});
+
+test('a toll that returns with another amount is flagged', () => {
+  const {savedBooks} = previewFile(buildBooks(), CARD, 'etc-13col.csv');
+  const [row] = previewFile(savedBooks, CARD, ['2026/6/3,東名川崎 → 厚木,690,']).rows;
+  expect(row.duplicate.draftFields.amountYen).toBe(980);
+});
+
 describe('a deposit', () => {
   const books = buildBooks(['2026-02-28 ロゴ制作 | 売掛金 110,000 / 売上高 110,000']);
 

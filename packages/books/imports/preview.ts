@@ -10,7 +10,7 @@ import type {ImportBatch} from '../records/importBatch';
 import {compareText} from '../text';
 import {listClosedYears} from '../years';
 import {classifyRow, getPayeeName, type RowClassification} from './classifyRow';
-import {createCounterpartFinder} from './counterparts';
+import {createCounterpartFinder, findRepricedToll} from './counterparts';
 import {createImportDraft, deriveRowKey, getRowFingerprint, type ImportSource} from './importDraft';
 import type {StatementRow} from './readStatement';
 import {createSettlementFinder, type Settlement} from './settlements';
@@ -36,6 +36,7 @@ export interface PreviewRow {
 }
 
 function buildImportRow(
+  books: Books,
   row: StatementRow,
   {category, isUncertain, ...accounts}: RowClassification,
   settlement: Settlement | null,
@@ -49,7 +50,7 @@ function buildImportRow(
     direction,
     amountYen,
     ...accounts,
-    payee: hasPayee ? getPayeeName(row) : '',
+    payee: hasPayee ? getPayeeName(books, row) : '',
     ...(settlement && {
       accountId: ACCOUNT_ID.accountsReceivable,
       payee: settlement.customerName,
@@ -87,7 +88,7 @@ export function* previewRows(
       !isRepeat && row.direction === 'in' && classification.category === 'ordinary';
     const settlement = isNewDeposit ? findSettlement(row) : null;
     const importRow = {
-      ...buildImportRow(row, classification, settlement),
+      ...buildImportRow(books, row, classification, settlement),
       occurrenceIndex,
       isRepeat,
     };
@@ -95,7 +96,9 @@ export function* previewRows(
     const counterpart = isRepeat ? null : findCounterpart(proposal.entry);
     const duplicate = isRepeat
       ? null
-      : (counterpart ?? findDuplicates(books, proposal.entry)[0] ?? null);
+      : (counterpart ??
+        findDuplicates(books, proposal.entry)[0] ??
+        findRepricedToll(books, proposal.entry));
 
     const exclusions: [ExclusionReason, boolean][] = [
       ['imported', isRepeat],
@@ -107,9 +110,9 @@ export function* previewRows(
       ],
     ];
     const exclusionReason = exclusions.find(([, applies]) => applies)?.[0] ?? null;
-    // A row that the user includes against advice stays out of bulk confirmation.
+    // Review recomputes duplicateSuspect by the general rule, so any other doubt needs needsReview.
     const flags = new Set(importRow.flags);
-    if (exclusionReason) flags.add('needsReview');
+    if (exclusionReason || (duplicate && source.format === 'toll')) flags.add('needsReview');
     if (isRepeat || duplicate) flags.add('duplicateSuspect');
     yield {
       importRow: {...importRow, flags: [...flags]},

@@ -67,10 +67,7 @@ function proposeDateColumns({headerCells, rows}: Sample): number[] {
 }
 
 function proposeDescriptionColumns({headerCells, rows}: Sample): number[] {
-  const namedColumns = [
-    ...listRoleColumns(headerCells, 'payee'),
-    ...listRoleColumns(headerCells, 'description'),
-  ].sort((left, right) => left - right);
+  const namedColumns = listRoleColumns(headerCells, 'payee', 'description');
   if (namedColumns.length > 0) return namedColumns;
   const inferredColumn = inferDescriptionColumn(rows);
   const noteColumns = listRoleColumns(headerCells, 'note');
@@ -144,7 +141,7 @@ function mapIssuerColumns(
       );
   const [dateColumn] = listNamedColumns(dateNames);
   const [amountColumn] = listNamedColumns(amountNames);
-  const descriptionColumns = listNamedColumns(descriptionNames).sort((left, right) => left - right);
+  const descriptionColumns = listNamedColumns(descriptionNames);
   return {
     ...(dateColumn !== undefined && {dateColumns: [dateColumn]}),
     ...(amountColumn !== undefined && {

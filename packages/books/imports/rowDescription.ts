@@ -21,9 +21,16 @@ const TRANSIT_KIND = /^(物販|バス.*等|精|購|オート|カード|VIEW|現�
 const TOPUP =
   /チ[ャヤ][ー?-]ジ(?![ァ-ヶ])|^モバイル ?(Suica|PASMO|ICOCA|スイカ|パスモ)(?!.*(定期|グリーン|特急))/i;
 const SURCHARGE = /(サー|テーブル|サービス)チャージ/;
+/** Bank kana for 株式会社 and the like, before or after a name: カ)ミホン, ミホン(ド. */
+const BANK_LEGAL_FORM = /^[カユド]\) ?| ?\([カユド]\)?$/;
 /** Card issuers add and drop these between downloads of the same row. */
 const CHANNEL_PREFIX = /^((VISA|JCB|マスター)国内利用 ([A-Z]{2} )?|海外利用 \d+ )/;
 const TRANSFER_PREFIX = /^(カード|パソコン)?(振込|口座振替|自払|送金)[A-Z\d]*[ *]+(.+)$/;
+
+/** Bank kana writes the long vowel as a hyphen: カ-ド. */
+function restoreLongVowels(row: TableRow): TableRow {
+  return {...row, cells: row.cells.map(cell => cell.replace(/([ァ-ヲヴ])-/g, '$1ー'))};
+}
 
 function findFundingKind(rowText: string): PaymentKind {
   if (/現金|ATM/.test(rowText)) return 'cash';
@@ -55,12 +62,13 @@ function findPayee(row: TableRow, description: string, {mapping, issuer}: Statem
 
 /** `isTopupColumn`: the figure stands in a column that is named for top-ups. */
 export function describeRow(
-  row: TableRow,
+  printedRow: TableRow,
   direction: Direction,
   layout: StatementLayout,
   isTopupColumn: boolean,
 ): RowDescription {
   const {mapping, issuer} = layout;
+  const row = issuer?.accountKind === 'bank' ? restoreLongVowels(printedRow) : printedRow;
   const parts = mapping.descriptionColumns
     .map(column => getCell(row, column).replace(CHANNEL_PREFIX, ''))
     .filter(part => part !== '');
@@ -70,11 +78,12 @@ export function describeRow(
   const {description, kind} = issuer?.format
     ? describeTravelRow(parts, direction, issuer.format === 'transit')
     : ({description: text, kind: isTopup ? 'topup' : 'other'} as const);
+  const payee = kind === 'other' ? findPayee(row, text, layout).replace(BANK_LEGAL_FORM, '') : '';
   const rowText = row.cells.join('\t');
   const purchaseFundingKind = issuer?.cardPaymentPattern?.test(rowText) ? 'card' : null;
   return {
     description: truncateText(description, LIMITS.descriptionLength),
-    payee: kind === 'other' ? truncateText(findPayee(row, text, layout), LIMITS.nameLength) : '',
+    payee: truncateText(payee, LIMITS.nameLength),
     kind,
     fundingKind: kind === 'topup' ? findFundingKind(rowText) : purchaseFundingKind,
   };

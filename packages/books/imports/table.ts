@@ -25,11 +25,15 @@ export const MAX_PREAMBLE_ROWS = 50;
 // eslint-disable-next-line no-control-regex -- Control characters are what it removes.
 const BLANK_CHARACTERS = /[\s\u0000-\u001f\u007f\u200b]+/g;
 
+/** A damaged UTF-16 file can hold an unpaired one, which cannot be stored. */
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g;
+
 /** NFKC on one line, with one kind of hyphen and bank-style voicing marks (ト゛) combined. */
 export function normalizeCell(text: string): string {
   return text
     .replace(/゛/g, '\u3099')
     .replace(/゜/g, '\u309a')
+    .replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd'))
     .normalize('NFKC')
     .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
     .replace(BLANK_CHARACTERS, ' ')

@@ -36,7 +36,7 @@ function useUndoableWrite() {
 
 export function UnfinishedImports({onResume}: {onResume: (batch: ImportBatch) => void}) {
   const {t} = useTranslation();
-  const {formatTimestamp} = useFormatters();
+  const {formatTimestamp, joinParts} = useFormatters();
   const saveUndoable = useUndoableWrite();
   return listImportBatches(useBooks())
     .filter(batch => batch.unprocessedLines.length > 0)
@@ -47,14 +47,11 @@ export function UnfinishedImports({onResume}: {onResume: (batch: ImportBatch) =>
             icon={FileClock}
             tone="warning"
             title={batch.fileName}
-            subtitle={formatTimestamp(batch.importedAt)}
-            numberOfLines={1}
-            trailing={
-              <Badge
-                tone="warning"
-                label={t('imports.unprocessedCount', {count: batch.unprocessedLines.length})}
-              />
-            }
+            subtitle={joinParts(
+              t('imports.unprocessedCount', {count: batch.unprocessedLines.length}),
+              formatTimestamp(batch.importedAt),
+            )}
+            numberOfLines={2}
           />
         </View>
         <View className="flex-row gap-2">

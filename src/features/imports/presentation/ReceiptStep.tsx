@@ -1,8 +1,10 @@
 import {DuplicateNotice} from '@/components/books/DuplicateNotice';
 import {Button} from '@/components/ui/Button';
-import {EmptyState} from '@/components/ui/EmptyState';
+import {Card} from '@/components/ui/Card';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
+import {Text} from '@/components/ui/Text';
+import {EvidenceThumbnail} from '@/features/evidence/presentation/EvidenceThumbnail';
 import {useAddStoredReceipt} from '@/features/receipts/presentation/useAddReceipt';
 import {useAction} from '@/hooks/useAction';
 import {describeErrorCode} from '@/i18n/describeError';
@@ -11,7 +13,6 @@ import {useBooks} from '@/store/hooks';
 import {usePlan} from '@/store/usePlan';
 import {listEvidence} from '@aotoji/books/entries/readings';
 import type {Evidence} from '@aotoji/books/records/evidence';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
 
 /** A file that turned out to be one receipt or invoice is read like a photographed one. */
@@ -44,11 +45,15 @@ export function ReceiptStep({evidence}: {evidence: Evidence}) {
         />
       }
     >
-      <EmptyState
-        icon={ReceiptText}
-        title={t('imports.receipt.title')}
-        message={t('imports.receipt.message', {fileName: evidence.fileName})}
-      />
+      <Card className="items-center">
+        <EvidenceThumbnail evidence={evidence} width={120} />
+        <Text variant="bodyStrong" className="text-center">
+          {t('imports.receipt.title')}
+        </Text>
+        <Text variant="secondary" color="muted" className="text-center">
+          {t('imports.receipt.message', {fileName: evidence.fileName})}
+        </Text>
+      </Card>
       {duplicate && <DuplicateNotice duplicate={duplicate} />}
       {isQuotaExhausted && (
         <Notice
