@@ -7,7 +7,6 @@ import {toEntryLines} from '@aotoji/books/simpleEntry/buildLines';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {EntryForm} from '../../domain/entryForm';
 import {readTemplateContent} from '../../domain/transactionForm';
 import {findFirstError, validateTransactionForm} from '../../domain/validation';
 import {DateRow} from './DateRow';
