@@ -53,6 +53,7 @@ export type Cause =
   | 'likelyFixedAsset'
   | 'untaxedItem'
   | 'standardRateItem'
+  | 'reducedRateItem'
   | 'oddTaxCategory'
   | 'salesThreshold'
   | 'stepMissing'

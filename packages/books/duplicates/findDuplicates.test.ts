@@ -73,8 +73,8 @@ test.each([
   ['two chains', buildPurchase(10, 'ビックカメラ', RECEIPT), buildCardRow(10, 'ﾖﾄﾞﾊﾞｼｶﾒﾗ')],
   [
     'two pupils’ fees',
-    '2026-05-10 5月分 月謝 山田 | 現金 8,000 / 売上高 8,000',
-    '2026-05-10 5月分 月謝 佐藤 | 現金 8,000 / 売上高 8,000',
+    '2026-05-10 5月分 レッスン月謝 山田さん | 現金 8,000 / 売上高 8,000',
+    '2026-05-10 5月分 レッスン月謝 中田さん | 現金 8,000 / 売上高 8,000',
   ],
   ['rows of one file', buildCardRow(10, 'ｱｶﾘﾔ'), buildCardRow(10, 'ｱｶﾘﾔ')],
   ['calendar fares on consecutive days', buildFare(11, 'run1'), buildFare(12, 'run2')],
@@ -102,6 +102,16 @@ test('a cost paid day after day is a duplicate when typed twice on one day', () 
   expect(
     listDuplicatesOfLast([11, 12, 13, 14, 15, 15].map(day => buildPurchase(day, '駐車場'))),
   ).toEqual(['e5']);
+});
+
+test('two employees’ equal monthly wages are not duplicates', () => {
+  const entries = ['山田', '佐藤'].flatMap(name =>
+    [1, 2, 3, 4, 5].map(
+      month =>
+        `2026-0${month}-25 アルバイト給与 ${month}月分 ${name} | 給料賃金 60,000 / 現金 60,000`,
+    ),
+  );
+  expect(listDuplicatesOfLast(entries)).toEqual([]);
 });
 
 test('a candidate need not be saved', () => {

@@ -2,11 +2,9 @@ import type {Books} from '../books';
 import {memoizeByIdentity} from '../collections';
 import {isTransactionEntry} from '../entries/entries';
 import type {Entry, EntryLine, Side} from '../records/entry';
-import {type DatedEntry, DuplicateIndex, isDated} from './duplicateIndex';
-import {type EntryText, getEntryText} from './entryText';
+import {DuplicateIndex, type IndexedEntry} from './duplicateIndex';
+import type {EntryText} from './entryText';
 import {compareEntryTexts, getChainName, haveSamePronunciation} from './similarity';
-
-const MIN_REGULAR_PAYEE_ENTRIES = 6;
 
 const getIndex = memoizeByIdentity((books: Books) => new DuplicateIndex(books));
 
@@ -15,7 +13,9 @@ function hasLinePair(
   right: Entry,
   isMatch: (leftLine: EntryLine, rightLine: EntryLine) => boolean,
 ): boolean {
-  return left.lines.some(leftLine => right.lines.some(rightLine => isMatch(leftLine, rightLine)));
+  for (const leftLine of left.lines)
+    for (const rightLine of right.lines) if (isMatch(leftLine, rightLine)) return true;
+  return false;
 }
 
 function sharesAccount(left: Entry, right: Entry, side: Side): boolean {
@@ -42,27 +42,32 @@ function isFollowUp(left: Entry, right: Entry): boolean {
 }
 
 /** Fares, daily parking and takings repeat one amount as a matter of course. */
-function isRoutineRepeat(index: DuplicateIndex, candidate: DatedEntry, saved: DatedEntry): boolean {
-  const isSameDay = candidate.date === saved.date;
-  if (candidate.source === 'calendar' || saved.source === 'calendar') return !isSameDay;
-  if ((candidate.source === 'import') !== (saved.source === 'import')) return false;
+function isRoutineRepeat(index: DuplicateIndex, candidate: IndexedEntry, saved: IndexedEntry) {
+  const isImported = saved.entry.source === 'import';
+  if (isImported !== (candidate.entry.source === 'import')) return false;
   const routine = index.getRoutine(saved);
-  if (isSameDay) return saved.source !== 'import' && routine.repeatsWithinOneDay;
-  return (
-    routine.repeatsWithinDays ||
-    (routine.entryCount >= MIN_REGULAR_PAYEE_ENTRIES &&
-      index.listDocumentHashes(candidate).length > 0 &&
-      index.listDocumentHashes(saved).length > 0)
-  );
+  // Two pupils' monthly fees differ only in a name.
+  const areTwoRegularPayees =
+    routine.isRegular &&
+    candidate.entry.source === saved.entry.source &&
+    index.getPayeeKey(candidate) !== index.getPayeeKey(saved) &&
+    index.getRoutine(candidate).isRegular;
+  if (areTwoRegularPayees) return true;
+  if (candidate.day === saved.day) return !isImported && routine.repeatsWithinOneDay;
+  const haveOwnDocuments = candidate.documentHashes.length > 0 && saved.documentHashes.length > 0;
+  return routine.repeatsWithinDays || (routine.isRegular && haveOwnDocuments);
 }
 
 function isBlank({description, counterparty}: EntryText): boolean {
   return counterparty === null && description.folded === '';
 }
 
-function describesSameTransaction(books: Books, left: Entry, right: Entry): boolean {
-  const leftText = getEntryText(books, left);
-  const rightText = getEntryText(books, right);
+function describesSameTransaction(
+  left: Entry,
+  leftText: EntryText,
+  right: Entry,
+  rightText: EntryText,
+): boolean {
   const comparison = compareEntryTexts(leftText, rightText);
   if (comparison === 'similar') return true;
   const hasSameAccounts =
@@ -82,24 +87,39 @@ function describesSameTransaction(books: Books, left: Entry, right: Entry): bool
     : sharesAccount(left, right, 'debit') || sharesAccount(left, right, 'credit');
 }
 
+/** For two entries of one amount whose dates are close. */
+function isDuplicate(index: DuplicateIndex, candidate: IndexedEntry, saved: IndexedEntry): boolean {
+  const left = candidate.entry;
+  const right = saved.entry;
+  if (left.importBatchId !== null && left.importBatchId === right.importBatchId) return false;
+  const isFare = left.source === 'calendar' || right.source === 'calendar';
+  if (isFare && candidate.day !== saved.day) return false;
+  return (
+    !isFollowUp(left, right) &&
+    describesSameTransaction(left, index.getText(candidate), right, index.getText(saved)) &&
+    (isFare || !isRoutineRepeat(index, candidate, saved))
+  );
+}
+
 /**
  * Posted entries and proposed drafts that may record the same transaction as `candidate`,
  * which need not be saved yet. Of many identical entries, only the first few are returned.
+ * Entries that fail `isEligible` are not compared.
  */
-export function findDuplicates(books: Books, candidate: Entry): Entry[] {
+export function findDuplicates(
+  books: Books,
+  candidate: Entry,
+  isEligible: (entry: Entry) => boolean = () => true,
+): Entry[] {
   if (!isTransactionEntry(candidate)) return [];
   const index = getIndex(books);
-  const duplicates = index.listSameOriginEntries(candidate);
-  if (!isDated(candidate)) return duplicates;
-  for (const saved of index.listNeighbors(candidate)) {
-    if (
-      !duplicates.includes(saved) &&
-      !isRoutineRepeat(index, candidate, saved) &&
-      !isFollowUp(candidate, saved) &&
-      describesSameTransaction(books, candidate, saved)
-    ) {
-      duplicates.push(saved);
-    }
-  }
+  const item = index.getItem(candidate);
+  const duplicates: Entry[] = [];
+  const isUnlisted = ({entry}: IndexedEntry) =>
+    entry.id !== candidate.id && isEligible(entry) && !duplicates.includes(entry);
+  for (const saved of index.listSameOriginItems(item))
+    if (isUnlisted(saved)) duplicates.push(saved.entry);
+  for (const saved of index.listNeighbors(item))
+    if (isUnlisted(saved) && isDuplicate(index, item, saved)) duplicates.push(saved.entry);
   return duplicates;
 }

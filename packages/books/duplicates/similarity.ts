@@ -4,6 +4,7 @@ import type {ComparableText, EntryText} from './entryText';
 const MIN_NAME_LENGTH = 2;
 const MIN_BIGRAM_OVERLAP = 0.75;
 const MIN_CONSONANT_COUNT = 3;
+const HONORIFIC = /様|さま|さん|くん|君|ちゃん|氏|殿/;
 const KANA_BY_CONSONANT = {
   k: 'カキクケコ',
   g: 'ガギグゲゴ',
@@ -60,6 +61,15 @@ function computeBigramOverlap(left: ComparableText, right: ComparableText): numb
   return (2 * sharedCount) / Math.max(1, leftBigrams.size + rightBigrams.size);
 }
 
+/** A one-character difference in a person's name is another person, not a typing slip. */
+function isNearlyEqual(left: ComparableText, right: ComparableText): boolean {
+  return (
+    left.folded.charAt(0) === right.folded.charAt(0) &&
+    !HONORIFIC.test(left.normalized) &&
+    computeBigramOverlap(left, right) >= MIN_BIGRAM_OVERLAP
+  );
+}
+
 export function getChainName({counterparty, description}: EntryText): string | null {
   return counterparty?.getChainName() ?? description.getChainName();
 }
@@ -81,7 +91,7 @@ export function compareEntryTexts(
     isEitherContained(left.description, right.description) ||
     isEitherContained(left.counterparty, right.description) ||
     isEitherContained(left.description, right.counterparty) ||
-    computeBigramOverlap(left.description, right.description) >= MIN_BIGRAM_OVERLAP;
+    isNearlyEqual(left.description, right.description);
   return isSimilar ? 'similar' : 'unknown';
 }
 

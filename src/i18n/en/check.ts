@@ -271,9 +271,13 @@ export const check: typeof ja = {
       advice:
         '8% is only for newspapers and food, not alcohol or eating in. Change it to “{{expectedTaxCategory}}” to get the tax right.',
     },
+    reducedRateItem: {
+      problem: 'Takeaway food is marked “{{actualTaxCategory}}”.',
+      advice:
+        'It changes your consumption tax. If the receipt or invoice says 8%, change it to “{{expectedTaxCategory}}”.',
+    },
     oddTaxCategory: {
-      problem:
-        'This payee is otherwise “{{expectedTaxCategory}}”, but here “{{actualTaxCategory}}”.',
+      problem: 'It is otherwise “{{expectedTaxCategory}}”, but here “{{actualTaxCategory}}”.',
       advice:
         'It changes your consumption tax. Compare it with the rate on the invoice or receipt.',
     },
@@ -355,7 +359,9 @@ export const check: typeof ja = {
     moreEntries: 'More entries changed too: {{total}}.',
     otherRecords:
       'Records other than entries, such as settings, that take this change: {{total}}. {{names}}',
-    historyNote: 'The earlier version stays in the entry’s history.',
+    historyNote: 'This change is recorded in the entry’s history.',
+    payPrivatelyHint:
+      'These were paid on days when cash fell short. Apply this only if you did pay them yourself. If a withdrawal or sale is missing, enter that instead.',
     account: 'Right account',
     amount: 'Right amount',
     gross: 'Invoice amount, before withholding',

@@ -270,6 +270,11 @@ export const check = {
       advice:
         '8%は、お酒と外食を除く飲食料品と新聞だけです。納める消費税が変わるため、「{{expectedTaxCategory}}」に直します。',
     },
+    reducedRateItem: {
+      problem: '持ち帰りの飲食料品が「{{actualTaxCategory}}」になっています。',
+      advice:
+        '納める消費税の計算が変わります。レシートや請求書が8%なら、「{{expectedTaxCategory}}」に直します。',
+    },
     oddTaxCategory: {
       problem:
         'いつもは「{{expectedTaxCategory}}」ですが、この取引は「{{actualTaxCategory}}」です。',
@@ -353,7 +358,9 @@ export const check = {
     moreEntries: 'ほかに{{total}}件の仕訳も直します。',
     otherRecords:
       '仕訳以外の記録（設定や台帳など）{{total}}件を、この変更の内容にします。{{names}}',
-    historyNote: '直す前の内容は、仕訳の履歴に残ります。',
+    historyNote: 'この変更は、仕訳の履歴に残ります。',
+    payPrivatelyHint:
+      '現金が足りなかった日の支払いです。本当に個人の財布から払ったものなら直します。引き出しや売上の記帳漏れなら、そちらを記帳してください。',
     account: '正しい科目',
     amount: '正しい金額',
     gross: '請求書の金額（源泉徴収の前）',

@@ -20,6 +20,7 @@ describe('a category that cannot be right', () => {
     ['持続化補助金 | 普通預金 500,000 / 雑収入 500,000', 'outside'],
     ['ワイン 12本 | 仕入高 26,400 taxable8 / 現金 26,400', 'taxable10'],
     ['生ビール 祭り出店 | 現金 92,400 / 売上高 92,400 taxable8', 'taxable10'],
+    ['運動会の弁当 40食 | 現金 43,200 / 売上高 43,200', 'taxable8'],
     ['水道代 | 水道光熱費 7,000 taxable8 / 普通預金 7,000', 'taxable10'],
   ])('%s should be %s', (text, taxCategory) => {
     expect(
@@ -29,6 +30,7 @@ describe('a category that cannot be right', () => {
 
   test.each([
     'パート給与と通勤手当 | 給料賃金 80,000 + 給料賃金 4,000 taxable10 / 普通預金 84,000',
+    'テイクアウト容器 | 仕入高 5,500 / 現金 5,500',
     '祝儀袋 | 消耗品費 330 / 現金 330',
     '駅ビルで手土産 | 接待交際費 2,160 taxable8 / 現金 2,160',
     'ノンアルコールビール | 仕入高 2,160 taxable8 / 現金 2,160',
@@ -62,6 +64,16 @@ describe('a category unlike the payee’s usual one', () => {
     expect(formatFixedLines(buildSupplierBooks({6: atStandardRate}), 'oddTaxCategory')).toBe(
       '仕入高 10800 taxable8 / 現金 10800',
     );
+  });
+
+  test('a salon’s only sale at 8% is listed', () => {
+    const sales = [
+      ...Array(30).fill('2026-06-01 カット | 現金 5,500 / 売上高 5,500'),
+      '2026-06-02 シャンプー | 現金 3,240 / 売上高 3,240 taxable8',
+    ];
+    expect(describeFindings(buildBooks(sales, TAXABLE), 'oddTaxCategory')).toEqual([
+      'oddTaxCategory e31',
+    ]);
   });
 
   test('a payee who often has either rate is not listed', () => {

@@ -5,7 +5,7 @@ import type {Finding} from '../finding';
 import {isSameAccountAndSide} from '../fixes';
 import {createTaxCategoryFinding} from '../misclassified';
 import {findLargestGroup, getProfitLine, hasUsualWording, listAccountHistories} from '../patterns';
-import type {CheckInput, Transaction} from '../transactions';
+import {type CheckInput, listRevenues, type Transaction} from '../transactions';
 
 /** More exceptions than one per this many entries mean that the payee has several rates. */
 const ENTRIES_PER_EXCEPTION = 20;
@@ -15,9 +15,7 @@ function getTaxCategory(transaction: Transaction) {
   return getProfitLine(transaction)?.taxCategory;
 }
 
-/** A category unlike that of a payee who otherwise always has the same one in that account. */
-export function checkOddTaxCategory(input: CheckInput): Finding[] {
-  if (getYearSettings(input.books, input.year).taxStatus === 'exempt') return [];
+function listPayeeExceptions(input: CheckInput): Finding[] {
   return listAccountHistories(input).flatMap(history => {
     const usualTransactions = findLargestGroup(history, getTaxCategory);
     const usualCategory = usualTransactions[0] && getTaxCategory(usualTransactions[0]);
@@ -42,4 +40,24 @@ export function checkOddTaxCategory(input: CheckInput): Finding[] {
       return createTaxCategoryFinding('oddTaxCategory', entry, line, usualCategory);
     });
   });
+}
+
+/** The only sale at 8% of a business that otherwise sells no food. */
+function findLoneReducedRateSale(input: CheckInput): Finding | null {
+  const sales = listRevenues(input).filter(sale => sale.revenueLine.accountId === ACCOUNT_ID.sales);
+  const [sale, secondSale] = sales.filter(({entry}) =>
+    entry.lines.some(line => line.taxCategory === 'taxable8'),
+  );
+  if (sale?.revenueLine.taxCategory !== 'taxable8' || secondSale) return null;
+  if (sales.length < ENTRIES_PER_EXCEPTION) return null;
+  return createTaxCategoryFinding('oddTaxCategory', sale.entry, sale.revenueLine, 'taxable10');
+}
+
+/** A category unlike that of a payee who otherwise always has the same one in that account. */
+export function checkOddTaxCategory(input: CheckInput): Finding[] {
+  if (getYearSettings(input.books, input.year).taxStatus === 'exempt') return [];
+  const findings = listPayeeExceptions(input);
+  const loneSale = findLoneReducedRateSale(input);
+  if (loneSale && !findings.some(({key}) => key === loneSale.key)) findings.push(loneSale);
+  return findings;
 }

@@ -5,7 +5,7 @@ import type {EntryLine} from '../../records/entry';
 import type {TaxCategory} from '../../records/fields';
 import {isTaxable} from '../../tax/rates';
 import {getYearSettings} from '../../years';
-import type {Finding} from '../finding';
+import type {Cause, Finding} from '../finding';
 import {compileKeywords} from '../keywords';
 import {createTaxCategoryFinding} from '../misclassified';
 import {getProfitLine} from '../patterns';
@@ -56,6 +56,32 @@ const REDUCED_RATE_GOODS = compileKeywords(
   `ノンアル 粕 酢 ビネガー ゼリー ケーキ つまみ テイクアウト 持ち?帰`,
 );
 
+const TAKEAWAY_FOOD = compileKeywords(
+  `弁当 テイクアウト 持ち帰り 仕出し 菓子折 (?:コーヒー|珈琲)豆`,
+);
+const FOOD_RELATED = compileKeywords(`
+  容器 箱 袋 カップ 包材 資材 箸 ラベル シール チラシ メニュー デザイン 撮影 制作 記事 工事 配送 配達 教室 屋 店`);
+const FOOD_ACCOUNT_IDS: readonly string[] = [
+  ACCOUNT_ID.sales,
+  ACCOUNT_ID.purchases,
+  ACCOUNT_ID.meetings,
+  ACCOUNT_ID.entertainment,
+  ACCOUNT_ID.employeeBenefits,
+];
+const RATE_CAUSES: Partial<Record<TaxCategory, Cause>> = {
+  taxable10: 'standardRateItem',
+  taxable8: 'reducedRateItem',
+};
+
+function isTakeawayFood(description: string, {accountId}: EntryLine): boolean {
+  return (
+    FOOD_ACCOUNT_IDS.includes(accountId) &&
+    TAKEAWAY_FOOD.test(description) &&
+    !FOOD_RELATED.test(description) &&
+    !STANDARD_RATE_GOODS.test(description)
+  );
+}
+
 function findCategoryByAccount(account: Account, line: EntryLine): TaxCategory | undefined {
   if (account.paymentKind || account.type === 'liability' || account.type === 'equity')
     return 'outside';
@@ -71,6 +97,7 @@ function findCategoryByText({text}: Transaction, line: EntryLine): TaxCategory |
     const goods = description.replace(text.counterparty?.normalized ?? '', '');
     if (STANDARD_RATE_GOODS.test(goods) && !REDUCED_RATE_GOODS.test(goods)) return 'taxable10';
   }
+  if (line.taxCategory === 'taxable10' && isTakeawayFood(description, line)) return 'taxable8';
   if (line.accountId === ACCOUNT_ID.rent)
     return HOME.test(description) && !PARKING.test(description) ? 'nontaxable' : undefined;
   const isOutside = (line.side === 'credit' ? OUTSIDE_INCOME : OUTSIDE_COST).test(description);
@@ -109,7 +136,7 @@ export function checkWrongTaxCategory(input: CheckInput): Finding[] {
       if (!isTaxable(line.taxCategory)) continue;
       const category = findExpectedCategory(input.books, transaction, line);
       if (!category) continue;
-      const cause = category === 'taxable10' ? 'standardRateItem' : 'untaxedItem';
+      const cause = RATE_CAUSES[category] ?? 'untaxedItem';
       findings.push(createTaxCategoryFinding(cause, transaction.entry, line, category));
       break;
     }

@@ -14,7 +14,8 @@ const CARD_BILL = compileKeywords(String.raw`
   jaccs アプラス セディナ イオンフィナンシャル イオンクレジット ユーシーカード`);
 /** The card's own charges, single-purpose cards, and payments that a card company only collects. */
 const OTHER_CHARGE = compileKeywords(String.raw`
-  会費 カイヒ 手数料 テスウリョウ 利息 デビット debit \betc ガソリン 給油 燃料 リース ローン 家賃 ヤチン 保険 ギフト 印刷`);
+  会費 カイヒ 手数料 テスウリョウ 利息 デビット debit \betc ガソリン 給油 燃料 リース ローン 家賃 ヤチン 保険 ギフト 印刷
+  端末 加盟店 リーダー システム`);
 
 /** An expense paid from a bank account to a card issuer. */
 export function checkCardBillExpensed(input: CheckInput): Finding[] {

@@ -9,8 +9,9 @@ import type {CheckInput, Transaction} from '../transactions';
 const MIN_RATIO_TO_MEDIAN = 4;
 const MIN_RATIO_TO_NEAREST = 2.2;
 /** The most that the payee's other amounts may differ, largest to smallest, to be "usual". */
-const MAX_SPREAD_FOR_EXTRA_DIGIT = 8;
-const MAX_SPREAD_FOR_MISSING_DIGIT = 3;
+const MAX_SPREAD = 8;
+/** The same where real outliers are common: small ones, and unround ones in VARIED_ACCOUNT_IDS. */
+const MAX_STRICT_SPREAD = 3;
 const RANGE_TOLERANCE = 1.3;
 const MIN_DIFFERENCE_YEN = 1000;
 /** One shop sells a cable and a monitor, and one railway a local fare and a long trip. */
@@ -21,13 +22,17 @@ const VARIED_ACCOUNT_IDS: readonly string[] = [
 ];
 
 /** `otherAmounts` ascend. Returns the power of ten that brings the outlier among them. */
-function findSlipFactor(amountYen: number, otherAmounts: Float64Array): number | undefined {
+function findSlipFactor(
+  amountYen: number,
+  otherAmounts: Float64Array,
+  isVaried: boolean,
+): number | undefined {
   const getQuantile = (fraction: number) =>
     otherAmounts[Math.round((otherAmounts.length - 1) * fraction)] ?? 0;
   const [minYen, medianYen, maxYen] = [getQuantile(0), getQuantile(0.5), getQuantile(1)];
   const isHigh = amountYen > maxYen;
   const getRatio = (otherYen: number) => (isHigh ? amountYen / otherYen : otherYen / amountYen);
-  const maxSpread = isHigh ? MAX_SPREAD_FOR_EXTRA_DIGIT : MAX_SPREAD_FOR_MISSING_DIGIT;
+  const maxSpread = isHigh && (!isVaried || amountYen % 10 === 0) ? MAX_SPREAD : MAX_STRICT_SPREAD;
   if (
     getRatio(medianYen) < MIN_RATIO_TO_MEDIAN ||
     getRatio(isHigh ? maxYen : minYen) < MIN_RATIO_TO_NEAREST ||
@@ -62,12 +67,13 @@ export function checkDigitSlip(input: CheckInput): Finding[] {
   return listAccountHistories(input).flatMap(history => {
     const amounts = Float64Array.from(history.map(transaction => transaction.amountYen)).sort();
     const usualYen = amounts[Math.floor(amounts.length / 2)] ?? 0;
+    const isVaried = VARIED_ACCOUNT_IDS.includes(history[0]?.expenseLine?.accountId ?? '');
     const extremes = [
       {amountYen: amounts[0] ?? 0, otherAmounts: amounts.subarray(1)},
       {amountYen: amounts[amounts.length - 1] ?? 0, otherAmounts: amounts.subarray(0, -1)},
     ];
     return extremes.flatMap(({amountYen, otherAmounts}) => {
-      const factor = findSlipFactor(amountYen, otherAmounts);
+      const factor = findSlipFactor(amountYen, otherAmounts, isVaried);
       const outlier = factor && history.find(transaction => transaction.amountYen === amountYen);
       if (!outlier || isExplained(input.books, outlier, history)) return [];
       const line = getProfitLine(outlier);

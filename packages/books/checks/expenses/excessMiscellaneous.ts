@@ -1,7 +1,7 @@
 import {ACCOUNT_ID} from '../../accounts/defaultChart';
-import {computeMovements} from '../../balances';
+import {sumEntries} from '../../balances';
 import {getAccount} from '../../books';
-import {getYearRange} from '../../dates';
+import {listPostedEntries} from '../../entries/entries';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
 import type {CheckInput} from '../transactions';
@@ -16,7 +16,7 @@ const SEPARATE_ACCOUNT_IDS: readonly string[] = [
 ];
 
 export function checkExcessMiscellaneous({books, year}: CheckInput): Finding[] {
-  const movements = computeMovements(books, getYearRange(year));
+  const movements = sumEntries(listPostedEntries(books, year));
   const amountYen = movements.get(ACCOUNT_ID.miscellaneous) ?? 0;
   const expensesYen = sumYen(movements, ([accountId, totalYen]) =>
     getAccount(books, accountId).type === 'expense' && !SEPARATE_ACCOUNT_IDS.includes(accountId)

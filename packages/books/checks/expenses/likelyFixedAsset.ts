@@ -24,9 +24,9 @@ const DURABLE_GOODS = compileKeywords(String.raw`
   エアコン 冷蔵庫 冷凍庫 洗濯機 オーブン ミシン ドローン 看板 中古車 新車 軽トラ 軽バン バイク 自転車 カーナビ 本体 新設
   新品 買い?替 [1一]台`);
 const RUNNING_COST = compileKeywords(`
-  修理 修繕 点検 整備 車検 清掃 保険 レンタル リース 利用料 掲載 出稿 月分 年分 年額 サブスク まとめ買い`);
+  (?:修理|修繕|点検|整備|清掃)(?![機用]) 車検 保険 レンタル リース 利用料 掲載 出稿 月分 年分 年額 サブスク まとめ買い`);
 const QUANTITY =
-  /(\d[\d,]*)\s?(?:枚|個|本|箱|部|冊|袋|巻|台|脚|点|着|足|缶|丁|ケース|セット)(?![組入刃])/;
+  /(\d[\d,]*)\s?(?:枚|個|本|箱|部|冊|袋|巻|台|脚|点|着|足|缶|丁|ケース|セット)(?![組入刃]|セット)/;
 
 function isLikelyAsset(books: Books, {searchText, expenseLine}: Expense, costYen: number): boolean {
   const quantity = Number(QUANTITY.exec(searchText)?.[1]?.replaceAll(',', '') ?? 1);

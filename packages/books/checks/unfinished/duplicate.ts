@@ -18,8 +18,9 @@ function sharesDocument(books: Books, left: Entry, right: Entry): boolean {
 export function checkDuplicate(input: CheckInput): Finding[] {
   const findings: Finding[] = [];
   for (const copy of listDraftAndPostedEntries(input)) {
-    const [original] = findDuplicates(input.books, copy).sort(compareMergePriority);
-    if (!original || compareMergePriority(original, copy) > 0) continue;
+    const isOlder = (entry: Entry) => compareMergePriority(entry, copy) < 0;
+    const original = findDuplicates(input.books, copy, isOlder).sort(compareMergePriority)[0];
+    if (!original) continue;
     const entries = [original, copy] as const;
     findings.push(
       createFinding({

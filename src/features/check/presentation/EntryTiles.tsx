@@ -15,6 +15,8 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 const MAX_TILE_COUNT = 2;
+/** Longer figures need smaller type to fit half of a narrow phone. */
+const MIN_LONG_AMOUNT_YEN = 100_000_000;
 /** Their entries only surround the mistake, and a link leads to them. */
 const CHECKS_WITHOUT_TILES: readonly CheckId[] = [
   'negativeBalance',
@@ -50,7 +52,11 @@ export function EntryFacts({entry}: {entry: Entry}) {
           {title}
         </Text>
       )}
-      {amountYen > 0 && <Text variant="label">{formatYen(amountYen)}</Text>}
+      {amountYen > 0 && (
+        <Text variant={amountYen < MIN_LONG_AMOUNT_YEN ? 'label' : 'captionStrong'}>
+          {formatYen(amountYen)}
+        </Text>
+      )}
     </View>
   );
 }

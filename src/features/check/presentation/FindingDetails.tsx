@@ -25,6 +25,8 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
   const mainAction = fix
     ? {label: t(`check.fixes.${fix.kind}`), onPress: () => actions.openFix(finding)}
     : remedy;
+  const isResolveOnOwnRow =
+    actions.canFix && Boolean(entryLackingEvidence || (mainAction && context));
   const resolveAction =
     check === 'duplicate'
       ? {label: t('check.resolve.notDuplicate'), onPress: () => actions.markDistinct(finding)}
@@ -49,7 +51,12 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
         {context && (
           <Button variant="secondary" size="compact" className="max-w-full grow" {...context} />
         )}
-        <Button variant="secondary" size="compact" className="max-w-full grow" {...resolveAction} />
+        <Button
+          variant={isResolveOnOwnRow ? 'text' : 'secondary'}
+          size="compact"
+          className={isResolveOnOwnRow ? '-mb-2 -mt-1 w-full' : 'max-w-full grow'}
+          {...resolveAction}
+        />
       </View>
     </>
   );

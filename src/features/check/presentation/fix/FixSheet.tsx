@@ -14,6 +14,7 @@ import {resolveFinding} from '@aotoji/books/checks/resolutions';
 import {assertWritesAllowed} from '@aotoji/books/revisions/validation';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFindingText} from '../useFindingText';
 import {FixFields} from './FixFields';
 import {EditPreview, ProfitChange} from './FixPreview';
 import {MergePreview} from './MergePreview';
@@ -40,6 +41,7 @@ function describeRejection(books: Books, writes: readonly RecordWrite[]): string
 export function FixSheet({finding, proposedFix, books, onClose}: FixSheetProps) {
   const {t} = useTranslation();
   const saveChange = useSaveChange();
+  const {problem} = useFindingText(finding);
   const form = useFixForm(proposedFix);
   const [openedAt] = useState(() => new Date().toISOString());
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -85,6 +87,9 @@ export function FixSheet({finding, proposedFix, books, onClose}: FixSheetProps) 
         />
       }
     >
+      <Text variant="secondary" color="muted">
+        {fix.kind === 'payPrivately' ? t('check.fix.payPrivatelyHint') : problem}
+      </Text>
       <FixFields form={form} isSubmitted={isSubmitted} />
       {rejection !== null && <Notice tone="danger" message={rejection} />}
       {rejection === null && previewWrites.length > 0 && (
