@@ -12,7 +12,7 @@ const TASKS = [
   refreshDueSubscriptions,
 ];
 
-async function runTasks(context: BackendContext): Promise<void> {
+export async function runMaintenance(context: BackendContext): Promise<void> {
   for (const task of TASKS) {
     await task(context).catch((error: unknown) =>
       context.logger.error({err: error, task: task.name}, 'Maintenance task failed'),
@@ -24,7 +24,7 @@ async function runTasks(context: BackendContext): Promise<void> {
 export function startMaintenance(context: BackendContext): () => Promise<void> {
   let currentRun: Promise<void> | null = null;
   const timer = setInterval(() => {
-    currentRun ??= runTasks(context).finally(() => {
+    currentRun ??= runMaintenance(context).finally(() => {
       currentRun = null;
     });
   }, INTERVAL_MS);

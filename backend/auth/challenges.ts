@@ -103,7 +103,7 @@ export function isMailedCode(
 /** Counts one attempt. If `isCodeValid`, deletes the challenge and returns it. */
 export async function consumeChallenge(
   context: BackendContext,
-  purpose: CodePurpose,
+  {purpose, userId}: {purpose: CodePurpose; userId?: string},
   {challengeToken, code}: ChallengeAnswer,
   isCodeValid = async (challenge: Challenge) => isMailedCode(context, challenge, code),
 ): Promise<Challenge> {
@@ -112,9 +112,10 @@ export async function consumeChallenge(
   const {rows} = await pool.query<Challenge>(
     `UPDATE auth_challenges SET attempt_count = attempt_count + 1
      WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3 AND attempt_count < $4
+       AND ($5::uuid IS NULL OR user_id = $5)
      RETURNING purpose, email, user_id AS "userId", code_digest AS "codeDigest",
        new_password_hash AS "newPasswordHash", encrypted_totp_secret AS "encryptedTotpSecret"`,
-    [tokenHash, purpose, getNow(), MAX_ATTEMPT_COUNT],
+    [tokenHash, purpose, getNow(), MAX_ATTEMPT_COUNT, userId],
   );
   const [challenge] = rows;
   if (!challenge) throw createExpiredError();

@@ -101,11 +101,15 @@ export async function confirmMfaChange(
 ): Promise<string[]> {
   let lastTotpStep: number | null = null;
   async function isCodeValid(challenge: Challenge): Promise<boolean> {
-    if (challenge.userId !== userId) return false;
     lastTotpStep = await findChallengeTotpStep(context, challenge, answer.code);
     return lastTotpStep !== null || isMailedCode(context, challenge, answer.code);
   }
-  const {encryptedTotpSecret} = await consumeChallenge(context, 'mfaSetup', answer, isCodeValid);
+  const {encryptedTotpSecret} = await consumeChallenge(
+    context,
+    {purpose: 'mfaSetup', userId},
+    answer,
+    isCodeValid,
+  );
   const method = encryptedTotpSecret ? 'totp' : 'email';
   return saveMfaSettings(context, userId, {method, encryptedTotpSecret, lastTotpStep});
 }

@@ -47,7 +47,7 @@ export async function confirmSecondStep(
 ): Promise<Session> {
   const {userId, email, newPasswordHash} = await consumeChallenge(
     context,
-    'signIn',
+    {purpose: 'signIn'},
     answer,
     challenge => verifyMfaCode(context, challenge, answer.code),
   );
@@ -78,7 +78,7 @@ export async function confirmPasswordReset(
   answer: ChallengeAnswer,
   language: Language,
 ): Promise<LoginResult> {
-  const {userId, newPasswordHash} = await consumeChallenge(context, 'reset', answer);
+  const {userId, newPasswordHash} = await consumeChallenge(context, {purpose: 'reset'}, answer);
   if (!userId) throw createExpiredError();
   const user = await getUserCredentials(context.pool, userId);
   return continueSignIn(context, user, language, newPasswordHash);

@@ -33,7 +33,7 @@ export async function confirmSignUp(
   context: BackendContext,
   answer: ChallengeAnswer,
 ): Promise<Session> {
-  const {email, newPasswordHash} = await consumeChallenge(context, 'signUp', answer);
+  const {email, newPasswordHash} = await consumeChallenge(context, {purpose: 'signUp'}, answer);
   const id = newPasswordHash && (await insertUserWithHash(context.pool, email, newPasswordHash));
   // Another sign-up for the same address was confirmed first.
   if (!id) throw createExpiredError();

@@ -49,16 +49,17 @@ async function readFromStore(
   });
 }
 
+/** With `expiredBy`, a subscription that is still paid at that time is left as it is. */
 async function endSubscription(
   database: Queryable,
   userId: string,
-  store: StoreName,
-  id: string,
+  {store, purchaseToken}: StorePurchase,
+  expiredBy?: Date,
 ): Promise<void> {
   await database.query(
     `UPDATE store_subscriptions SET tier = NULL, expires_at = NULL, next_read_at = NULL
-     WHERE store = $1 AND id = $2 AND user_id = $3`,
-    [store, id, userId],
+     WHERE store = $1 AND id = $2 AND user_id = $3 AND (expires_at > $4) IS NOT TRUE`,
+    [store, purchaseToken, userId, expiredBy],
   );
 }
 
@@ -92,12 +93,13 @@ export async function syncSubscription(
   purchase: StorePurchase,
 ): Promise<boolean> {
   const {pool, logger, getNow} = context;
-  const {store, purchaseToken} = purchase;
+  const {store} = purchase;
   const subscription = await readFromStore(context, purchase);
   const now = getNow();
   if (!subscription) {
+    // A misconfigured store also answers "not found", which must not cut a paid period short.
     await changePlan(pool, userId, now, transaction =>
-      endSubscription(transaction, userId, store, purchaseToken),
+      endSubscription(transaction, userId, purchase, now),
     );
     return false;
   }
@@ -106,7 +108,7 @@ export async function syncSubscription(
   await changePlan(pool, userId, now, async transaction => {
     await upsertSubscription(transaction, userId, store, subscription, now);
     if (isEntitled && subscription.replacedId)
-      await endSubscription(transaction, userId, store, subscription.replacedId);
+      await endSubscription(transaction, userId, {store, purchaseToken: subscription.replacedId});
   });
   if (isEntitled) {
     // Google refunds a purchase left unacknowledged for three days. The next read retries.

@@ -1,3 +1,5 @@
+import {pullEndpoint} from '@aotoji/books/api/sync';
+import {closeYearEndpoint} from '@aotoji/books/api/years';
 import {loadBooks} from '../../backend/sync/revisionRows';
 import {buildBooks} from '../support/books';
 import {expect, expectAccessible, expectSynced, test} from '../support/browser';
@@ -48,6 +50,29 @@ test('a corrected opening balance reaches Home and keeps the others', async ({pa
 
   await expect(page.getByTestId('cash-total')).toHaveText('¥48,200');
   await expect(page.getByTestId('deposits-total')).toHaveText('¥500,000');
+});
+
+test('a closed year’s tax status and opening balances are read-only', async ({
+  page,
+  backend,
+  openHome,
+}) => {
+  const user = await openHome({books: buildBooks([], {opening: {現金: 10_000}})});
+  const {cursor} = await user.api.call(pullEndpoint, {cursor: null});
+  await user.api.call(closeYearEndpoint, {year: 2026, cursor, pendingChangeCount: 0});
+  await page.reload();
+  await tapButton(page, '設定');
+
+  for (const [rowName, expectedText] of [
+    [/消費税の設定/, '免税事業者'],
+    [/開始残高/, '¥10,000'],
+  ]) {
+    await tapButton(page, rowName);
+    await expect(getVisibleText(page, /2026年は締め済みです/)).toBeVisible();
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expect(page.getByRole('button', {name: '保存', disabled: false})).toHaveCount(0);
+    await tapButton(page, '戻る');
+  }
 });
 
 test('an added bank account is a payment method', async ({page, backend, openHome}) => {

@@ -1,7 +1,27 @@
 import {changeMfaEndpoint, confirmMfaEndpoint} from '@aotoji/books/api/auth';
+import type {TestContext} from 'node:test';
 import {TOTP} from 'otpauth';
 import type {LocalBackend} from '../../dev/backend/startLocalBackend';
+import {createApiClient} from '../../src/api/client';
 import {TEST_NOW, type TestUser} from './backend';
+import {createMemoryFiles} from './memoryFiles';
+
+export function createClient(backend: LocalBackend, token?: string) {
+  return createApiClient({baseUrl: backend.url, files: createMemoryFiles(), token});
+}
+
+/** Sets the backend's clock to TEST_NOW plus the offset, until the test ends. */
+export function setBackendClock(
+  context: TestContext,
+  backend: LocalBackend,
+  {days = 0, minutes = 0},
+) {
+  const now = new Date(TEST_NOW.getTime() + (days * 24 * 60 + minutes) * 60_000);
+  backend.context.getNow = () => now;
+  context.after(() => {
+    backend.context.getNow = () => TEST_NOW;
+  });
+}
 
 export function readLastMail(backend: LocalBackend, email: string) {
   return backend.inbox.messages.findLast(message => message.to === email);

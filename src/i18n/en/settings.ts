@@ -22,9 +22,6 @@ export const settings: typeof ja = {
   },
   tax: {
     title: 'Consumption tax status',
-    specialRule: 'Taxable only as an invoice issuer',
-    specialRuleHint:
-      'Turn this on if you would be exempt without registering. The 20% or 30% special rule is then worked out for the years it covers.',
   },
   opening: {
     title: 'Opening balances',
@@ -108,6 +105,8 @@ export const settings: typeof ja = {
       'Many photos make a large file, so Wi-Fi is best. The file has no password: keep it somewhere safe.',
     refusedFiles:
       'Files that the server refused are left out ({{count}}). Attach them to their entries again.',
+    rejectedChanges:
+      'Changes that never took effect are left out ({{count}}). They are only in this device’s history.',
     start: 'Export',
     syncing: 'Syncing unsent entries and photos…',
     downloading: 'Exporting… {{percent}}%',

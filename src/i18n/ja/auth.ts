@@ -38,9 +38,9 @@ export const auth = {
     secondStepTitle: '2段階認証',
     label: '6桁のコード',
     instructions: {
-      email: '{{email}} にメールを送りました。コードは10分間有効です。',
+      email: '{{email}} に送りました。\nコードは10分間有効です。',
       sms: 'SMSで届いたコードを入力してください。',
-      totp: '認証アプリに表示されているコードを入力してください。',
+      totp: '認証アプリのコードを入力してください。',
     },
     checking: '確認しています…',
     resend: 'コードを再送する',
@@ -55,7 +55,7 @@ export const auth = {
   biometrics: {
     kinds: {faceId: 'Face ID', touchId: 'Touch ID', generic: '生体認証'},
     title: '{{kind}}でロック',
-    explanation: 'アプリを開くときと、1分以上離れたあとに本人確認をします。',
+    explanation: '起動時と1分離れたあとに、本人確認をします。',
     fallback: 'うまくいかないときは、パスワードで開けます。電波がなくても使えます。',
     enable: '{{kind}}を使う',
     decline: '今はしない',
@@ -98,9 +98,9 @@ export const auth = {
   },
   totp: {
     addStep: '1. 認証アプリに登録する',
-    scanHint: '別の端末の認証アプリなら、このQRコードを読み取ります。',
+    scanHint: '別の端末で使うなら、このQRコードを読み取ります。',
     qrCode: '認証アプリ用のQRコード',
-    keyHint: 'この端末の認証アプリなら、次のキーを使います。',
+    keyHint: 'この端末で使うなら、次のキーを登録します。',
     copyKey: 'キーをコピー',
     openApp: '認証アプリで開く',
     noApp: '認証アプリが見つかりません。インストールするか、キーをコピーして登録してください。',

@@ -18,9 +18,9 @@ export interface SessionState {
   signOutReason: 'sessionExpired' | 'tooManyAttempts' | null;
 }
 
-/** For requests that only inform the backend: the device's state does not depend on them. */
-function ignoreFailure(request: Promise<unknown>): void {
-  request.catch(() => undefined);
+/** For best-effort work, whose failure must not stop a sign-out or an unlock. */
+function ignoreFailure(operation: Promise<unknown>): void {
+  operation.catch(() => undefined);
 }
 
 function getPrompt() {
@@ -39,6 +39,8 @@ export function createSessionManager(services: Services) {
     offerPassword: null,
     signOutReason: null,
   }));
+  // The system deletes the item when a face or fingerprint is added. The password restores it.
+  let isBiometricItemMissing = false;
 
   function createSessionApi() {
     return createApiClient({baseUrl: apiBaseUrl, files, token: store.getState().session?.token});
@@ -140,12 +142,15 @@ export function createSessionManager(services: Services) {
 
   /** Stays locked if the check fails or is cancelled. */
   async function unlockWithBiometrics(): Promise<void> {
-    const token = await keychain.readSecret(getPrompt()).catch(() => null);
+    const token = await keychain.readSecret(getPrompt()).catch(() => undefined);
+    isBiometricItemMissing = token === null;
     if (token) unlockSession(token);
   }
 
   async function unlockWithPassword(password: string): Promise<void> {
     const {token, canRetry} = await tokenStorage.readTokenWithPassword(password);
+    if (token && isBiometricItemMissing)
+      ignoreFailure(keychain.saveSecret(token, {requiresBiometrics: true}));
     if (token) return unlockSession(token);
     if (!canRetry) return endSession('tooManyAttempts');
     throw new ApiError('password_incorrect', 'Password does not decrypt the stored token');

@@ -3,7 +3,7 @@ import {decryptToken, type EncryptedToken, encryptToken} from './passwordEncrypt
 
 export const MAX_UNLOCK_ATTEMPT_COUNT = 10;
 /** For items that need no biometrics, and so show no prompt. */
-export const NO_PROMPT = {title: '', cancel: ''};
+const NO_PROMPT = {title: '', cancel: ''};
 
 type FallbackItem = EncryptedToken & {failureCount: number};
 

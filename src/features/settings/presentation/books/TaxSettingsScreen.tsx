@@ -1,11 +1,10 @@
 import {ListCard} from '@/components/ui/Card';
 import {Chip, ChipRow} from '@/components/ui/Chip';
-import {ListRow, SwitchRow} from '@/components/ui/ListRow';
+import {ListRow} from '@/components/ui/ListRow';
 import {Text} from '@/components/ui/Text';
-import {TaxStatusFields} from '@/features/onboarding/presentation/TaxStatusFields';
+import {type TaxChoice, TaxStatusFields} from '@/features/onboarding/presentation/TaxStatusFields';
 import {useBooks, useSelectedYear} from '@/store/hooks';
 import type {Books, RecordWrite} from '@aotoji/books/books';
-import type {YearSettings} from '@aotoji/books/records/yearSettings';
 import {getYearSettings, getYearState, listYears} from '@aotoji/books/years';
 import Lock from 'lucide-react-native/icons/lock';
 import {useState} from 'react';
@@ -18,16 +17,8 @@ export function TaxSettingsScreen() {
   const {t} = useTranslation();
   const books = useBooks();
   const [year, setYear] = useState(useSelectedYear());
-  const {
-    edits: editsByYear,
-    isEdited,
-    applyEdits,
-  } = useEdits<Record<number, Partial<YearSettings>>>();
+  const {edits: editsByYear, isEdited, applyEdits} = useEdits<Record<number, TaxChoice>>();
   const settings = {...getYearSettings(books, year), ...editsByYear[year]};
-
-  function editYear(fields: Partial<YearSettings>) {
-    applyEdits({[year]: {...editsByYear[year], ...fields}});
-  }
 
   function buildWrites(currentBooks: Books): RecordWrite[] {
     return Object.entries(editsByYear).map(([editedYear, fields]) => ({
@@ -64,17 +55,10 @@ export function TaxSettingsScreen() {
           <Text variant="secondary" color="label">
             {t('onboarding.tax.subtitle')}
           </Text>
-          <TaxStatusFields value={settings} onChange={editYear} />
-          {settings.taxStatus !== 'exempt' && (
-            <ListCard>
-              <SwitchRow
-                title={t('settings.tax.specialRule')}
-                subtitle={t('settings.tax.specialRuleHint')}
-                isOn={settings.isSpecialRuleEligible}
-                onChange={isSpecialRuleEligible => editYear({isSpecialRuleEligible})}
-              />
-            </ListCard>
-          )}
+          <TaxStatusFields
+            value={settings}
+            onChange={taxChoice => applyEdits({[year]: taxChoice})}
+          />
         </>
       )}
     </RecordFormScreen>

@@ -39,6 +39,9 @@ function ArchiveContents() {
     queryFn: () => api.call(exportSummaryEndpoint, undefined),
     placeholderData: keepPreviousData,
   });
+  const rejectedRevisionCount = useLocalBooksState(
+    state => state.conflicts.filter(({reason}) => reason !== 'lost').length,
+  );
   const refusedFileCount = evidenceJobs.filter(job => !job.isUploaded && job.errorCode).length;
   return (
     <>
@@ -65,6 +68,12 @@ function ArchiveContents() {
         <Notice
           tone="warning"
           message={t('settings.export.refusedFiles', {count: refusedFileCount})}
+        />
+      )}
+      {rejectedRevisionCount > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('settings.export.rejectedChanges', {count: rejectedRevisionCount})}
         />
       )}
     </>
