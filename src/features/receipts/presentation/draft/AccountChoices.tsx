@@ -6,9 +6,8 @@ import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useMainNavigation} from '@/navigation/routes';
 import {useBooks} from '@/store/hooks';
-import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {getAccount} from '@aotoji/books/books';
-import type {Account} from '@aotoji/books/records/account';
+import {isAccountSelectable} from '@aotoji/books/drafts/selectableAccounts';
 import {useTranslation} from 'react-i18next';
 import type {DraftForm} from './useDraftForm';
 
@@ -26,11 +25,6 @@ export function AccountChoices({form}: {form: DraftForm}) {
   ]);
   const reason = suggestions.find(suggestion => suggestion.accountId === accountId)?.reason;
   const explanation = explainAccount(account);
-
-  function isSelectable({id, type}: Account): boolean {
-    const isRevenueOnReceipt = type === 'revenue' && entry.source === 'ocr';
-    return id !== paymentAccountId && id !== ACCOUNT_ID.ownerCapital && !isRevenueOnReceipt;
-  }
 
   return (
     <>
@@ -61,7 +55,7 @@ export function AccountChoices({form}: {form: DraftForm}) {
         {...picker.control}
         books={books}
         selectedAccountId={accountId}
-        isSelectable={isSelectable}
+        isSelectable={candidate => isAccountSelectable(form.review, candidate)}
         onSelect={({id}) => form.editDraft({accountId: id})}
       />
     </>
