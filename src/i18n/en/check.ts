@@ -297,7 +297,7 @@ export const check: typeof ja = {
     manualDepreciation: {
       problem: '{{amount}} of depreciation is not in the asset ledger.',
       advice:
-        'Your statement will disagree with its schedule. Register the asset and delete the typed entry.',
+        'Your statement will disagree with its schedule. Register the asset and delete the typed entry, or mark this resolved if the asset predates April 2007.',
     },
     methodNotAllowed: {
       problem: 'The method for “{{asset}}” is not allowed, so its expense is wrong.',

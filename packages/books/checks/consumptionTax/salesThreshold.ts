@@ -1,8 +1,6 @@
-import {getAccount} from '../../books';
 import {groupBy} from '../../collections';
-import {listPostedEntries} from '../../entries/entries';
-import {getSignedYen} from '../../entries/lines';
-import {computeIncludedTaxYen, isTaxable} from '../../tax/rates';
+import {listYearDealings} from '../../tax/dealings';
+import {computeNetYen} from '../../tax/consumptionTaxReturn';
 import {getYearSettings} from '../../years';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
@@ -14,18 +12,17 @@ const THRESHOLD_YEN = 10_000_000;
 export function checkSalesThreshold({books, year}: CheckInput): Finding[] {
   const {taxStatus, isSpecialRuleEligible} = getYearSettings(books, year);
   if (taxStatus !== 'exempt' && !isSpecialRuleEligible) return [];
-  const salesLines = listPostedEntries(books, year).flatMap(entry =>
-    entry.lines.filter(line => getAccount(books, line.accountId).type === 'revenue'),
-  );
+  const sales = listYearDealings(books, year)
+    .filter(({kind}) => kind === 'sales' || kind === 'assetSales' || kind === 'salesReturns')
+    .filter(({taxCategory}) => taxCategory !== 'nontaxable' && taxCategory !== 'outside');
   const salesYen = sumYen(
-    groupBy(salesLines, line => line.taxCategory),
-    ([category, lines]) => {
-      if (!isTaxable(category) && category !== 'exempt') return 0;
-      const totalYen = -sumYen(lines, getSignedYen);
+    groupBy(sales, sale => sale.taxCategory),
+    ([category, dealings]) => {
+      const totalYen = sumYen(dealings, ({kind, amountYen}) =>
+        kind === 'salesReturns' ? -amountYen : amountYen,
+      );
       // An exempt business's prices contain no tax to remove.
-      return taxStatus === 'exempt'
-        ? totalYen
-        : totalYen - computeIncludedTaxYen(totalYen, category);
+      return taxStatus === 'exempt' ? totalYen : computeNetYen(totalYen, category);
     },
   );
   if (salesYen <= THRESHOLD_YEN) return [];

@@ -17,12 +17,12 @@ export function checkAssetLedger({books, year}: CheckInput): Finding[] {
   );
   const manualYen = sumManualDepreciationYen(books, year);
   if (manualYen === 0) return findings;
+  // Not a certain error: the ledger refuses assets from before April 2007.
   return [
     ...findings,
     createFinding({
       cause: 'manualDepreciation',
       key: `${year}/${ACCOUNT_ID.depreciation}`,
-      isError: true,
       accountId: ACCOUNT_ID.depreciation,
       amountYen: Math.abs(manualYen),
     }),

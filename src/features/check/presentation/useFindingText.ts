@@ -29,7 +29,9 @@ export function useFindingText(finding: Finding): {problem: string; advice: stri
     payee: details.payee ?? '',
     asset: details.asset?.name ?? '',
     step: details.step ? t(`check.steps.${details.step}`) : '',
-    methodProblem: '',
+    methodProblem: details.methodProblem
+      ? t(`yearEnd.methodProblems.${details.methodProblem}`)
+      : '',
   };
   return {
     problem: t(`check.causes.${cause}.problem`, values),
