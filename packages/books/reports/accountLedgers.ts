@@ -43,13 +43,6 @@ export function listAccountLedgers(
   return ledgers;
 }
 
-/** The account on the entry's other side, or null where there are several (諸口). */
-export function findContraAccountId({entry, line}: Posting): string | null {
-  const contraLines = entry.lines.filter(({side}) => side !== line.side);
-  const accountId = contraLines[0]?.accountId ?? null;
-  return contraLines.every(contraLine => contraLine.accountId === accountId) ? accountId : null;
-}
-
 /** The selected accounts' combined balance at the end of each month, January first. */
 export function listMonthEndBalances(
   books: Books,

@@ -1,4 +1,5 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
+import {allocateYen} from '../allocation';
 import {computeClosingBalances, listMovementEntries} from '../balances';
 import {type Books, getAccount} from '../books';
 import {listAssetSales, listPrivateAssetPurchases} from '../closing/assetTax';
@@ -8,9 +9,8 @@ import {groupBy} from '../collections';
 import {getYearRange} from '../dates';
 import {getSignedYen} from '../entries/lines';
 import type {EntryLine, PostedEntry} from '../records/entry';
-import {getYearState} from '../years';
+import {getYearSettings, getYearState} from '../years';
 import {sumYen} from '../yen';
-import {allocateYen} from '../allocation';
 import {computeNetYen, type DealingKind, type DealingTotal} from './consumptionTaxReturn';
 import {
   FULL_CREDIT_PERCENT,
@@ -141,6 +141,7 @@ function spreadOverPurchases(adjustment: Dealing, relatedDealings: readonly Deal
 
 /** 消費税法36条: stock earns credit on turning taxable, and loses it before turning exempt. */
 function listStockAdjustments(books: Books, year: number): Dealing[] {
+  if (getYearSettings(books, year).taxStatus !== 'general') return [];
   const {from, to} = getYearRange(year);
   const defaults = {
     taxCategory: 'taxable10',

@@ -31,7 +31,7 @@ export type ReportLink =
   | {kind: 'report'; request: ReportRequest}
   | {kind: 'entry'; entryId: string}
   | {kind: 'entries'; entryIds: string[]}
-  | {kind: 'screen'; name: 'TaxSettings' | 'YearEnd' | 'DraftList'};
+  | {kind: 'screen'; name: 'TaxSettings' | 'YearEnd'};
 
 /** A number is always yen. */
 export type Cell = string | number | null;
@@ -47,6 +47,7 @@ export type ColumnSlot =
   | 'decrease'
   | 'belowAmount'
   | 'detail'
+  | 'totalDetail'
   | 'debit'
   | 'credit'
   | 'exportOnly';
@@ -69,7 +70,7 @@ export interface Section {
   title: string;
   columns: Column[];
   rows: Row[];
-  note?: string;
+  notes?: string[];
 }
 
 export interface ReportPage {
@@ -99,10 +100,15 @@ export interface Breakdown {
   shares: (Figure & {link: ReportLink})[];
 }
 
+export interface ReportAction {
+  label: string;
+  link: ReportLink;
+}
+
 export interface ReportNotice {
   tone: Tone;
   message: string;
-  action?: {label: string; link: ReportLink};
+  action?: ReportAction;
 }
 
 /** The one model that the screen, the PDF and the CSV draw. Its text is already translated. */
@@ -115,6 +121,8 @@ export interface Report {
   breakdown?: Breakdown;
   /** Empty where the period holds nothing to report. */
   pages: ReportPage[];
+  /** Says why `pages` is empty, where the report does not apply to this business. */
+  notApplicable?: {title: string; message: string; action: ReportAction};
   /** Its figures get typed into a tax return, so a tap on one copies it. */
   isCopyable?: boolean;
 }

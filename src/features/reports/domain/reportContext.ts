@@ -1,6 +1,7 @@
 import type {reports} from '@/i18n/ja/reports';
 import {formatAccountName} from '@aotoji/books/accounts/accounts';
 import {type Books, getAccount} from '@aotoji/books/books';
+import {getCounterpartyName} from '@aotoji/books/counterparties';
 import {type DateRange, formatDate, getMonthRange} from '@aotoji/books/dates';
 import type {Language} from '@aotoji/books/language';
 import {getPeriodRange, getYearToDateRange} from '@aotoji/books/reports/period';
@@ -25,6 +26,7 @@ export interface ReportContext extends ReportInput {
   /** The keys name the headings, in column order. */
   createColumns: (slots: {[Key in ColumnKey]?: ColumnSlot}) => Column[];
   getAccountName: (accountId: string) => string;
+  getCounterpartyLabel: (counterpartyId: string | null) => string;
   getMonthName: (month: number) => string;
   /** Opens the ledgers of these accounts for the report's period. */
   linkToLedgers: (accountIds: string[]) => ReportLink;
@@ -47,6 +49,7 @@ export function createReportContext(input: ReportInput): ReportContext {
         slot,
       })),
     getAccountName: accountId => formatAccountName(getAccount(books, accountId), language),
+    getCounterpartyLabel: counterpartyId => getCounterpartyName(books, {counterpartyId}) || t('reports.noCounterparty'),
     getMonthName: month => formatDate(getMonthRange(year, month).from, t('reports.monthFormat')),
     linkToLedgers: accountIds => ({
       kind: 'report',
@@ -55,7 +58,6 @@ export function createReportContext(input: ReportInput): ReportContext {
   };
 }
 
-export function linkToEntries(entries: readonly {id: string}[]): ReportLink | undefined {
-  const entryIds = [...new Set(entries.map(entry => entry.id))];
+export function linkToEntries(entryIds: string[]): ReportLink | undefined {
   return entryIds.length > 0 ? {kind: 'entries', entryIds} : undefined;
 }

@@ -20,7 +20,6 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BUILDERS} from '../domain/buildReport';
 import {REPORT_GROUPS, type ReportGroupId, type ReportId} from '../domain/report';
 
 const REPORT_ICONS: Record<ReportId, IconComponent> = {
@@ -47,9 +46,7 @@ export function ReportListScreen({navigation}: ScreenProps<'Reports'>) {
         <Fragment key={groupId}>
           <SectionHeader title={t(`reports.groups.${groupId as ReportGroupId}`)} />
           <ListCard>
-            {reportIds
-              .filter(reportId => reportId in BUILDERS)
-              .map(reportId => (
+            {reportIds.map(reportId => (
                 <ListRow
                   key={reportId}
                   icon={REPORT_ICONS[reportId]}

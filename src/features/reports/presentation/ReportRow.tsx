@@ -99,9 +99,9 @@ function JournalSide({columns, row, side}: RowProps & {side: 'debit' | 'credit'}
 }
 
 /** The whole row opens its link. */
-export function ReportRow(props: RowProps) {
+export function ReportRow({continuationRows, ...props}: RowProps & {continuationRows: Row[]}) {
   const {columns, row} = props;
-  const details = listFields(columns, row, ['detail']);
+  const details = listFields(columns, row, row.isTotal ? ['detail', 'totalDetail'] : ['detail']);
   return (
     <LinkArea link={row.link} className="min-h-11 justify-center gap-1 py-2.5">
       {!row.isContinuation && (
@@ -134,11 +134,11 @@ export function ReportRow(props: RowProps) {
         </View>
       )}
       {columns.some(column => column.slot === 'debit') && (
-        <View className="flex-row gap-2">
-          <JournalSide {...props} side="debit" />
-          <View className="w-px bg-border" />
-          <JournalSide {...props} side="credit" />
-        </View>
+        <View>{[row, ...continuationRows].map((lineRow, index) => (<View key={index} className="flex-row gap-2">
+<JournalSide columns={columns} row={lineRow} side="debit" />
+<View className="w-px bg-border" />
+<JournalSide columns={columns} row={lineRow} side="credit" />
+</View>))}</View>
       )}
     </LinkArea>
   );
@@ -148,7 +148,7 @@ export function ReportRow(props: RowProps) {
 export function CopyableReportRow(props: RowProps) {
   const {columns, row} = props;
   const {title} = useRowText(props);
-  const details = listFields(columns, row, ['belowAmount', 'detail']);
+  const details = listFields(columns, row, ['detail']);
   return (
     <View className="py-0.5">
       <View className="flex-row items-center gap-3">

@@ -7,6 +7,7 @@ import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
 import type {ScreenProps} from '@/navigation/routes';
 import {useBooks, useSelectedYear} from '@/store/hooks';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,12 +19,15 @@ import {ExportButtons} from './ExportButtons';
 import {PeriodPicker} from './PeriodPicker';
 import {ReportSummary} from './ReportSummary';
 import {ReportTables} from './ReportTables';
+import {useOpenReportLink} from './useOpenReportLink';
+import {ConsumptionTaxSettings, DeductionSettings} from './YearSettingsCards';
 
 export function ReportScreen({navigation, route: {params: request}}: ScreenProps<'Report'>) {
   const {t} = useTranslation();
   const {language} = useFormatters();
   const books = useBooks();
   const year = useSelectedYear();
+  const openLink = useOpenReportLink();
   const [pageIndex, setPageIndex] = useState(0);
   const context = useMemo(
     () => createReportContext({books, year, request, language, t}),
@@ -32,6 +36,15 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
   const report = useMemo(() => buildReport(context), [context]);
   const {reportId, month = null} = request;
   const page = report.pages[pageIndex];
+
+  if (report.notApplicable) {
+    const {action, ...explanation} = report.notApplicable;
+    return (
+      <Screen title={t(`reports.names.${reportId}`)} headerRight={<YearSwitch />}>
+        <EmptyState icon={CircleCheck} tone="success" {...explanation} action={{label: action.label, onPress: () => openLink(action.link)}} />
+      </Screen>
+    );
+  }
 
   const header = (
     <View className="gap-3 px-5">
@@ -45,6 +58,8 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
         onChange={selectedMonth => navigation.setParams({month: selectedMonth})}
       />
       <ReportSummary report={report} />
+      {reportId === 'blueReturn' && <DeductionSettings year={year} />}
+      {reportId === 'consumptionTax' && <ConsumptionTaxSettings year={year} />}
       <DraftNotice range={context.range} />
       {!page && (
         <EmptyState

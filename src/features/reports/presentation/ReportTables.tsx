@@ -5,38 +5,41 @@ import {View} from 'react-native';
 import type {Column, Row, Section} from '../domain/report';
 import {CopyableReportRow, ReportRow} from './ReportRow';
 
-type ListItem =
-  | {type: 'heading' | 'note'; text: string}
-  | {type: 'row'; columns: Column[]; row: Row; isFirst: boolean; isLast: boolean};
+interface RowItem {
+  type: 'row';
+  columns: Column[];
+  row: Row;
+  continuationRows: Row[];
+  isFirst: boolean;
+  isLast: boolean;
+}
+type ListItem = RowItem | {type: 'heading' | 'note'; text: string};
 
-function flattenSections(sections: readonly Section[]): ListItem[] {
-  const items: ListItem[] = [];
-  for (const {title, columns, rows, note} of sections) {
-    items.push({type: 'heading', text: title});
-    rows.forEach((row, index) =>
-      items.push({
-        type: 'row',
-        columns,
-        row,
-        isFirst: index === 0,
-        isLast: index === rows.length - 1,
-      }),
-    );
-    if (note) items.push({type: 'note', text: note});
+function listSectionItems({title, columns, rows, notes = []}: Section): ListItem[] {
+  const items: ListItem[] = [{type: 'heading', text: title}];
+  let rowItem: RowItem | undefined;
+  for (const row of rows) {
+    if (row.isContinuation && rowItem) {
+      rowItem.continuationRows.push(row);
+    } else {
+      rowItem = {type: 'row', columns, row, continuationRows: [], isFirst: !rowItem, isLast: false};
+      items.push(rowItem);
+    }
   }
+  if (rowItem) rowItem.isLast = true;
+  for (const text of notes) items.push({type: 'note', text});
   return items;
 }
 
 /** A section's rows are separate list items that together look like one card. */
 function TableItem({item, isCopyable}: {item: ListItem; isCopyable: boolean}) {
   if (item.type === 'row') {
-    const {columns, row, isFirst, isLast} = item;
-    const RowContent = isCopyable ? CopyableReportRow : ReportRow;
+    const {columns, row, continuationRows, isFirst, isLast} = item;
     return (
       <View
-        className={`mx-5 border-x border-border px-4 ${row.isTotal ? 'bg-accent-tint' : 'bg-card'} ${row.isContinuation ? '' : 'border-t'} ${isFirst ? 'rounded-t-2xl' : ''} ${isLast ? 'rounded-b-2xl border-b' : ''}`}
+        className={`mx-5 border-x border-t border-border px-4 ${row.isTotal ? 'bg-accent-tint' : 'bg-card'} ${isFirst ? 'rounded-t-2xl' : ''} ${isLast ? 'rounded-b-2xl border-b' : ''}`}
       >
-        <RowContent columns={columns} row={row} />
+        {isCopyable ? <CopyableReportRow columns={columns} row={row} /> : <ReportRow columns={columns} row={row} continuationRows={continuationRows} />}
       </View>
     );
   }
@@ -59,7 +62,7 @@ interface ReportTablesProps {
 }
 
 export function ReportTables({sections, isCopyable, header}: ReportTablesProps) {
-  const items = useMemo(() => flattenSections(sections), [sections]);
+  const items = useMemo(() => sections.flatMap(listSectionItems), [sections]);
   return (
     <FlashList
       testID="report-tables"

@@ -11,7 +11,7 @@ export function useOpenReportLink(): (link: ReportLink) => void {
       case 'entry':
         return navigation.push('EntryDetail', {entryId: link.entryId});
       case 'entries':
-        return navigation.push('Journal', {entryIds: link.entryIds});
+        return navigation.push('Journal', {entryIds: [...new Set(link.entryIds)]});
       case 'screen':
         return navigation.push(link.name);
     }

@@ -39,7 +39,7 @@ export function buildBalanceSheet(context: ReportContext): Report {
     title: t('reports.balanceSheet.debitSide'),
     columns,
     rows: [...debitRows.map(toRow), toTotalRow(sheet.debitTotal, debitRows)],
-    note: t('reports.balanceSheet.drawingsNote'),
+    notes: [t('reports.balanceSheet.drawingsNote')],
   };
   const creditSection = {
     title: t('reports.balanceSheet.creditSide'),

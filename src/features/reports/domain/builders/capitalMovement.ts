@@ -67,7 +67,7 @@ export function buildCapitalMovement(context: ReportContext): Report {
     title: t('reports.capitalMovement.statement'),
     columns: createColumns({item: 'title', amount: 'amount'}),
     rows,
-    note: t('reports.capitalMovement.note'),
+    notes: [t('reports.capitalMovement.note')],
   };
   const months = listMonthlyOwnerTransfers(books, year);
   return {

@@ -1,6 +1,6 @@
 import type {Books} from '@aotoji/books/books';
 import {getCounterpartyName} from '@aotoji/books/counterparties';
-import type {EntryLine, PostedEntry} from '@aotoji/books/records/entry';
+import type {EntryLine, PostedEntry, Side} from '@aotoji/books/records/entry';
 import {TAX_CATEGORIES} from '@aotoji/books/records/fields';
 import type {Cell} from '../report';
 import type {ReportContext} from '../reportContext';
@@ -34,4 +34,14 @@ export function createTaxCategoryFormatter({t}: ReportContext): (line: EntryLine
     TAX_CATEGORIES.map(category => [category, t(`accounts.taxCategories.${category}`)]),
   );
   return ({taxCategory}) => (taxCategory === 'outside' ? null : (labels.get(taxCategory) ?? null));
+}
+
+/** Names the account on one side of an entry, or says that there are several (諸口). */
+export function createSideFormatter({t, getAccountName}: ReportContext): (entry: PostedEntry, side: Side) => string {
+  const severalAccountsLabel = t('reports.ledger.severalAccounts');
+  return ({lines}, side) => {
+    const accountId = lines.find(line => line.side === side)?.accountId;
+    const hasOthers = lines.some(line => line.side === side && line.accountId !== accountId);
+    return accountId === undefined || hasOthers ? severalAccountsLabel : getAccountName(accountId);
+  };
 }

@@ -1,7 +1,8 @@
 import {getJapanDate, isInRange} from '@aotoji/books/dates';
-import {listJournalEntries} from '@aotoji/books/entries/entries';
+import {listPostedEntries} from '@aotoji/books/entries/entries';
 import {computeImbalanceYen, getEntryAmountYen} from '@aotoji/books/entries/lines';
 import type {EntryLine, PostedEntry} from '@aotoji/books/records/entry';
+import {listOrderedEntries} from '@aotoji/books/reports/period';
 import {formatNumber, sumYen} from '@aotoji/books/yen';
 import type {Cell, Report, Row} from '../report';
 import type {ReportContext} from '../reportContext';
@@ -54,7 +55,8 @@ function listEntryRows(context: ReportContext, entries: readonly PostedEntry[]):
 
 export function buildJournal(context: ReportContext): Report {
   const {books, year, range, t, createColumns} = context;
-  const entries = listJournalEntries(books, year).filter(entry => isInRange(entry.date, range));
+  const openingEntries = listPostedEntries(books, year).filter(entry => entry.source === 'opening' && isInRange(entry.date, range));
+  const entries = [...openingEntries, ...listOrderedEntries(books, range)];
   if (entries.length === 0) return {pages: []};
 
   const debitYen = sumYen(entries, getEntryAmountYen);

@@ -1,15 +1,16 @@
 import {getNormalSide} from '@aotoji/books/accounts/accounts';
+import {getOppositeSide} from '@aotoji/books/entries/lines';
 import type {Account} from '@aotoji/books/records/account';
 import {
   type AccountLedger,
-  findContraAccountId,
   listAccountLedgers,
   listMonthEndBalances,
 } from '@aotoji/books/reports/accountLedgers';
 import {sumYen} from '@aotoji/books/yen';
-import type {Headline, Report, ReportPage, Row, Section} from '../report';
+import type {Headline, MonthlyChart, Report, ReportPage, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
 import {
+  createSideFormatter,
   createTaxCategoryFormatter,
   ENTRY_COLUMN_SLOTS,
   listEntryCells,
@@ -28,22 +29,18 @@ function buildLedgerSection(
 ): Section {
   const {books, t, createColumns, getAccountName} = context;
   const formatTaxCategory = createTaxCategoryFormatter(context);
-  const severalAccountsLabel = t('reports.ledger.severalAccounts');
+  const formatSide = createSideFormatter(context);
   const isDebitAccount = getNormalSide(ledger.account) === 'debit';
-  const postingRows = ledger.postings.map((posting): Row => {
-    const {entry, line, balanceYen} = posting;
-    const contraAccountId = findContraAccountId(posting);
-    return {
+  const postingRows = ledger.postings.map(({entry, line, balanceYen}): Row => ({
       cells: listEntryCells(books, entry).concat([
-        contraAccountId === null ? severalAccountsLabel : getAccountName(contraAccountId),
+        formatSide(entry, getOppositeSide(line.side)),
         formatTaxCategory(line),
         line.side === 'debit' ? line.amountYen : null,
         line.side === 'credit' ? line.amountYen : null,
         balanceYen,
       ]),
       link: {kind: 'entry', entryId: entry.id},
-    };
-  });
+  }));
   return {
     title: getAccountName(ledger.account.id),
     columns: createColumns({
@@ -141,9 +138,14 @@ export function buildGeneralLedger(context: ReportContext): Report {
   };
 }
 
+export function createBalanceChart({books, year, t}: ReportContext, isSelected: (account: Account) => boolean): MonthlyChart {
+  const valuesYen = listMonthEndBalances(books, year, isSelected);
+  return {title: t('reports.ledger.chart'), series: [{label: t('reports.columns.balance'), color: 'primary', valuesYen}]};
+}
+
 /** The cash book or the deposit book. */
 export function buildMoneyBook(context: ReportContext, paymentKind: 'cash' | 'bank'): Report {
-  const {books, year, range, t} = context;
+  const {books, range, t} = context;
   const isSelected = (account: Account) =>
     account.paymentKind === paymentKind && isRequested(context, account);
   const ledgers = listAccountLedgers(books, range, isSelected);
@@ -156,16 +158,7 @@ export function buildMoneyBook(context: ReportContext, paymentKind: 'cash' | 'ba
   if (ledgers.length === 0) return {headline, pages: []};
   return {
     headline,
-    monthlyChart: {
-      title: t('reports.ledger.chart'),
-      series: [
-        {
-          label: t('reports.columns.balance'),
-          color: 'primary',
-          valuesYen: listMonthEndBalances(books, year, isSelected),
-        },
-      ],
-    },
+    monthlyChart: createBalanceChart(context, isSelected),
     pages: buildPages(context, ledgers, MONEY_SIDE_KEYS),
   };
 }

@@ -62,7 +62,7 @@ class SheetWriter {
       rows.push(row);
       this.remainingHeightPt -= rowHeightPt;
     }
-    if (section.note) this.addText('paragraph', section.note);
+    for (const note of section.notes ?? []) this.addText('paragraph', note);
   }
 
   private estimateTextHeightPt(text: string): number {

@@ -5,13 +5,13 @@ function toTextRows(texts: readonly (string | undefined)[]): CsvCell[][] {
   return texts.filter(text => text !== undefined).map(text => [text]);
 }
 
-function listSectionRows({title, columns, rows, note}: Section): CsvCell[][] {
+function listSectionRows({title, columns, rows, notes = []}: Section): CsvCell[][] {
   return [
     [],
     [title],
     columns.map(column => column.label),
     ...rows.map(row => row.cells),
-    ...toTextRows([note]),
+    ...toTextRows(notes),
   ];
 }
 

@@ -2,6 +2,8 @@ import {formatNumber} from '@aotoji/books/yen';
 import type {Cell, Section} from '../report';
 
 const MAX_FONT_SIZE_PT = 9;
+/** The font shrinks to this size before any text wraps. */
+const WRAPPING_FONT_SIZE_PT = 7;
 export const LINE_HEIGHT_EM = 1.35;
 export const CELL_PADDING_X_EM = 0.4;
 export const CELL_PADDING_Y_EM = 0.2;
@@ -60,7 +62,7 @@ export function computeTableLayout(section: Section, pageWidthPt: number): Table
   const columns = section.columns.map((_, index) => measureColumn(section, index));
   const minTotalEm = sumWidths(columns.map(column => column.minEm));
   const preferredTotalEm = sumWidths(columns.map(column => column.preferredEm));
-  const fontSizePt = Math.min(MAX_FONT_SIZE_PT, pageWidthPt / minTotalEm);
+  const fontSizePt = Math.min(MAX_FONT_SIZE_PT, Math.max(WRAPPING_FONT_SIZE_PT, pageWidthPt / preferredTotalEm), pageWidthPt / minTotalEm);
   const pageWidthEm = pageWidthPt / fontSizePt;
   if (preferredTotalEm <= Math.max(pageWidthEm, minTotalEm)) {
     return {

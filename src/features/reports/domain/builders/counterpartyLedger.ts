@@ -1,0 +1,91 @@
+import {getEntryAmountYen} from '@aotoji/books/entries/lines';
+import {
+  type CounterpartyLedger,
+  listCounterpartyLedgers,
+  type OpenBalances,
+  type Turnover,
+} from '@aotoji/books/reports/counterpartyLedgers';
+import {sumYen} from '@aotoji/books/yen';
+import type {Cell, Headline, Report, Row, Section} from '../report';
+import type {ReportContext} from '../reportContext';
+import {createSideFormatter, ENTRY_COLUMN_SLOTS, listEntryCells, listLabelCells} from './entryCells';
+
+function listTurnoverCells({revenueYen, costYen}: Turnover): Cell[] {
+  return [revenueYen || null, costYen || null];
+}
+
+function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger): Section {
+  const {books, t, createColumns, getCounterpartyLabel} = context;
+  const formatSide = createSideFormatter(context);
+  const allBalances = [ledger.opening, ...ledger.postings];
+  const hasReceivables = allBalances.some(({receivableYen}) => receivableYen !== 0);
+  const hasPayables = allBalances.some(({payableYen}) => payableYen !== 0);
+  const listBalanceCells = ({receivableYen, payableYen}: OpenBalances) => [hasReceivables ? receivableYen : null, hasPayables ? payableYen : null];
+  const openingRow = {cells: [...listLabelCells(t('reports.ledger.broughtForward')), null, null, null, null, null, ...listBalanceCells(ledger.opening)]};
+  const postingRows = ledger.postings.map((posting): Row => {
+    const {entry} = posting;
+    return {
+      cells: listEntryCells(books, entry).concat([formatSide(entry, 'debit'), formatSide(entry, 'credit'), getEntryAmountYen(entry)], listTurnoverCells(posting), listBalanceCells(posting)),
+      link: {kind: 'entry', entryId: entry.id},
+    };
+  });
+  const totalRow = {cells: [...listLabelCells(t('reports.total')), null, null, null, ...listTurnoverCells(ledger), ...listBalanceCells(ledger)], isTotal: true};
+  return {
+    title: getCounterpartyLabel(ledger.counterpartyId),
+    columns: createColumns({
+      ...ENTRY_COLUMN_SLOTS,
+      counterparty: 'exportOnly',
+      debitAccount: 'subtitle',
+      creditAccount: 'subtitle',
+      amount: 'amount',
+      revenue: 'totalDetail',
+      purchasesAndCosts: 'totalDetail',
+      receivable: 'belowAmount',
+      payable: 'belowAmount',
+    }),
+    rows: [...(hasReceivables || hasPayables ? [openingRow] : []), ...postingRows, totalRow],
+  };
+}
+
+function buildIndexSection({request, t, createColumns, getCounterpartyLabel}: ReportContext, ledgers: CounterpartyLedger[]): Section {
+  return {
+    title: t('reports.counterpartyLedger.index'),
+    columns: createColumns({counterparty: 'title', entryCount: 'subtitle', revenue: 'belowAmount', purchasesAndCosts: 'belowAmount', receivable: 'belowAmount', payable: 'belowAmount'}),
+    rows: ledgers.map(({counterpartyId, postings, receivableYen, payableYen, ...turnover}) => ({
+      cells: [getCounterpartyLabel(counterpartyId), t('common.itemCount', {count: postings.length}), ...listTurnoverCells(turnover), receivableYen || null, payableYen || null],
+      link: {kind: 'report', request: {...request, counterpartyId}},
+    })),
+    notes: [t('reports.counterpartyLedger.note')],
+  };
+}
+
+/** Leads with payables only for those who are owed money and owe none. */
+function createHeadline({t}: ReportContext, ledgers: CounterpartyLedger[]): Headline {
+  const receivableYen = sumYen(ledgers, ledger => ledger.receivableYen);
+  const payableYen = sumYen(ledgers, ledger => ledger.payableYen);
+  const revenueYen = sumYen(ledgers, ledger => ledger.revenueYen);
+  const costYen = sumYen(ledgers, ledger => ledger.costYen);
+  const isSupplier = receivableYen === 0 && (revenueYen === 0 || payableYen !== 0);
+  const payableTile = {id: 'payable', label: t('reports.counterpartyLedger.payable'), amountYen: payableYen};
+  return {
+    label: t(`reports.counterpartyLedger.${isSupplier ? 'payable' : 'receivable'}`),
+    amountYen: isSupplier ? payableYen : receivableYen,
+    tiles: [
+      {id: 'revenue', label: t('reports.columns.revenue'), amountYen: revenueYen, effect: 'gain'},
+      {id: 'expenses', label: t('reports.columns.purchasesAndCosts'), amountYen: costYen, effect: 'cost'},
+      ...(isSupplier || payableYen === 0 ? [] : [payableTile]),
+    ],
+  };
+}
+
+export function buildCounterpartyLedger(context: ReportContext): Report {
+  const {books, range, request} = context;
+  const isNarrowed = request.counterpartyId !== undefined;
+  const ledgers = listCounterpartyLedgers(books, range).filter(ledger => !isNarrowed || ledger.counterpartyId === request.counterpartyId);
+  if (ledgers.length === 0) return {pages: []};
+  const ledgerSections = ledgers.map(ledger => buildLedgerSection(context, ledger));
+  return {
+    headline: createHeadline(context, ledgers),
+    pages: [{sections: isNarrowed ? ledgerSections : [buildIndexSection(context, ledgers), ...ledgerSections]}],
+  };
+}
