@@ -35,7 +35,11 @@ export interface CounterpartyLedger extends Turnover, OpenBalances {
 }
 
 /** An opening balance names nobody, so each part of it goes to whoever later settled that part. */
-function computeOpenBalancesBefore(books: Books, accountId: string, date: string): Map<string | null, number> {
+function computeOpenBalancesBefore(
+  books: Books,
+  accountId: string,
+  date: string,
+): Map<string | null, number> {
   const account = getAccount(books, accountId);
   const {openingYen, entries, ledger} = replayOpenItems(books, accountId, getYear(date));
   const balances = new Map<string | null, number>([[null, openingYen]]);
@@ -53,14 +57,21 @@ function computeOpenBalancesBefore(books: Books, accountId: string, date: string
 }
 
 function sumAccountTypeYen(books: Books, {lines}: PostedEntry, type: AccountType): number {
-  return sumYen(lines, line => (getAccount(books, line.accountId).type === type ? getSignedYen(line) : 0));
+  return sumYen(lines, line =>
+    getAccount(books, line.accountId).type === type ? getSignedYen(line) : 0,
+  );
 }
 
 export function getRevenueYen(books: Books, entry: PostedEntry): number {
   return 0 - sumAccountTypeYen(books, entry, 'revenue');
 }
 
-function buildLedger(books: Books, counterpartyId: string | null, opening: OpenBalances, entries: readonly PostedEntry[]): CounterpartyLedger {
+function buildLedger(
+  books: Books,
+  counterpartyId: string | null,
+  opening: OpenBalances,
+  entries: readonly PostedEntry[],
+): CounterpartyLedger {
   const receivableAccount = getAccount(books, ACCOUNT_ID.accountsReceivable);
   const payableAccount = getAccount(books, ACCOUNT_ID.accountsPayable);
   let {receivableYen, payableYen} = opening;
@@ -68,7 +79,13 @@ function buildLedger(books: Books, counterpartyId: string | null, opening: OpenB
     receivableYen += getBalanceChangeYen(entry, receivableAccount);
     payableYen += getBalanceChangeYen(entry, payableAccount);
     const revenueYen = getRevenueYen(books, entry);
-    return {entry, revenueYen, costYen: sumAccountTypeYen(books, entry, 'expense'), receivableYen, payableYen};
+    return {
+      entry,
+      revenueYen,
+      costYen: sumAccountTypeYen(books, entry, 'expense'),
+      receivableYen,
+      payableYen,
+    };
   });
   return {
     counterpartyId,
@@ -87,8 +104,17 @@ export function listCounterpartyLedgers(books: Books, range: DateRange): Counter
   const payables = computeOpenBalancesBefore(books, ACCOUNT_ID.accountsPayable, range.from);
   const entriesById = groupBy(listOrderedEntries(books, range), entry => entry.counterpartyId);
   return [...new Set([...entriesById.keys(), ...receivables.keys(), ...payables.keys()])]
-    .map(id => buildLedger(books, id, {receivableYen: receivables.get(id) ?? 0, payableYen: payables.get(id) ?? 0}, entriesById.get(id) ?? []))
-    .filter(ledger => ledger.postings.length > 0 || ledger.receivableYen !== 0 || ledger.payableYen !== 0)
+    .map(id =>
+      buildLedger(
+        books,
+        id,
+        {receivableYen: receivables.get(id) ?? 0, payableYen: payables.get(id) ?? 0},
+        entriesById.get(id) ?? [],
+      ),
+    )
+    .filter(
+      ledger => ledger.postings.length > 0 || ledger.receivableYen !== 0 || ledger.payableYen !== 0,
+    )
     .sort(
       (left, right) =>
         Number(left.counterpartyId === null) - Number(right.counterpartyId === null) ||

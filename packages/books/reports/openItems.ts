@@ -12,7 +12,10 @@ import {listOrderedEntries} from './period';
 
 /** By how much the entry raises the account's balance. */
 export function getBalanceChangeYen({lines}: PostedEntry, account: Account): number {
-  return toNormalSideYen(account, sumYen(lines, line => (line.accountId === account.id ? getSignedYen(line) : 0)));
+  return toNormalSideYen(
+    account,
+    sumYen(lines, line => (line.accountId === account.id ? getSignedYen(line) : 0)),
+  );
 }
 
 /**
@@ -22,12 +25,17 @@ export function getBalanceChangeYen({lines}: PostedEntry, account: Account): num
 export function replayOpenItems(books: Books, accountId: string, year: number) {
   const account = getAccount(books, accountId);
   const years = listYears(books);
-  const firstYear = listClosedYears(books).filter(closedYear => closedYear <= year).pop() ?? Math.min(...years);
+  const firstYear =
+    listClosedYears(books)
+      .filter(closedYear => closedYear <= year)
+      .pop() ?? Math.min(...years);
   const openingYen = getBalanceYen(computeOpeningBalances(books, firstYear), account);
   const entries = years
     .filter(replayedYear => replayedYear >= firstYear)
     .flatMap(replayedYear =>
-      listOrderedEntries(books, getYearRange(replayedYear)).filter(entry => entry.lines.some(line => line.accountId === accountId)),
+      listOrderedEntries(books, getYearRange(replayedYear)).filter(entry =>
+        entry.lines.some(line => line.accountId === accountId),
+      ),
     );
   const ledger = new ReceivableLedger(firstYear, openingYen);
   for (const entry of entries) ledger.postEntry(entry, getBalanceChangeYen(entry, account));

@@ -1,7 +1,7 @@
 import {ACCOUNT_ID} from '../../accounts/defaultChart';
 import {allocateYen} from '../../allocation';
 import {listMovementEntries} from '../../balances';
-import {type Books, getAccount} from '../../books';
+import type {Books} from '../../books';
 import {groupBy} from '../../collections';
 import {type DateRange, getYear, isInRange} from '../../dates';
 import {getEntryAmountYen} from '../../entries/lines';
@@ -41,7 +41,10 @@ export interface WithheldTax {
 function splitWithheldTax(entry: PostedEntry, settlements: readonly Settlement[]): WithheldShare[] {
   const withheldYen = getWithheldYen(entry);
   if (withheldYen === 0) return [];
-  const parts = [...settlements, {invoice: entry, amountYen: getEntryAmountYen(entry) - sumAmounts(settlements)}];
+  const parts = [
+    ...settlements,
+    {invoice: entry, amountYen: getEntryAmountYen(entry) - sumAmounts(settlements)},
+  ];
   return allocateYen(withheldYen, parts, part => part.amountYen)
     .map(([{invoice}, amountYen]) => ({entry, sale: invoice, amountYen}))
     .filter(({amountYen}) => amountYen > 0);
@@ -53,28 +56,42 @@ export function computeWithheldTax(books: Books, range: DateRange): WithheldTax 
   const settlementsByPayment = groupBy(ledger.listSettlements(), settlement => settlement.payment);
   const entries = listMovementEntries(books, range);
   const laterPayments = [...settlementsByPayment.keys()].filter(payment => payment.date > range.to);
-  const shares = [...entries, ...laterPayments].flatMap(entry => splitWithheldTax(entry, settlementsByPayment.get(entry) ?? []));
+  const shares = [...entries, ...laterPayments].flatMap(entry =>
+    splitWithheldTax(entry, settlementsByPayment.get(entry) ?? []),
+  );
   const isSoldInRange = ({sale}: WithheldShare) => sale !== null && isInRange(sale.date, range);
   const unpaidInvoices = ledger
     .listOpenInvoices()
-    .filter(({entry}) => entry !== null && isInRange(entry.date, range) && getWithheldYen(entry) === 0);
+    .filter(
+      ({entry}) => entry !== null && isInRange(entry.date, range) && getWithheldYen(entry) === 0,
+    );
   const entriesByCounterpartyId = groupBy(entries, entry => entry.counterpartyId);
 
-  const sharesByPayerId = groupBy(shares, ({entry, sale}) => sale?.counterpartyId ?? entry.counterpartyId);
+  const sharesByPayerId = groupBy(
+    shares,
+    ({entry, sale}) => sale?.counterpartyId ?? entry.counterpartyId,
+  );
   const payers = [...sharesByPayerId].map(([counterpartyId, payerShares]): PayerWithholding => {
     const rangeShares = payerShares.filter(isSoldInRange);
-    const namedEntries = counterpartyId === null ? [] : (entriesByCounterpartyId.get(counterpartyId) ?? []);
+    const namedEntries =
+      counterpartyId === null ? [] : (entriesByCounterpartyId.get(counterpartyId) ?? []);
     const sales = new Set([...namedEntries, ...rangeShares.flatMap(({sale}) => sale ?? [])]);
     return {
       counterpartyId,
       revenueYen: sumYen(sales, sale => getRevenueYen(books, sale)),
       amountYen: sumAmounts(rangeShares),
-      unpaidYen: sumYen(unpaidInvoices, invoice => (invoice.counterpartyId === counterpartyId ? invoice.remainingYen : 0)),
+      unpaidYen: sumYen(unpaidInvoices, invoice =>
+        invoice.counterpartyId === counterpartyId ? invoice.remainingYen : 0,
+      ),
       entryIds: rangeShares.map(({entry}) => entry.id),
     };
   });
   return {
     payers: sortLargestFirst(payers.filter(payer => payer.amountYen > 0 || payer.unpaidYen > 0)),
-    earlierSalesYen: sumAmounts(shares.filter(({entry, sale}) => entry.date <= range.to && (sale === null || sale.date < range.from))),
+    earlierSalesYen: sumAmounts(
+      shares.filter(
+        ({entry, sale}) => entry.date <= range.to && (sale === null || sale.date < range.from),
+      ),
+    ),
   };
 }

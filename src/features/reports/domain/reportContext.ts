@@ -49,7 +49,8 @@ export function createReportContext(input: ReportInput): ReportContext {
         slot,
       })),
     getAccountName: accountId => formatAccountName(getAccount(books, accountId), language),
-    getCounterpartyLabel: counterpartyId => getCounterpartyName(books, {counterpartyId}) || t('reports.noCounterparty'),
+    getCounterpartyLabel: counterpartyId =>
+      getCounterpartyName(books, {counterpartyId}) || t('reports.noCounterparty'),
     getMonthName: month => formatDate(getMonthRange(year, month).from, t('reports.monthFormat')),
     linkToLedgers: accountIds => ({
       kind: 'report',

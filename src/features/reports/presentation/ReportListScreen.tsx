@@ -47,14 +47,14 @@ export function ReportListScreen({navigation}: ScreenProps<'Reports'>) {
           <SectionHeader title={t(`reports.groups.${groupId as ReportGroupId}`)} />
           <ListCard>
             {reportIds.map(reportId => (
-                <ListRow
-                  key={reportId}
-                  icon={REPORT_ICONS[reportId]}
-                  title={t(`reports.names.${reportId}`)}
-                  subtitle={t(`reports.purposes.${reportId}`)}
-                  onPress={() => navigation.navigate('Report', {reportId})}
-                />
-              ))}
+              <ListRow
+                key={reportId}
+                icon={REPORT_ICONS[reportId]}
+                title={t(`reports.names.${reportId}`)}
+                subtitle={t(`reports.purposes.${reportId}`)}
+                onPress={() => navigation.navigate('Report', {reportId})}
+              />
+            ))}
           </ListCard>
         </Fragment>
       ))}

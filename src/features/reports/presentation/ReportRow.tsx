@@ -134,11 +134,15 @@ export function ReportRow({continuationRows, ...props}: RowProps & {continuation
         </View>
       )}
       {columns.some(column => column.slot === 'debit') && (
-        <View>{[row, ...continuationRows].map((lineRow, index) => (<View key={index} className="flex-row gap-2">
-<JournalSide columns={columns} row={lineRow} side="debit" />
-<View className="w-px bg-border" />
-<JournalSide columns={columns} row={lineRow} side="credit" />
-</View>))}</View>
+        <View>
+          {[row, ...continuationRows].map((lineRow, index) => (
+            <View key={index} className="flex-row gap-2">
+              <JournalSide columns={columns} row={lineRow} side="debit" />
+              <View className="w-px bg-border" />
+              <JournalSide columns={columns} row={lineRow} side="credit" />
+            </View>
+          ))}
+        </View>
       )}
     </LinkArea>
   );

@@ -41,7 +41,12 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
     const {action, ...explanation} = report.notApplicable;
     return (
       <Screen title={t(`reports.names.${reportId}`)} headerRight={<YearSwitch />}>
-        <EmptyState icon={CircleCheck} tone="success" {...explanation} action={{label: action.label, onPress: () => openLink(action.link)}} />
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          {...explanation}
+          action={{label: action.label, onPress: () => openLink(action.link)}}
+        />
       </Screen>
     );
   }

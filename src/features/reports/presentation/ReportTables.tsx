@@ -39,7 +39,11 @@ function TableItem({item, isCopyable}: {item: ListItem; isCopyable: boolean}) {
       <View
         className={`mx-5 border-x border-t border-border px-4 ${row.isTotal ? 'bg-accent-tint' : 'bg-card'} ${isFirst ? 'rounded-t-2xl' : ''} ${isLast ? 'rounded-b-2xl border-b' : ''}`}
       >
-        {isCopyable ? <CopyableReportRow columns={columns} row={row} /> : <ReportRow columns={columns} row={row} continuationRows={continuationRows} />}
+        {isCopyable ? (
+          <CopyableReportRow columns={columns} row={row} />
+        ) : (
+          <ReportRow columns={columns} row={row} continuationRows={continuationRows} />
+        )}
       </View>
     );
   }

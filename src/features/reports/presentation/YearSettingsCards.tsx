@@ -20,7 +20,9 @@ function useChangeYearSettings(year: number): (fields: Partial<YearSettings>) =>
   const saveChange = useSaveChange();
   const isClosed = getYearState(useBooks(), year) === 'closed';
   const saveSettings = useAction((fields: Partial<YearSettings>) =>
-    saveChange(books => [{collection: 'yearSettings', record: {...getYearSettings(books, year), ...fields}}]),
+    saveChange(books => [
+      {collection: 'yearSettings', record: {...getYearSettings(books, year), ...fields}},
+    ]),
   );
   const explainClosedYear = () =>
     showToast({
@@ -37,12 +39,18 @@ export function DeductionSettings({year}: {year: number}) {
   const settings = getYearSettings(useBooks(), year);
   const changeSettings = useChangeYearSettings(year);
   const sheet = useSheet();
-  const getLimitYen = (fields: Partial<YearSettings>) => getBlueDeductionLimitYen({...settings, ...fields});
-  const doesNoticeRaiseLimit = getLimitYen({hasQualifiedBooksNotice: true}) > getLimitYen({hasQualifiedBooksNotice: false});
+  const getLimitYen = (fields: Partial<YearSettings>) =>
+    getBlueDeductionLimitYen({...settings, ...fields});
+  const doesNoticeRaiseLimit =
+    getLimitYen({hasQualifiedBooksNotice: true}) > getLimitYen({hasQualifiedBooksNotice: false});
   return (
     <>
       <ListCard>
-        <ListRow title={t('reports.blueReturn.filingRoute')} subtitle={t(`reports.blueReturn.filingRoutes.${settings.filingRoute}`)} onPress={sheet.open} />
+        <ListRow
+          title={t('reports.blueReturn.filingRoute')}
+          subtitle={t(`reports.blueReturn.filingRoutes.${settings.filingRoute}`)}
+          onPress={sheet.open}
+        />
         {doesNoticeRaiseLimit && (
           <SwitchRow
             title={t('reports.blueReturn.qualifiedBooks')}
@@ -58,7 +66,9 @@ export function DeductionSettings({year}: {year: number}) {
         choices={filingRouteSchema.options.map(filingRoute => ({
           value: filingRoute,
           label: t(`reports.blueReturn.filingRoutes.${filingRoute}`),
-          description: t('reports.blueReturn.upTo', {amount: formatYen(getLimitYen({filingRoute}))}),
+          description: t('reports.blueReturn.upTo', {
+            amount: formatYen(getLimitYen({filingRoute})),
+          }),
         }))}
         value={settings.filingRoute}
         onSelect={filingRoute => changeSettings({filingRoute})}
@@ -75,20 +85,30 @@ export function ConsumptionTaxSettings({year}: {year: number}) {
   const changeSettings = useChangeYearSettings(year);
   const settings = getYearSettings(books, year);
   const specialRule = findSpecialRule(year);
-  const unregisteredSuppliers = [...books.counterparties.values()].filter(counterparty => counterparty.isUnregisteredSupplier);
+  const unregisteredSuppliers = [...books.counterparties.values()].filter(
+    counterparty => counterparty.isUnregisteredSupplier,
+  );
   return (
     <ListCard>
-      <ListRow title={t('reports.consumptionTax.openSettings')} subtitle={t(`onboarding.tax.statuses.${settings.taxStatus}`)} onPress={() => navigation.push('TaxSettings')} />
+      <ListRow
+        title={t('reports.consumptionTax.openSettings')}
+        subtitle={t(`onboarding.tax.statuses.${settings.taxStatus}`)}
+        onPress={() => navigation.push('TaxSettings')}
+      />
       {settings.taxStatus === 'general' && (
         <ListRow
           title={t('reports.consumptionTax.suppliers')}
-          subtitle={t('reports.consumptionTax.suppliersHint', {count: unregisteredSuppliers.length})}
+          subtitle={t('reports.consumptionTax.suppliersHint', {
+            count: unregisteredSuppliers.length,
+          })}
           onPress={() => navigation.push('Counterparties')}
         />
       )}
       {specialRule && (
         <SwitchRow
-          title={t('reports.consumptionTax.eligibility', {method: t(`reports.consumptionTax.methods.${specialRule.name}`)})}
+          title={t('reports.consumptionTax.eligibility', {
+            method: t(`reports.consumptionTax.methods.${specialRule.name}`),
+          })}
           subtitle={t('reports.consumptionTax.eligibilityHint')}
           isOn={settings.isSpecialRuleEligible}
           onChange={isSpecialRuleEligible => changeSettings({isSpecialRuleEligible})}

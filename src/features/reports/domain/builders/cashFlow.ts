@@ -17,18 +17,28 @@ export function buildCashFlow(context: ReportContext): Report {
       {id: 'closing', label: t('reports.columns.closingBalance'), amountYen: closingYen},
     ],
   };
-  if (openingYen === 0 && activities.every(({flows}) => flows.length === 0)) return {headline, pages: []};
+  if (openingYen === 0 && activities.every(({flows}) => flows.length === 0))
+    return {headline, pages: []};
 
   const columns = createColumns({item: 'title', amount: 'amount'});
   const activitySections = activities.map(({activity, flows, amountYen}): Section => ({
     title: t(`reports.cashFlow.activities.${activity}`),
     columns,
     rows: [
-      ...flows.map(flow => ({cells: [t(`reports.cashFlow.causes.${flow.cause}`), flow.amountYen], link: linkToEntries(flow.entryIds)})),
-      {cells: [t('reports.total'), amountYen], link: linkToEntries(flows.flatMap(flow => flow.entryIds)), isTotal: true},
+      ...flows.map(flow => ({
+        cells: [t(`reports.cashFlow.causes.${flow.cause}`), flow.amountYen],
+        link: linkToEntries(flow.entryIds),
+      })),
+      {
+        cells: [t('reports.total'), amountYen],
+        link: linkToEntries(flows.flatMap(flow => flow.entryIds)),
+        isTotal: true,
+      },
     ],
   }));
-  const accountIds = listAccounts(books).filter(isCashOrBankAccount).map(({id}) => id);
+  const accountIds = listAccounts(books)
+    .filter(isCashOrBankAccount)
+    .map(({id}) => id);
   const balanceSection = {
     title: t('reports.cashFlow.balances'),
     columns,
@@ -38,5 +48,9 @@ export function buildCashFlow(context: ReportContext): Report {
       createTotalRow(context, [t('reports.cashFlow.closing'), closingYen], accountIds),
     ],
   };
-  return {headline, monthlyChart: createBalanceChart(context, isCashOrBankAccount), pages: [{sections: [...activitySections, balanceSection]}]};
+  return {
+    headline,
+    monthlyChart: createBalanceChart(context, isCashOrBankAccount),
+    pages: [{sections: [...activitySections, balanceSection]}],
+  };
 }

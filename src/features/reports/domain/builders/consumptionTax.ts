@@ -1,12 +1,30 @@
 import {TAX_CATEGORIES} from '@aotoji/books/records/fields';
-import {computeConsumptionTaxSummary, type ConsumptionTaxSummary, type MethodResult} from '@aotoji/books/reports/consumptionTax';
-import {computeNetYen, type DealingKind, PURCHASE_KINDS, SALES_KINDS} from '@aotoji/books/tax/consumptionTaxReturn';
+import {
+  computeConsumptionTaxSummary,
+  type ConsumptionTaxSummary,
+  type MethodResult,
+} from '@aotoji/books/reports/consumptionTax';
+import {
+  computeNetYen,
+  type DealingKind,
+  PURCHASE_KINDS,
+  SALES_KINDS,
+} from '@aotoji/books/tax/consumptionTaxReturn';
 import {FULL_CREDIT_PERCENT} from '@aotoji/books/tax/creditRates';
 import {isTaxable} from '@aotoji/books/tax/rates';
 import type {Headline, Report, ReportNotice, Row, Section} from '../report';
 import {linkToEntries, type ReportContext} from '../reportContext';
 
-const RETURN_LINES = ['taxBaseYen', 'salesTaxYen', 'creditYen', 'salesReturnsTaxYen', 'badDebtTaxYen', 'nationalYen', 'localYen', 'payableYen'] as const;
+const RETURN_LINES = [
+  'taxBaseYen',
+  'salesTaxYen',
+  'creditYen',
+  'salesReturnsTaxYen',
+  'badDebtTaxYen',
+  'nationalYen',
+  'localYen',
+  'payableYen',
+] as const;
 
 function getMethodName({t}: ReportContext, {method}: MethodResult): string {
   return t(`reports.consumptionTax.methods.${method.name}`);
@@ -15,16 +33,27 @@ function getMethodName({t}: ReportContext, {method}: MethodResult): string {
 function buildCalculationSection(context: ReportContext, result: MethodResult): Section {
   const {t, createColumns} = context;
   const {method} = result;
-  const deemedNotes = method.name === 'general' ? [] : [t('reports.consumptionTax.deemedNote', {percent: method.creditPercent})];
+  const deemedNotes =
+    method.name === 'general'
+      ? []
+      : [t('reports.consumptionTax.deemedNote', {percent: method.creditPercent})];
   return {
     title: t('reports.consumptionTax.calculation', {method: getMethodName(context, result)}),
     columns: createColumns({item: 'title', amount: 'amount'}),
-    rows: RETURN_LINES.map(line => ({cells: [t(`reports.consumptionTax.lines.${line}`), result[line]], isTotal: line === 'payableYen'})),
+    rows: RETURN_LINES.map(line => ({
+      cells: [t(`reports.consumptionTax.lines.${line}`), result[line]],
+      isTotal: line === 'payableYen',
+    })),
     notes: [...deemedNotes, t('reports.consumptionTax.calculationNote')],
   };
 }
 
-function buildCategorySection({t, createColumns}: ReportContext, title: string, kinds: readonly DealingKind[], {totals}: ConsumptionTaxSummary): Section {
+function buildCategorySection(
+  {t, createColumns}: ReportContext,
+  title: string,
+  kinds: readonly DealingKind[],
+  {totals}: ConsumptionTaxSummary,
+): Section {
   const rows = totals
     .filter(({kind}) => kinds.includes(kind))
     .sort(
@@ -39,7 +68,9 @@ function buildCategorySection({t, createColumns}: ReportContext, title: string, 
         cells: [
           t(`accounts.taxCategories.${taxCategory}`),
           t(`reports.consumptionTax.kinds.${kind}`),
-          creditPercent < FULL_CREDIT_PERCENT ? t('reports.consumptionTax.unregistered', {percent: creditPercent}) : null,
+          creditPercent < FULL_CREDIT_PERCENT
+            ? t('reports.consumptionTax.unregistered', {percent: creditPercent})
+            : null,
           amountYen,
           ...(isTaxable(taxCategory) ? [netYen, amountYen - netYen] : [null, null]),
         ],
@@ -48,27 +79,49 @@ function buildCategorySection({t, createColumns}: ReportContext, title: string, 
     });
   return {
     title,
-    columns: createColumns({taxCategory: 'title', item: 'subtitle', invoiceStatus: 'subtitle', withTax: 'amount', withoutTax: 'detail', includedTax: 'detail'}),
+    columns: createColumns({
+      taxCategory: 'title',
+      item: 'subtitle',
+      invoiceStatus: 'subtitle',
+      withTax: 'amount',
+      withoutTax: 'detail',
+      includedTax: 'detail',
+    }),
     rows,
   };
 }
 
-function createHeadline(context: ReportContext, {ownResult, specialRuleResult}: ConsumptionTaxSummary): Headline {
+function createHeadline(
+  context: ReportContext,
+  {ownResult, specialRuleResult}: ConsumptionTaxSummary,
+): Headline {
   const {t} = context;
   const tiles: Headline['tiles'] = [
-    {id: 'national', label: t('reports.consumptionTax.national'), amountYen: Math.abs(ownResult.nationalYen)},
-    {id: 'local', label: t('reports.consumptionTax.local'), amountYen: Math.abs(ownResult.localYen)},
+    {
+      id: 'national',
+      label: t('reports.consumptionTax.national'),
+      amountYen: Math.abs(ownResult.nationalYen),
+    },
+    {
+      id: 'local',
+      label: t('reports.consumptionTax.local'),
+      amountYen: Math.abs(ownResult.localYen),
+    },
   ];
   if (specialRuleResult) {
     tiles.push({
       id: 'special-rule',
-      label: t('reports.consumptionTax.bySpecialRule', {method: getMethodName(context, specialRuleResult)}),
+      label: t('reports.consumptionTax.bySpecialRule', {
+        method: getMethodName(context, specialRuleResult),
+      }),
       amountYen: specialRuleResult.payableYen,
       effect: specialRuleResult.payableYen < ownResult.payableYen ? 'gain' : undefined,
     });
   }
   return {
-    label: t(`reports.consumptionTax.${ownResult.payableYen < 0 ? 'refundable' : 'payable'}`, {method: getMethodName(context, ownResult)}),
+    label: t(`reports.consumptionTax.${ownResult.payableYen < 0 ? 'refundable' : 'payable'}`, {
+      method: getMethodName(context, ownResult),
+    }),
     amountYen: Math.abs(ownResult.payableYen),
     tiles,
   };
@@ -77,7 +130,8 @@ function createHeadline(context: ReportContext, {ownResult, specialRuleResult}: 
 function listNotices({request, t}: ReportContext, summary: ConsumptionTaxSummary): ReportNotice[] {
   if (request.month) return [{tone: 'accent', message: t('reports.consumptionTax.monthNotice')}];
   const notices: ReportNotice[] = [];
-  if (summary.isCreditRestricted) notices.push({tone: 'danger', message: t('reports.consumptionTax.restrictedNotice')});
+  if (summary.isCreditRestricted)
+    notices.push({tone: 'danger', message: t('reports.consumptionTax.restrictedNotice')});
   if (summary.totals.some(({kind}) => kind === 'openingStock' || kind === 'closingStock'))
     notices.push({tone: 'warning', message: t('reports.consumptionTax.stockNotice')});
   return notices;
@@ -92,20 +146,36 @@ export function buildConsumptionTax(context: ReportContext): Report {
       notApplicable: {
         title: t('reports.consumptionTax.exemptTitle', {year}),
         message: t('reports.consumptionTax.exemptMessage'),
-        action: {label: t('reports.consumptionTax.openSettings'), link: {kind: 'screen', name: 'TaxSettings'}},
+        action: {
+          label: t('reports.consumptionTax.openSettings'),
+          link: {kind: 'screen', name: 'TaxSettings'},
+        },
       },
     };
   }
   const sections = [
     buildCalculationSection(context, summary.ownResult),
-    ...(summary.specialRuleResult ? [buildCalculationSection(context, summary.specialRuleResult)] : []),
-    buildCategorySection(context, t('reports.consumptionTax.salesByCategory'), SALES_KINDS, summary),
-    buildCategorySection(context, t('reports.consumptionTax.purchasesByCategory'), PURCHASE_KINDS, summary),
+    ...(summary.specialRuleResult
+      ? [buildCalculationSection(context, summary.specialRuleResult)]
+      : []),
+    buildCategorySection(
+      context,
+      t('reports.consumptionTax.salesByCategory'),
+      SALES_KINDS,
+      summary,
+    ),
+    buildCategorySection(
+      context,
+      t('reports.consumptionTax.purchasesByCategory'),
+      PURCHASE_KINDS,
+      summary,
+    ),
   ];
   return {
     notices: listNotices(context, summary),
     headline: createHeadline(context, summary),
-    pages: summary.totals.length > 0 ? [{sections: sections.filter(({rows}) => rows.length > 0)}] : [],
+    pages:
+      summary.totals.length > 0 ? [{sections: sections.filter(({rows}) => rows.length > 0)}] : [],
     isCopyable: true,
   };
 }

@@ -8,7 +8,12 @@ import {
 import {sumYen} from '@aotoji/books/yen';
 import type {Cell, Headline, Report, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
-import {createSideFormatter, ENTRY_COLUMN_SLOTS, listEntryCells, listLabelCells} from './entryCells';
+import {
+  createSideFormatter,
+  ENTRY_COLUMN_SLOTS,
+  listEntryCells,
+  listLabelCells,
+} from './entryCells';
 
 function listTurnoverCells({revenueYen, costYen}: Turnover): Cell[] {
   return [revenueYen || null, costYen || null];
@@ -20,16 +25,43 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
   const allBalances = [ledger.opening, ...ledger.postings];
   const hasReceivables = allBalances.some(({receivableYen}) => receivableYen !== 0);
   const hasPayables = allBalances.some(({payableYen}) => payableYen !== 0);
-  const listBalanceCells = ({receivableYen, payableYen}: OpenBalances) => [hasReceivables ? receivableYen : null, hasPayables ? payableYen : null];
-  const openingRow = {cells: [...listLabelCells(t('reports.ledger.broughtForward')), null, null, null, null, null, ...listBalanceCells(ledger.opening)]};
+  const listBalanceCells = ({receivableYen, payableYen}: OpenBalances) => [
+    hasReceivables ? receivableYen : null,
+    hasPayables ? payableYen : null,
+  ];
+  const openingRow = {
+    cells: [
+      ...listLabelCells(t('reports.ledger.broughtForward')),
+      null,
+      null,
+      null,
+      null,
+      null,
+      ...listBalanceCells(ledger.opening),
+    ],
+  };
   const postingRows = ledger.postings.map((posting): Row => {
     const {entry} = posting;
     return {
-      cells: listEntryCells(books, entry).concat([formatSide(entry, 'debit'), formatSide(entry, 'credit'), getEntryAmountYen(entry)], listTurnoverCells(posting), listBalanceCells(posting)),
+      cells: listEntryCells(books, entry).concat(
+        [formatSide(entry, 'debit'), formatSide(entry, 'credit'), getEntryAmountYen(entry)],
+        listTurnoverCells(posting),
+        listBalanceCells(posting),
+      ),
       link: {kind: 'entry', entryId: entry.id},
     };
   });
-  const totalRow = {cells: [...listLabelCells(t('reports.total')), null, null, null, ...listTurnoverCells(ledger), ...listBalanceCells(ledger)], isTotal: true};
+  const totalRow = {
+    cells: [
+      ...listLabelCells(t('reports.total')),
+      null,
+      null,
+      null,
+      ...listTurnoverCells(ledger),
+      ...listBalanceCells(ledger),
+    ],
+    isTotal: true,
+  };
   return {
     title: getCounterpartyLabel(ledger.counterpartyId),
     columns: createColumns({
@@ -47,12 +79,28 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
   };
 }
 
-function buildIndexSection({request, t, createColumns, getCounterpartyLabel}: ReportContext, ledgers: CounterpartyLedger[]): Section {
+function buildIndexSection(
+  {request, t, createColumns, getCounterpartyLabel}: ReportContext,
+  ledgers: CounterpartyLedger[],
+): Section {
   return {
     title: t('reports.counterpartyLedger.index'),
-    columns: createColumns({counterparty: 'title', entryCount: 'subtitle', revenue: 'belowAmount', purchasesAndCosts: 'belowAmount', receivable: 'belowAmount', payable: 'belowAmount'}),
+    columns: createColumns({
+      counterparty: 'title',
+      entryCount: 'subtitle',
+      revenue: 'belowAmount',
+      purchasesAndCosts: 'belowAmount',
+      receivable: 'belowAmount',
+      payable: 'belowAmount',
+    }),
     rows: ledgers.map(({counterpartyId, postings, receivableYen, payableYen, ...turnover}) => ({
-      cells: [getCounterpartyLabel(counterpartyId), t('common.itemCount', {count: postings.length}), ...listTurnoverCells(turnover), receivableYen || null, payableYen || null],
+      cells: [
+        getCounterpartyLabel(counterpartyId),
+        t('common.itemCount', {count: postings.length}),
+        ...listTurnoverCells(turnover),
+        receivableYen || null,
+        payableYen || null,
+      ],
       link: {kind: 'report', request: {...request, counterpartyId}},
     })),
     notes: [t('reports.counterpartyLedger.note')],
@@ -66,13 +114,22 @@ function createHeadline({t}: ReportContext, ledgers: CounterpartyLedger[]): Head
   const revenueYen = sumYen(ledgers, ledger => ledger.revenueYen);
   const costYen = sumYen(ledgers, ledger => ledger.costYen);
   const isSupplier = receivableYen === 0 && (revenueYen === 0 || payableYen !== 0);
-  const payableTile = {id: 'payable', label: t('reports.counterpartyLedger.payable'), amountYen: payableYen};
+  const payableTile = {
+    id: 'payable',
+    label: t('reports.counterpartyLedger.payable'),
+    amountYen: payableYen,
+  };
   return {
     label: t(`reports.counterpartyLedger.${isSupplier ? 'payable' : 'receivable'}`),
     amountYen: isSupplier ? payableYen : receivableYen,
     tiles: [
       {id: 'revenue', label: t('reports.columns.revenue'), amountYen: revenueYen, effect: 'gain'},
-      {id: 'expenses', label: t('reports.columns.purchasesAndCosts'), amountYen: costYen, effect: 'cost'},
+      {
+        id: 'expenses',
+        label: t('reports.columns.purchasesAndCosts'),
+        amountYen: costYen,
+        effect: 'cost',
+      },
       ...(isSupplier || payableYen === 0 ? [] : [payableTile]),
     ],
   };
@@ -81,11 +138,19 @@ function createHeadline({t}: ReportContext, ledgers: CounterpartyLedger[]): Head
 export function buildCounterpartyLedger(context: ReportContext): Report {
   const {books, range, request} = context;
   const isNarrowed = request.counterpartyId !== undefined;
-  const ledgers = listCounterpartyLedgers(books, range).filter(ledger => !isNarrowed || ledger.counterpartyId === request.counterpartyId);
+  const ledgers = listCounterpartyLedgers(books, range).filter(
+    ledger => !isNarrowed || ledger.counterpartyId === request.counterpartyId,
+  );
   if (ledgers.length === 0) return {pages: []};
   const ledgerSections = ledgers.map(ledger => buildLedgerSection(context, ledger));
   return {
     headline: createHeadline(context, ledgers),
-    pages: [{sections: isNarrowed ? ledgerSections : [buildIndexSection(context, ledgers), ...ledgerSections]}],
+    pages: [
+      {
+        sections: isNarrowed
+          ? ledgerSections
+          : [buildIndexSection(context, ledgers), ...ledgerSections],
+      },
+    ],
   };
 }

@@ -37,7 +37,10 @@ export function createTaxCategoryFormatter({t}: ReportContext): (line: EntryLine
 }
 
 /** Names the account on one side of an entry, or says that there are several (諸口). */
-export function createSideFormatter({t, getAccountName}: ReportContext): (entry: PostedEntry, side: Side) => string {
+export function createSideFormatter({
+  t,
+  getAccountName,
+}: ReportContext): (entry: PostedEntry, side: Side) => string {
   const severalAccountsLabel = t('reports.ledger.severalAccounts');
   return ({lines}, side) => {
     const accountId = lines.find(line => line.side === side)?.accountId;

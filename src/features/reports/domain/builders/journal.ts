@@ -55,7 +55,9 @@ function listEntryRows(context: ReportContext, entries: readonly PostedEntry[]):
 
 export function buildJournal(context: ReportContext): Report {
   const {books, year, range, t, createColumns} = context;
-  const openingEntries = listPostedEntries(books, year).filter(entry => entry.source === 'opening' && isInRange(entry.date, range));
+  const openingEntries = listPostedEntries(books, year).filter(
+    entry => entry.source === 'opening' && isInRange(entry.date, range),
+  );
   const entries = [...openingEntries, ...listOrderedEntries(books, range)];
   if (entries.length === 0) return {pages: []};
 

@@ -32,14 +32,14 @@ function buildLedgerSection(
   const formatSide = createSideFormatter(context);
   const isDebitAccount = getNormalSide(ledger.account) === 'debit';
   const postingRows = ledger.postings.map(({entry, line, balanceYen}): Row => ({
-      cells: listEntryCells(books, entry).concat([
-        formatSide(entry, getOppositeSide(line.side)),
-        formatTaxCategory(line),
-        line.side === 'debit' ? line.amountYen : null,
-        line.side === 'credit' ? line.amountYen : null,
-        balanceYen,
-      ]),
-      link: {kind: 'entry', entryId: entry.id},
+    cells: listEntryCells(books, entry).concat([
+      formatSide(entry, getOppositeSide(line.side)),
+      formatTaxCategory(line),
+      line.side === 'debit' ? line.amountYen : null,
+      line.side === 'credit' ? line.amountYen : null,
+      balanceYen,
+    ]),
+    link: {kind: 'entry', entryId: entry.id},
   }));
   return {
     title: getAccountName(ledger.account.id),
@@ -138,9 +138,15 @@ export function buildGeneralLedger(context: ReportContext): Report {
   };
 }
 
-export function createBalanceChart({books, year, t}: ReportContext, isSelected: (account: Account) => boolean): MonthlyChart {
+export function createBalanceChart(
+  {books, year, t}: ReportContext,
+  isSelected: (account: Account) => boolean,
+): MonthlyChart {
   const valuesYen = listMonthEndBalances(books, year, isSelected);
-  return {title: t('reports.ledger.chart'), series: [{label: t('reports.columns.balance'), color: 'primary', valuesYen}]};
+  return {
+    title: t('reports.ledger.chart'),
+    series: [{label: t('reports.columns.balance'), color: 'primary', valuesYen}],
+  };
 }
 
 /** The cash book or the deposit book. */

@@ -62,7 +62,11 @@ export function computeTableLayout(section: Section, pageWidthPt: number): Table
   const columns = section.columns.map((_, index) => measureColumn(section, index));
   const minTotalEm = sumWidths(columns.map(column => column.minEm));
   const preferredTotalEm = sumWidths(columns.map(column => column.preferredEm));
-  const fontSizePt = Math.min(MAX_FONT_SIZE_PT, Math.max(WRAPPING_FONT_SIZE_PT, pageWidthPt / preferredTotalEm), pageWidthPt / minTotalEm);
+  const fontSizePt = Math.min(
+    MAX_FONT_SIZE_PT,
+    Math.max(WRAPPING_FONT_SIZE_PT, pageWidthPt / preferredTotalEm),
+    pageWidthPt / minTotalEm,
+  );
   const pageWidthEm = pageWidthPt / fontSizePt;
   if (preferredTotalEm <= Math.max(pageWidthEm, minTotalEm)) {
     return {

@@ -17,14 +17,16 @@ import {buildWithholdingSection} from './withholdingSection';
 
 function listStepNotices({books, year, t}: ReportContext): ReportNotice[] {
   if (getYearState(books, year) === 'closed') return [];
-  const stepNames = POSTING_STEPS.filter(step => ['todo', 'outOfDate'].includes(planStep(books, year, step).status)).map(step =>
-    t(`reports.blueReturn.steps.${step}`),
-  );
+  const stepNames = POSTING_STEPS.filter(step =>
+    ['todo', 'outOfDate'].includes(planStep(books, year, step).status),
+  ).map(step => t(`reports.blueReturn.steps.${step}`));
   if (stepNames.length === 0) return [];
   return [
     {
       tone: 'accent',
-      message: t('reports.blueReturn.stepsNotice', {steps: stepNames.join(t('common.formats.separator'))}),
+      message: t('reports.blueReturn.stepsNotice', {
+        steps: stepNames.join(t('common.formats.separator')),
+      }),
       action: {label: t('common.years.openYearEnd'), link: {kind: 'screen', name: 'YearEnd'}},
     },
   ];
@@ -54,7 +56,9 @@ export function buildBlueReturn(context: ReportContext): Report {
       ],
     },
     pages: [
-      createFormPage(1, t('reports.blueReturn.pages.income'), [buildIncomeSection(context, income)]),
+      createFormPage(1, t('reports.blueReturn.pages.income'), [
+        buildIncomeSection(context, income),
+      ]),
       createFormPage(2, t('reports.blueReturn.pages.monthly'), [
         buildMonthlySection(context, trade),
         ...listPayeeSections(context, payees, ['wages', 'familyWages', 'rent']),
@@ -63,13 +67,18 @@ export function buildBlueReturn(context: ReportContext): Report {
       ]),
       createFormPage(3, t('reports.blueReturn.pages.details'), [
         buildCounterpartySection(context, trade, 'sales'),
-        ...(trade.purchases.total.amountYen === 0 ? [] : [buildCounterpartySection(context, trade, 'purchases')]),
+        ...(trade.purchases.total.amountYen === 0
+          ? []
+          : [buildCounterpartySection(context, trade, 'purchases')]),
         ...(isWholeYear ? listScheduleSections(context) : []),
         ...listPayeeSections(context, payees, ['interest', 'professionalFees']),
       ]),
       createFormPage(4, t('reports.blueReturn.pages.balance'), listBalanceSections(context)),
       {
-        heading: {tab: t('reports.blueReturn.withholdingTab'), title: t('reports.blueReturn.pages.withholding')},
+        heading: {
+          tab: t('reports.blueReturn.withholdingTab'),
+          title: t('reports.blueReturn.pages.withholding'),
+        },
         sections: [buildWithholdingSection(context)],
       },
     ],

@@ -8,19 +8,37 @@ import type {ReportContext} from '../../reportContext';
 import {createAmountRow, createTotalRow} from '../accountRows';
 
 const CIRCLED_NUMBERS = '①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳㉑㉒㉓㉔㉕㉖㉗㉘㉙㉚㉛㉜㉝㉞㉟㊱㊲㊳㊴㊵㊶㊷㊸㊹㊺';
-const TOTAL_ITEMS: readonly IncomeItem[] = ['grossProfit', 'expensesTotal', 'operatingProfit', 'profit', 'income'];
+const TOTAL_ITEMS: readonly IncomeItem[] = [
+  'grossProfit',
+  'expensesTotal',
+  'operatingProfit',
+  'profit',
+  'income',
+];
 
-export function buildIncomeSection(context: ReportContext, {lines, mergedAccountIds}: IncomeLines): Section {
+export function buildIncomeSection(
+  context: ReportContext,
+  {lines, mergedAccountIds}: IncomeLines,
+): Section {
   const {t, createColumns, getAccountName} = context;
   const mergedAccounts = mergedAccountIds.map(getAccountName).join(t('common.formats.separator'));
-  const mergedNotes = mergedAccounts ? [t('reports.blueReturn.mergedNote', {accounts: mergedAccounts})] : [];
+  const mergedNotes = mergedAccounts
+    ? [t('reports.blueReturn.mergedNote', {accounts: mergedAccounts})]
+    : [];
   return {
     title: t('reports.blueReturn.incomeTitle'),
     columns: createColumns({lineNumber: 'title', item: 'title', amount: 'amount'}),
     rows: lines.map(({number, name, amountYen, accountIds}) => {
-      const label = 'item' in name ? t(`reports.blueReturn.items.${name.item}`) : getAccountName(name.accountId);
+      const label =
+        'item' in name
+          ? t(`reports.blueReturn.items.${name.item}`)
+          : getAccountName(name.accountId);
       return {
-        ...createAmountRow(context, [CIRCLED_NUMBERS.charAt(number - 1), label, amountYen], amountYen === 0 ? [] : accountIds),
+        ...createAmountRow(
+          context,
+          [CIRCLED_NUMBERS.charAt(number - 1), label, amountYen],
+          amountYen === 0 ? [] : accountIds,
+        ),
         isTotal: 'item' in name && TOTAL_ITEMS.includes(name.item),
       };
     }),
@@ -31,17 +49,38 @@ export function buildIncomeSection(context: ReportContext, {lines, mergedAccount
 /** Empty unless an allowance was provided in the year. */
 export function listAllowanceSections(context: ReportContext): Section[] {
   const {books, range, t, createColumns} = context;
-  const {claimAccountIds, claimsYen, limitYen, providedYen} = computeBadDebtAllowance(books, range.to);
+  const {claimAccountIds, claimsYen, limitYen, providedYen} = computeBadDebtAllowance(
+    books,
+    range.to,
+  );
   if (providedYen === 0) return [];
   const rows = [
-    createAmountRow(context, [t('reports.blueReturn.allowance.claims'), claimsYen], claimAccountIds),
+    createAmountRow(
+      context,
+      [t('reports.blueReturn.allowance.claims'), claimsYen],
+      claimAccountIds,
+    ),
     {cells: [t('reports.blueReturn.allowance.limit'), limitYen]},
-    createTotalRow(context, [t('reports.blueReturn.allowance.provided'), providedYen], [ACCOUNT_ID.badDebtProvision]),
+    createTotalRow(
+      context,
+      [t('reports.blueReturn.allowance.provided'), providedYen],
+      [ACCOUNT_ID.badDebtProvision],
+    ),
   ];
-  return [{title: t('reports.blueReturn.allowance.title'), columns: createColumns({item: 'title', amount: 'amount'}), rows}];
+  return [
+    {
+      title: t('reports.blueReturn.allowance.title'),
+      columns: createColumns({item: 'title', amount: 'amount'}),
+      rows,
+    },
+  ];
 }
 
-export function buildDeductionSection({books, year, t, createColumns}: ReportContext, profitYen: number, deductionYen: number): Section {
+export function buildDeductionSection(
+  {books, year, t, createColumns}: ReportContext,
+  profitYen: number,
+  deductionYen: number,
+): Section {
   const settings = getYearSettings(books, year);
   const route = t(`reports.blueReturn.filingRoutes.${settings.filingRoute}`);
   return {
@@ -49,7 +88,12 @@ export function buildDeductionSection({books, year, t, createColumns}: ReportCon
     columns: createColumns({item: 'title', amount: 'amount'}),
     rows: [
       {cells: [t('reports.blueReturn.items.profit'), profitYen]},
-      {cells: [t('reports.blueReturn.deductionLimit', {route}), getBlueDeductionLimitYen(settings)]},
+      {
+        cells: [
+          t('reports.blueReturn.deductionLimit', {route}),
+          getBlueDeductionLimitYen(settings),
+        ],
+      },
       {cells: [t('reports.blueReturn.items.deduction'), deductionYen], isTotal: true},
     ],
   };

@@ -3,16 +3,29 @@ import {sumYen} from '@aotoji/books/yen';
 import type {Cell, Column, Section} from '../../report';
 import {linkToEntries, type ReportContext} from '../../reportContext';
 
-type PayeeAmounts = Pick<PayeeTotal, 'paidYen' | 'expenseYen' | 'withheldYen'> & Partial<Pick<PayeeTotal, 'monthCount'>>;
+type PayeeAmounts = Pick<PayeeTotal, 'paidYen' | 'expenseYen' | 'withheldYen'> &
+  Partial<Pick<PayeeTotal, 'monthCount'>>;
 
 /** A block's columns, and the cells that follow the payee's name. */
-function getBlockLayout({t, createColumns}: ReportContext, block: PayeeBlock): {columns: Column[]; listCells: (payee: PayeeAmounts) => Cell[]} {
+function getBlockLayout(
+  {createColumns}: ReportContext,
+  block: PayeeBlock,
+): {columns: Column[]; listCells: (payee: PayeeAmounts) => Cell[]} {
   switch (block) {
     case 'wages':
     case 'familyWages':
       return {
-        columns: createColumns({personName: 'title', paidMonths: 'detail', paid: 'amount', withheldFromPayee: 'detail'}),
-        listCells: payee => [payee.monthCount?.toString() ?? null, payee.paidYen, payee.withheldYen],
+        columns: createColumns({
+          personName: 'title',
+          paidMonths: 'detail',
+          paid: 'amount',
+          withheldFromPayee: 'detail',
+        }),
+        listCells: payee => [
+          payee.monthCount?.toString() ?? null,
+          payee.paidYen,
+          payee.withheldYen,
+        ],
       };
     case 'rent':
     case 'interest':
@@ -22,16 +35,28 @@ function getBlockLayout({t, createColumns}: ReportContext, block: PayeeBlock): {
       };
     case 'professionalFees':
       return {
-        columns: createColumns({payee: 'title', paid: 'detail', deductible: 'detail', withheldFromPayee: 'detail'}),
+        columns: createColumns({
+          payee: 'title',
+          paid: 'detail',
+          deductible: 'detail',
+          withheldFromPayee: 'detail',
+        }),
         listCells: payee => [payee.paidYen, payee.expenseYen, payee.withheldYen],
       };
   }
 }
 
-function buildPayeeSection(context: ReportContext, block: PayeeBlock, payees: PayeeTotal[]): Section {
+function buildPayeeSection(
+  context: ReportContext,
+  block: PayeeBlock,
+  payees: PayeeTotal[],
+): Section {
   const {t, getCounterpartyLabel} = context;
   const {columns, listCells} = getBlockLayout(context, block);
-  const rows = payees.map(payee => ({cells: [getCounterpartyLabel(payee.counterpartyId), ...listCells(payee)], link: linkToEntries(payee.entryIds)}));
+  const rows = payees.map(payee => ({
+    cells: [getCounterpartyLabel(payee.counterpartyId), ...listCells(payee)],
+    link: linkToEntries(payee.entryIds),
+  }));
   const totalCells = listCells({
     paidYen: sumYen(payees, payee => payee.paidYen),
     expenseYen: sumYen(payees, payee => payee.expenseYen),
@@ -40,12 +65,21 @@ function buildPayeeSection(context: ReportContext, block: PayeeBlock, payees: Pa
   return {
     title: t(`reports.blueReturn.payees.${block}`),
     columns,
-    rows: rows.length > 1 ? [...rows, {cells: [t('reports.total'), ...totalCells], isTotal: true}] : rows,
+    rows:
+      rows.length > 1
+        ? [...rows, {cells: [t('reports.total'), ...totalCells], isTotal: true}]
+        : rows,
     notes: [t(`reports.blueReturn.payeeNotes.${block}`)],
   };
 }
 
 /** Omits the blocks without a payee. */
-export function listPayeeSections(context: ReportContext, breakdowns: Record<PayeeBlock, PayeeTotal[]>, blocks: PayeeBlock[]): Section[] {
-  return blocks.filter(block => breakdowns[block].length > 0).map(block => buildPayeeSection(context, block, breakdowns[block]));
+export function listPayeeSections(
+  context: ReportContext,
+  breakdowns: Record<PayeeBlock, PayeeTotal[]>,
+  blocks: PayeeBlock[],
+): Section[] {
+  return blocks
+    .filter(block => breakdowns[block].length > 0)
+    .map(block => buildPayeeSection(context, block, breakdowns[block]));
 }

@@ -37,7 +37,8 @@ function formatRate({t}: ReportContext, {method, ratePerMille}: ScheduleRow): Ce
 
 function formatRemarks({t}: ReportContext, {method, disposal, isRevisedRate}: ScheduleRow): Cell {
   if (method === 'smallAmount') return t('reports.blueReturn.schedule.smallAmount');
-  if (disposal) return t(`reports.blueReturn.schedule.${disposal.priceYen === null ? 'scrapped' : 'sold'}`);
+  if (disposal)
+    return t(`reports.blueReturn.schedule.${disposal.priceYen === null ? 'scrapped' : 'sold'}`);
   return isRevisedRate ? t('reports.blueReturn.schedule.revisedRate') : null;
 }
 
@@ -50,9 +51,15 @@ function listAssetCells(context: ReportContext, row: ScheduleRow): Cell[] {
     guarantee: row.guaranteeYen,
     depreciationBase: row.baseYen,
     method: t(`yearEnd.methods.${row.method}`),
-    usefulLife: row.usefulLifeYears === null ? null : t('reports.blueReturn.schedule.years', {count: row.usefulLifeYears}),
+    usefulLife:
+      row.usefulLifeYears === null
+        ? null
+        : t('reports.blueReturn.schedule.years', {count: row.usefulLifeYears}),
     rate: formatRate(context, row),
-    monthsInUse: row.monthCount === null ? null : t('reports.blueReturn.schedule.months', {count: row.monthCount}),
+    monthsInUse:
+      row.monthCount === null
+        ? null
+        : t('reports.blueReturn.schedule.months', {count: row.monthCount}),
     depreciation: row.depreciationYen,
     businessUse: `${row.businessUseRatio}%`,
     deductible: row.expenseYen,
@@ -78,10 +85,14 @@ export function listScheduleSections(context: ReportContext): Section[] {
       title: t('reports.blueReturn.schedule.title'),
       columns: createColumns(COLUMN_SLOTS),
       rows: [
-        ...schedule.map(row => createAmountRow(context, listAssetCells(context, row), [row.accountId])),
+        ...schedule.map(row =>
+          createAmountRow(context, listAssetCells(context, row), [row.accountId]),
+        ),
         createTotalRow(context, totalCells, [ACCOUNT_ID.depreciation]),
       ],
-      notes: schedule.some(differsOnFilingSite) ? [t('reports.blueReturn.schedule.roundingNote', {amount: formatYen(roundedUpYen)})] : [],
+      notes: schedule.some(differsOnFilingSite)
+        ? [t('reports.blueReturn.schedule.roundingNote', {amount: formatYen(roundedUpYen)})]
+        : [],
     },
   ];
 }

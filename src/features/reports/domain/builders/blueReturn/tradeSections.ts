@@ -10,14 +10,24 @@ export function buildMonthlySection(context: ReportContext, {sales, purchases}: 
   const {range, t, createColumns, getAccountName, getMonthName} = context;
   const hasPurchases = purchases.total.entryIds.length > 0;
   const createRow = (label: string, salesTotal: TradeTotal, purchasesTotal?: TradeTotal): Row => ({
-    cells: [label, salesTotal.amountYen, hasPurchases && purchasesTotal ? purchasesTotal.amountYen : null],
+    cells: [
+      label,
+      salesTotal.amountYen,
+      hasPurchases && purchasesTotal ? purchasesTotal.amountYen : null,
+    ],
     link: linkToEntries([...salesTotal.entryIds, ...(purchasesTotal?.entryIds ?? [])]),
   });
   return {
     title: t('reports.blueReturn.monthlyTitle'),
-    columns: createColumns({month: 'title', sales: hasPurchases ? 'detail' : 'amount', purchases: 'detail'}),
+    columns: createColumns({
+      month: 'title',
+      sales: hasPurchases ? 'detail' : 'amount',
+      purchases: 'detail',
+    }),
     rows: [
-      ...sales.months.slice(0, getMonth(range.to)).map((total, index) => createRow(getMonthName(index + 1), total, purchases.months[index])),
+      ...sales.months
+        .slice(0, getMonth(range.to))
+        .map((total, index) => createRow(getMonthName(index + 1), total, purchases.months[index])),
       createRow(getAccountName(ACCOUNT_ID.ownConsumption), sales.ownConsumption),
       createRow(getAccountName(ACCOUNT_ID.miscellaneousIncome), sales.miscellaneousIncome),
       {...createRow(t('reports.total'), sales.total, purchases.total), isTotal: true},
@@ -26,21 +36,39 @@ export function buildMonthlySection(context: ReportContext, {sales, purchases}: 
   };
 }
 
-export function buildCounterpartySection(context: ReportContext, trade: Trade, side: keyof Trade): Section {
+export function buildCounterpartySection(
+  context: ReportContext,
+  trade: Trade,
+  side: keyof Trade,
+): Section {
   const {books, t, createColumns, getCounterpartyLabel} = context;
   const {mainCounterparties, otherCounterparties, total} = trade[side];
-  const createRow = (label: string, {amountYen, entryIds}: TradeTotal, registrationNumber: string | null = null): Row => ({
+  const createRow = (
+    label: string,
+    {amountYen, entryIds}: TradeTotal,
+    registrationNumber: string | null = null,
+  ): Row => ({
     cells: [label, registrationNumber, amountYen],
     link: linkToEntries(entryIds),
   });
   const findRegistrationNumber = (counterpartyId: string) =>
-    books.counterparties.get(counterpartyId)?.shopIdentifiers.find(identifier => identifier.startsWith('T'));
+    books.counterparties
+      .get(counterpartyId)
+      ?.shopIdentifiers.find(identifier => identifier.startsWith('T'));
   return {
     title: t(`reports.blueReturn.counterparties.${side}`),
-    columns: createColumns({counterparty: 'title', registrationNumber: 'subtitle', amount: 'amount'}),
+    columns: createColumns({
+      counterparty: 'title',
+      registrationNumber: 'subtitle',
+      amount: 'amount',
+    }),
     rows: [
       ...mainCounterparties.map(({counterpartyId, ...counterpartyTotal}) =>
-        createRow(getCounterpartyLabel(counterpartyId), counterpartyTotal, findRegistrationNumber(counterpartyId)),
+        createRow(
+          getCounterpartyLabel(counterpartyId),
+          counterpartyTotal,
+          findRegistrationNumber(counterpartyId),
+        ),
       ),
       createRow(t(`reports.blueReturn.otherCounterparties.${side}`), otherCounterparties),
       {...createRow(t('reports.total'), total), isTotal: true},
