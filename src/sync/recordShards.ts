@@ -6,6 +6,7 @@ import {
   type RecordWrite,
 } from '@aotoji/books/books';
 import {getYear} from '@aotoji/books/dates';
+import {type DictionaryColumn, encodeColumn, getColumnValue} from './columnCodec';
 import {decodeRows, encodeRows} from './rowCodec';
 import {type KeyValueStorage, readJsonValues} from './storage';
 
@@ -21,7 +22,10 @@ interface Shard {
   segmentIndexes: number[][];
 }
 
-type StoredShard = Pick<Shard, 'segmentIndexes'> & {rows: unknown};
+interface StoredShard {
+  rows: unknown;
+  segmentIndexes: DictionaryColumn<number[]>;
+}
 
 /** Entries are partitioned by year ("entries/2026"); drafts and other records by collection. */
 export function getPartition({collection, record}: RecordWrite): string {
@@ -107,7 +111,7 @@ export class RecordShards {
       const rows = encodeRows(parsePartition(shard.partition).collection, shard.records);
       const text = JSON.stringify({
         rows,
-        segmentIndexes: shard.segmentIndexes,
+        segmentIndexes: encodeColumn(shard.segmentIndexes),
       } satisfies StoredShard);
       if (text.length > MAX_SHARD_LENGTH && shard.records.length > 1)
         queue.push(shard, this.splitShard(shard));
@@ -129,7 +133,7 @@ export class RecordShards {
     const shards = storedShards.map(({rows, segmentIndexes}, index) => ({
       partition,
       index,
-      segmentIndexes,
+      segmentIndexes: segmentIndexes.indexes.map((_, rowIndex) => getColumnValue(segmentIndexes, rowIndex)),
       records: decodeRows(collection, rows),
     }));
     const recordsById = this.getWorkingCopy(collection);
