@@ -133,7 +133,9 @@ export class RecordShards {
     const shards = storedShards.map(({rows, segmentIndexes}, index) => ({
       partition,
       index,
-      segmentIndexes: segmentIndexes.indexes.map((_, rowIndex) => getColumnValue(segmentIndexes, rowIndex)),
+      segmentIndexes: segmentIndexes.indexes.map((_, rowIndex) =>
+        getColumnValue(segmentIndexes, rowIndex),
+      ),
       records: decodeRows(collection, rows),
     }));
     const recordsById = this.getWorkingCopy(collection);

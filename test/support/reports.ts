@@ -4,11 +4,18 @@ import {createReportContext} from '../../src/features/reports/domain/reportConte
 import {ja} from '../../src/i18n/ja';
 
 const i18n = createInstance();
-void i18n.init({lng: 'ja', resources: {ja: {translation: ja}}, initAsync: false, interpolation: {escapeValue: false}});
+void i18n.init({
+  lng: 'ja',
+  resources: {ja: {translation: ja}},
+  initAsync: false,
+  interpolation: {escapeValue: false},
+});
 
 /** The model of one report, in Japanese. */
 export function buildTestReport(books, reportId, {year = 2026, ...request} = {}) {
-  return buildReport(createReportContext({books, year, request: {reportId, ...request}, language: 'ja', t: i18n.t}));
+  return buildReport(
+    createReportContext({books, year, request: {reportId, ...request}, language: 'ja', t: i18n.t}),
+  );
 }
 
 export function listSections(report) {
@@ -17,5 +24,7 @@ export function listSections(report) {
 
 /** The cells of every row in the section with this title. */
 export function listSectionCells(report, title) {
-  return listSections(report).find(section => section.title === title).rows.map(row => row.cells);
+  return listSections(report)
+    .find(section => section.title === title)
+    .rows.map(row => row.cells);
 }

@@ -7,7 +7,7 @@ import type {Account} from '../records/account';
 import type {EntryLine, PostedEntry} from '../records/entry';
 import {listAccountAmounts, sumAmounts, toNormalSideYen} from './accountAmounts';
 import {listOrderedEntries, splitEntriesByMonth} from './period';
-import {listTrialBalanceRows, type TrialBalanceRow} from './trialBalance';
+import type {TrialBalanceRow} from './trialBalance';
 
 /** One line of an entry. An entry that uses an account twice gives two postings. */
 export interface Posting {
@@ -21,15 +21,13 @@ export interface AccountLedger extends TrialBalanceRow {
   postings: Posting[];
 }
 
-/** The ledgers of the selected accounts that have a balance or a line in the range. */
+/** Adds the postings behind each row of the range's trial balance. */
 export function listAccountLedgers(
   books: Books,
   range: DateRange,
-  isSelected: (account: Account) => boolean,
+  accountRows: readonly TrialBalanceRow[],
 ): AccountLedger[] {
-  const ledgers = listTrialBalanceRows(books, range)
-    .filter(({account}) => isSelected(account))
-    .map((row): AccountLedger => ({...row, postings: []}));
+  const ledgers = accountRows.map((row): AccountLedger => ({...row, postings: []}));
   const ledgersByAccountId = new Map(ledgers.map(ledger => [ledger.account.id, ledger]));
   for (const entry of listOrderedEntries(books, range)) {
     for (const line of entry.lines) {

@@ -3,9 +3,7 @@ import {type Books, getAccount} from '../books';
 import {groupBy} from '../collections';
 import {type DateRange, getYear} from '../dates';
 import {getSignedYen} from '../entries/lines';
-import type {AccountType} from '../records/account';
 import type {PostedEntry} from '../records/entry';
-import {sumYen} from '../yen';
 import {getBalanceChangeYen, replayOpenItems} from './openItems';
 import {listOrderedEntries} from './period';
 
@@ -31,7 +29,7 @@ export interface CounterpartyLedger extends Turnover, OpenBalances {
   /** Null collects the entries without one, so that the ledgers add up to the whole books. */
   counterpartyId: string | null;
   opening: OpenBalances;
-  postings: CounterpartyPosting[];
+  entries: PostedEntry[];
 }
 
 /** An opening balance names nobody, so each part of it goes to whoever later settled that part. */
@@ -56,46 +54,35 @@ function computeOpenBalancesBefore(
   return balances;
 }
 
-function sumAccountTypeYen(books: Books, {lines}: PostedEntry, type: AccountType): number {
-  return sumYen(lines, line =>
-    getAccount(books, line.accountId).type === type ? getSignedYen(line) : 0,
-  );
-}
-
-export function getRevenueYen(books: Books, entry: PostedEntry): number {
-  return 0 - sumAccountTypeYen(books, entry, 'revenue');
-}
-
-function buildLedger(
+/** The turnover of `entries`, and the balances after them. */
+function applyEntries(
   books: Books,
-  counterpartyId: string | null,
-  opening: OpenBalances,
   entries: readonly PostedEntry[],
-): CounterpartyLedger {
-  const receivableAccount = getAccount(books, ACCOUNT_ID.accountsReceivable);
-  const payableAccount = getAccount(books, ACCOUNT_ID.accountsPayable);
-  let {receivableYen, payableYen} = opening;
-  const postings = entries.map(entry => {
-    receivableYen += getBalanceChangeYen(entry, receivableAccount);
-    payableYen += getBalanceChangeYen(entry, payableAccount);
-    const revenueYen = getRevenueYen(books, entry);
-    return {
-      entry,
-      revenueYen,
-      costYen: sumAccountTypeYen(books, entry, 'expense'),
-      receivableYen,
-      payableYen,
-    };
+  {receivableYen, payableYen}: OpenBalances,
+): Turnover & OpenBalances {
+  const totals = {revenueYen: 0, costYen: 0, receivableYen, payableYen};
+  for (const entry of entries) {
+    for (const line of entry.lines) {
+      const {id, type} = getAccount(books, line.accountId);
+      if (type === 'revenue') totals.revenueYen -= getSignedYen(line);
+      else if (type === 'expense') totals.costYen += getSignedYen(line);
+      else if (id === ACCOUNT_ID.accountsReceivable) totals.receivableYen += getSignedYen(line);
+      else if (id === ACCOUNT_ID.accountsPayable) totals.payableYen -= getSignedYen(line);
+    }
+  }
+  return totals;
+}
+
+export function listCounterpartyPostings(
+  books: Books,
+  {opening, entries}: CounterpartyLedger,
+): CounterpartyPosting[] {
+  let balances = opening;
+  return entries.map(entry => {
+    const posting = {entry, ...applyEntries(books, [entry], balances)};
+    balances = posting;
+    return posting;
   });
-  return {
-    counterpartyId,
-    opening,
-    postings,
-    revenueYen: sumYen(postings, posting => posting.revenueYen),
-    costYen: sumYen(postings, posting => posting.costYen),
-    receivableYen,
-    payableYen,
-  };
 }
 
 /** Largest turnover first, and the ledger without a counterparty last. */
@@ -104,16 +91,16 @@ export function listCounterpartyLedgers(books: Books, range: DateRange): Counter
   const payables = computeOpenBalancesBefore(books, ACCOUNT_ID.accountsPayable, range.from);
   const entriesById = groupBy(listOrderedEntries(books, range), entry => entry.counterpartyId);
   return [...new Set([...entriesById.keys(), ...receivables.keys(), ...payables.keys()])]
-    .map(id =>
-      buildLedger(
-        books,
-        id,
-        {receivableYen: receivables.get(id) ?? 0, payableYen: payables.get(id) ?? 0},
-        entriesById.get(id) ?? [],
-      ),
-    )
+    .map(counterpartyId => {
+      const opening = {
+        receivableYen: receivables.get(counterpartyId) ?? 0,
+        payableYen: payables.get(counterpartyId) ?? 0,
+      };
+      const entries = entriesById.get(counterpartyId) ?? [];
+      return {counterpartyId, opening, entries, ...applyEntries(books, entries, opening)};
+    })
     .filter(
-      ledger => ledger.postings.length > 0 || ledger.receivableYen !== 0 || ledger.payableYen !== 0,
+      ledger => ledger.entries.length > 0 || ledger.receivableYen !== 0 || ledger.payableYen !== 0,
     )
     .sort(
       (left, right) =>

@@ -33,7 +33,10 @@ function sumStockTransfers(entries: readonly PostedEntry[], purchasesSide: Side)
   );
 }
 
-function summarizeEntries(books: Books, entries: readonly PostedEntry[]): ProfitAndLoss {
+export function summarizeProfitAndLoss(
+  books: Books,
+  entries: readonly PostedEntry[],
+): ProfitAndLoss {
   const accounts = listAccounts(books);
   const movements = sumEntries(entries);
   const revenues = listAccountAmounts(
@@ -65,12 +68,12 @@ function summarizeEntries(books: Books, entries: readonly PostedEntry[]): Profit
 }
 
 export function computeProfitAndLoss(books: Books, range: DateRange): ProfitAndLoss {
-  return summarizeEntries(books, listMovementEntries(books, range));
+  return summarizeProfitAndLoss(books, listMovementEntries(books, range));
 }
 
 /** Twelve statements, January first. */
 export function computeMonthlyProfitAndLoss(books: Books, year: number): ProfitAndLoss[] {
   return splitEntriesByMonth(listMovementEntries(books, getYearRange(year))).map(entries =>
-    summarizeEntries(books, entries),
+    summarizeProfitAndLoss(books, entries),
   );
 }

@@ -56,6 +56,7 @@ export const reports: typeof ja = {
   monthlyChart: 'By month',
   copy: 'Copy {{row}}, {{column}}: {{amount}}',
   copied: 'Copied {{amount}}',
+  nextPage: 'Next ({{title}})',
   emptyTitle: 'Nothing is posted in this period',
   emptyMessage: 'Choose another period, or post an entry.',
   draftsExcluded: 'Drafts count in no report until you post them. This period has {{count}}.',
@@ -167,6 +168,7 @@ export const reports: typeof ja = {
   },
   ledger: {
     index: 'Balance by account',
+    indexNote: 'The PDF and the CSV also contain each ledger in full.',
     headline: 'Balance of {{subject}}',
     cash: 'cash',
     bank: 'deposits',
@@ -209,6 +211,7 @@ export const reports: typeof ja = {
   },
   counterpartyLedger: {
     index: 'Summary by counterparty',
+    breakdown: 'Largest customers',
     receivable: 'Not yet received (売掛金)',
     payable: 'Not yet paid (買掛金)',
     note: 'Opening receivables and payables are assigned to counterparties by the payments that followed.',
@@ -270,9 +273,9 @@ export const reports: typeof ja = {
   },
   blueReturn: {
     banner: 'Reference only, not submittable.',
-    income: 'Income ㊺',
-    profit: 'Before deduction ㊸',
-    deduction: 'Deduction ㊹',
+    income: 'Income',
+    profit: 'Before deduction',
+    deduction: 'Deduction',
     pageTab: 'P.{{number}}',
     pages: {
       income: 'Page 1: profit and loss',
@@ -298,7 +301,7 @@ export const reports: typeof ja = {
       deduction: 'Blue-return deduction (青色申告特別控除額)',
       income: 'Income (所得金額)',
     },
-    incomeTitle: 'Profit and loss (損益計算書)',
+    incomeTitle: 'From sales to income (損益計算書)',
     layoutNote:
       'Line numbers are those of the 2025 form for general use. Check each line’s name as you copy.',
     mergedNote: 'The form has only six blank lines, so line ㉛ includes: {{accounts}}.',
@@ -356,6 +359,12 @@ export const reports: typeof ja = {
       title: 'Depreciation (減価償却費の計算)',
       years: '{{count}} years',
       months: '{{count}} mo.',
+      methods: {
+        straightLine: 'Straight line (定額)',
+        decliningBalance: 'Declining (定率)',
+        lumpSum3y: 'Lump sum (一括)',
+        smallAmount: 'Small amount (少額)',
+      },
       oneThird: 'One third',
       smallAmount: '措法28の2（明細は別途保管）',
       revisedRate: 'Revised rate',

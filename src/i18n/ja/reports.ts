@@ -55,6 +55,7 @@ export const reports = {
   monthlyChart: '月別の推移',
   copy: '{{row}}の{{column}} {{amount}} をコピー',
   copied: '{{amount}} をコピーしました',
+  nextPage: '次へ（{{title}}）',
   emptyTitle: 'この期間の記帳はありません',
   emptyMessage: '期間を変えるか、取引を記帳してください。',
   draftsExcluded: 'この期間の下書き{{count}}件は、記帳するまで集計に入りません。',
@@ -167,6 +168,7 @@ export const reports = {
   },
   ledger: {
     index: '科目ごとの残高',
+    indexNote: 'PDFとCSVには、それぞれの明細もすべて入ります。',
     headline: '{{subject}}の残高',
     cash: '現金',
     bank: '預金',
@@ -209,6 +211,7 @@ export const reports = {
   },
   counterpartyLedger: {
     index: '取引先ごとのまとめ',
+    breakdown: '売上の多い取引先',
     receivable: 'まだ入金されていないお金（売掛金）',
     payable: 'まだ払っていないお金（買掛金）',
     note: '開始残高の売掛金と買掛金は、その後の入金と支払いをもとに取引先へ振り分けています。',
@@ -268,9 +271,9 @@ export const reports = {
   },
   blueReturn: {
     banner: '参考資料です。このまま提出はできません。',
-    income: '所得金額 ㊺',
-    profit: '控除前の所得 ㊸',
-    deduction: '特別控除 ㊹',
+    income: '所得金額',
+    profit: '控除前の所得',
+    deduction: '特別控除',
     pageTab: 'P.{{number}}',
     pages: {
       income: '1ページ：損益計算書',
@@ -296,7 +299,7 @@ export const reports = {
       deduction: '青色申告特別控除額',
       income: '所得金額',
     },
-    incomeTitle: '損益計算書',
+    incomeTitle: '売上から所得金額まで',
     layoutNote:
       '番号は令和7年分の青色申告決算書（一般用）のものです。書き写すときは科目名も確かめてください。',
     mergedNote: '空欄の6行に入りきらないため、次の科目は雑費に含めています：{{accounts}}。',
@@ -351,6 +354,12 @@ export const reports = {
       title: '減価償却費の計算',
       years: '{{count}}年',
       months: '{{count}}か月',
+      methods: {
+        straightLine: '定額',
+        decliningBalance: '定率',
+        lumpSum3y: '一括',
+        smallAmount: '少額',
+      },
       oneThird: '3分の1',
       smallAmount: '措法28の2（明細は別途保管）',
       revisedRate: '改定償却率',

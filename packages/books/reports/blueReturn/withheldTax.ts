@@ -10,8 +10,8 @@ import type {PostedEntry} from '../../records/entry';
 import {getWithheldYen} from '../../tax/withholding';
 import {sumYen} from '../../yen';
 import {sortLargestFirst, sumAmounts} from '../accountAmounts';
-import {getRevenueYen} from '../counterpartyLedgers';
 import {replayOpenItems} from '../openItems';
+import {summarizeProfitAndLoss} from '../profitAndLoss';
 
 /** The part of an entry's withheld tax that belongs to one sale. */
 interface WithheldShare {
@@ -78,7 +78,7 @@ export function computeWithheldTax(books: Books, range: DateRange): WithheldTax 
     const sales = new Set([...namedEntries, ...rangeShares.flatMap(({sale}) => sale ?? [])]);
     return {
       counterpartyId,
-      revenueYen: sumYen(sales, sale => getRevenueYen(books, sale)),
+      revenueYen: summarizeProfitAndLoss(books, [...sales]).revenueYen,
       amountYen: sumAmounts(rangeShares),
       unpaidYen: sumYen(unpaidInvoices, invoice =>
         invoice.counterpartyId === counterpartyId ? invoice.remainingYen : 0,

@@ -38,6 +38,7 @@ export type Cell = string | number | null;
 
 /** Exports draw every column side by side. A phone is too narrow, so it draws each in a slot. */
 export type ColumnSlot =
+  | 'lineNumber'
   | 'title'
   | 'date'
   | 'entryNumber'
@@ -121,10 +122,14 @@ export interface Report {
   breakdown?: Breakdown;
   /** Empty where the period holds nothing to report. */
   pages: ReportPage[];
+  /** The ledgers that exports print after an index. The screen opens them one at a time instead. */
+  buildAppendix?: () => ReportPage;
   /** Says why `pages` is empty, where the report does not apply to this business. */
   notApplicable?: {title: string; message: string; action: ReportAction};
   /** Its figures get typed into a tax return, so a tap on one copies it. */
   isCopyable?: boolean;
+  /** The orientation of its PDF. */
+  isLandscape?: boolean;
 }
 
 /** Identifies an exported report. */
@@ -132,4 +137,8 @@ export interface ReportTitle {
   reportName: string;
   businessName: string;
   periodLabel: string;
+}
+
+export function listExportedPages({pages, buildAppendix}: Report): ReportPage[] {
+  return buildAppendix ? [...pages, buildAppendix()] : pages;
 }

@@ -71,17 +71,6 @@ function LinkArea({
   );
 }
 
-function DetailField({label, text}: Field) {
-  return (
-    <View className="shrink">
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-      <Text variant="caption">{text}</Text>
-    </View>
-  );
-}
-
 function JournalSide({columns, row, side}: RowProps & {side: 'debit' | 'credit'}) {
   return (
     <View className="flex-1 flex-row flex-wrap content-start gap-x-2">
@@ -115,7 +104,7 @@ export function ReportRow({continuationRows, ...props}: RowProps & {continuation
             ))}
             {listFields(columns, row, ['belowAmount']).map(({label, text}) => (
               <Text key={label} variant="caption" color="muted">
-                {`${label} ${text}`}
+                {label} <Text variant="caption">{text}</Text>
               </Text>
             ))}
           </View>
@@ -128,7 +117,10 @@ export function ReportRow({continuationRows, ...props}: RowProps & {continuation
         <View className="flex-row flex-wrap gap-y-1">
           {details.map(field => (
             <View key={field.label} className="min-w-[33%] max-w-full pr-2">
-              <DetailField {...field} />
+              <Text variant="caption" color="muted">
+                {field.label}
+              </Text>
+              <Text variant="caption">{field.text}</Text>
             </View>
           ))}
         </View>
@@ -152,28 +144,28 @@ export function ReportRow({continuationRows, ...props}: RowProps & {continuation
 export function CopyableReportRow(props: RowProps) {
   const {columns, row} = props;
   const {title} = useRowText(props);
+  const [lineNumber] = listFields(columns, row, ['lineNumber']);
+  const [amount] = listFields(columns, row, ['amount']);
   const details = listFields(columns, row, ['detail']);
   return (
     <View className="py-0.5">
       <View className="flex-row items-center gap-3">
-        <LinkArea link={row.link} className="min-h-11 flex-1 flex-row items-center gap-1 py-1">
+        <LinkArea link={row.link} className="min-h-11 flex-1 flex-row items-center gap-1 py-1.5">
+          {lineNumber && (
+            <Text variant="heading" color="label">
+              {lineNumber.text}
+            </Text>
+          )}
           <RowLabel {...props} />
           {row.link && <Icon icon={ChevronRight} color="muted" size={16} />}
         </LinkArea>
-        {listFields(columns, row, ['amount']).map(field => (
-          <CopyableFigure key={field.label} rowTitle={title} field={field}>
-            <Text variant="label">{field.text}</Text>
-          </CopyableFigure>
-        ))}
+        {amount && <CopyableFigure rowTitle={title} field={amount} />}
+        {!amount && details.length === 0 && <Text color="muted">—</Text>}
       </View>
       {details.length > 0 && (
-        <View className="-mt-1 flex-row flex-wrap pb-1">
+        <View className="-mt-1.5 flex-row flex-wrap pb-1.5">
           {details.map(field => (
-            <View key={field.label} className="min-w-[50%] max-w-full items-start pr-2">
-              <CopyableFigure rowTitle={title} field={field}>
-                <DetailField {...field} />
-              </CopyableFigure>
-            </View>
+            <CopyableFigure key={field.label} rowTitle={title} field={field} isDetail />
           ))}
         </View>
       )}

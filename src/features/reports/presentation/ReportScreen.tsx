@@ -36,6 +36,7 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
   const report = useMemo(() => buildReport(context), [context]);
   const {reportId, month = null} = request;
   const page = report.pages[pageIndex];
+  const nextHeading = report.pages[pageIndex + 1]?.heading;
 
   if (report.notApplicable) {
     const {action, ...explanation} = report.notApplicable;
@@ -107,6 +108,12 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
         sections={page?.sections ?? []}
         isCopyable={report.isCopyable ?? false}
         header={header}
+        nextPage={
+          nextHeading && {
+            label: t('reports.nextPage', {title: nextHeading.title}),
+            onPress: () => setPageIndex(pageIndex + 1),
+          }
+        }
       />
     </Screen>
   );

@@ -1,9 +1,13 @@
+import {Button, type ButtonAction} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
-import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, useMemo} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import type {Column, Row, Section} from '../domain/report';
 import {CopyableReportRow, ReportRow} from './ReportRow';
+
+/** The page tabs and the page's title, which end the header. */
+const PAGE_TABS_HEIGHT = 90;
 
 interface RowItem {
   type: 'row';
@@ -63,12 +67,23 @@ interface ReportTablesProps {
   isCopyable: boolean;
   /** Scrolls with the tables. */
   header: ReactElement;
+  /** Offered below the last table. */
+  nextPage?: ButtonAction;
 }
 
-export function ReportTables({sections, isCopyable, header}: ReportTablesProps) {
+export function ReportTables({sections, isCopyable, header, nextPage}: ReportTablesProps) {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => sections.flatMap(listSectionItems), [sections]);
+
+  function showNextPage(): void {
+    const headerHeight = listRef.current?.getFirstItemOffset() ?? 0;
+    listRef.current?.scrollToOffset({offset: headerHeight - PAGE_TABS_HEIGHT, animated: false});
+    nextPage?.onPress();
+  }
+
   return (
     <FlashList
+      ref={listRef}
       testID="report-tables"
       data={items}
       getItemType={item => item.type}
@@ -76,7 +91,11 @@ export function ReportTables({sections, isCopyable, header}: ReportTablesProps) 
       // Another period replaces every row, so there is no row to keep in view.
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={header}
-      ListFooterComponent={<View className="h-6" />}
+      ListFooterComponent={
+        <View className="px-5 pb-6">
+          {nextPage && <Button className="mt-4" label={nextPage.label} onPress={showNextPage} />}
+        </View>
+      }
     />
   );
 }

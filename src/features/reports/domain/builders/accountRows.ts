@@ -29,18 +29,26 @@ export function createAccountRow(
   return createAmountRow(context, [context.getAccountName(accountId), ...amounts], [accountId]);
 }
 
-/** The largest positive amounts. Undefined where there are none. */
+/** Keeps the largest positive shares. Undefined where there are none. */
+export function createBreakdown(
+  title: string,
+  allShares: Breakdown['shares'],
+): Breakdown | undefined {
+  const shares = sortLargestFirst(allShares.filter(({amountYen}) => amountYen > 0));
+  return shares.length > 0 ? {title, shares: shares.slice(0, MAX_SHARE_COUNT)} : undefined;
+}
+
 export function createAccountBreakdown(
   {getAccountName, linkToLedgers}: ReportContext,
   title: string,
   amounts: readonly AccountAmount[],
 ): Breakdown | undefined {
-  const shares = sortLargestFirst(amounts.filter(({amountYen}) => amountYen > 0))
-    .slice(0, MAX_SHARE_COUNT)
-    .map(({account, amountYen}) => ({
+  return createBreakdown(
+    title,
+    amounts.map(({account, amountYen}) => ({
       label: getAccountName(account.id),
       amountYen,
       link: linkToLedgers([account.id]),
-    }));
-  return shares.length > 0 ? {title, shares} : undefined;
+    })),
+  );
 }

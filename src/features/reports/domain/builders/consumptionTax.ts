@@ -30,9 +30,25 @@ function getMethodName({t}: ReportContext, {method}: MethodResult): string {
   return t(`reports.consumptionTax.methods.${method.name}`);
 }
 
-function buildCalculationSection(context: ReportContext, result: MethodResult): Section {
+function buildCalculationSection(
+  context: ReportContext,
+  {totals}: ConsumptionTaxSummary,
+  result: MethodResult,
+): Section {
   const {t, createColumns} = context;
   const {method} = result;
+  const sourceKinds: {[Line in (typeof RETURN_LINES)[number]]?: readonly DealingKind[]} = {
+    taxBaseYen: ['sales', 'assetSales'],
+    creditYen: method.name === 'general' ? PURCHASE_KINDS : [],
+    salesReturnsTaxYen: ['salesReturns'],
+    badDebtTaxYen: ['badDebts'],
+  };
+  const linkToKinds = (kinds: readonly DealingKind[] = []) =>
+    linkToEntries(
+      totals
+        .filter(({kind, taxCategory}) => kinds.includes(kind) && isTaxable(taxCategory))
+        .flatMap(total => total.entryIds),
+    );
   const deemedNotes =
     method.name === 'general'
       ? []
@@ -42,6 +58,7 @@ function buildCalculationSection(context: ReportContext, result: MethodResult): 
     columns: createColumns({item: 'title', amount: 'amount'}),
     rows: RETURN_LINES.map(line => ({
       cells: [t(`reports.consumptionTax.lines.${line}`), result[line]],
+      link: linkToKinds(sourceKinds[line]),
       isTotal: line === 'payableYen',
     })),
     notes: [...deemedNotes, t('reports.consumptionTax.calculationNote')],
@@ -154,9 +171,9 @@ export function buildConsumptionTax(context: ReportContext): Report {
     };
   }
   const sections = [
-    buildCalculationSection(context, summary.ownResult),
+    buildCalculationSection(context, summary, summary.ownResult),
     ...(summary.specialRuleResult
-      ? [buildCalculationSection(context, summary.specialRuleResult)]
+      ? [buildCalculationSection(context, summary, summary.specialRuleResult)]
       : []),
     buildCategorySection(
       context,

@@ -2,11 +2,12 @@ import {getEntryAmountYen} from '@aotoji/books/entries/lines';
 import {
   type CounterpartyLedger,
   listCounterpartyLedgers,
+  listCounterpartyPostings,
   type OpenBalances,
   type Turnover,
 } from '@aotoji/books/reports/counterpartyLedgers';
 import {sumYen} from '@aotoji/books/yen';
-import type {Cell, Headline, Report, Row, Section} from '../report';
+import type {Cell, Headline, Report, ReportLink, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
 import {
   createSideFormatter,
@@ -22,7 +23,8 @@ function listTurnoverCells({revenueYen, costYen}: Turnover): Cell[] {
 function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger): Section {
   const {books, t, createColumns, getCounterpartyLabel} = context;
   const formatSide = createSideFormatter(context);
-  const allBalances = [ledger.opening, ...ledger.postings];
+  const postings = listCounterpartyPostings(books, ledger);
+  const allBalances = [ledger.opening, ...postings];
   const hasReceivables = allBalances.some(({receivableYen}) => receivableYen !== 0);
   const hasPayables = allBalances.some(({payableYen}) => payableYen !== 0);
   const listBalanceCells = ({receivableYen, payableYen}: OpenBalances) => [
@@ -40,14 +42,16 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
       ...listBalanceCells(ledger.opening),
     ],
   };
-  const postingRows = ledger.postings.map((posting): Row => {
+  const postingRows = postings.map((posting): Row => {
     const {entry} = posting;
     return {
-      cells: listEntryCells(books, entry).concat(
-        [formatSide(entry, 'debit'), formatSide(entry, 'credit'), getEntryAmountYen(entry)],
-        listTurnoverCells(posting),
-        listBalanceCells(posting),
-      ),
+      cells: listEntryCells(books, entry, [
+        formatSide(entry, 'debit'),
+        formatSide(entry, 'credit'),
+        getEntryAmountYen(entry),
+        ...listTurnoverCells(posting),
+        ...listBalanceCells(posting),
+      ]),
       link: {kind: 'entry', entryId: entry.id},
     };
   });
@@ -79,10 +83,12 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
   };
 }
 
-function buildIndexSection(
-  {request, t, createColumns, getCounterpartyLabel}: ReportContext,
-  ledgers: CounterpartyLedger[],
-): Section {
+function linkToLedger({request}: ReportContext, counterpartyId: string | null): ReportLink {
+  return {kind: 'report', request: {...request, counterpartyId}};
+}
+
+function buildIndexSection(context: ReportContext, ledgers: CounterpartyLedger[]): Section {
+  const {t, createColumns, getCounterpartyLabel} = context;
   return {
     title: t('reports.counterpartyLedger.index'),
     columns: createColumns({
@@ -93,17 +99,17 @@ function buildIndexSection(
       receivable: 'belowAmount',
       payable: 'belowAmount',
     }),
-    rows: ledgers.map(({counterpartyId, postings, receivableYen, payableYen, ...turnover}) => ({
+    rows: ledgers.map(({counterpartyId, entries, receivableYen, payableYen, ...turnover}) => ({
       cells: [
         getCounterpartyLabel(counterpartyId),
-        t('common.itemCount', {count: postings.length}),
+        t('common.itemCount', {count: entries.length}),
         ...listTurnoverCells(turnover),
         receivableYen || null,
         payableYen || null,
       ],
-      link: {kind: 'report', request: {...request, counterpartyId}},
+      link: linkToLedger(context, counterpartyId),
     })),
-    notes: [t('reports.counterpartyLedger.note')],
+    notes: [t('reports.counterpartyLedger.note'), t('reports.ledger.indexNote')],
   };
 }
 
@@ -136,21 +142,29 @@ function createHeadline({t}: ReportContext, ledgers: CounterpartyLedger[]): Head
 }
 
 export function buildCounterpartyLedger(context: ReportContext): Report {
-  const {books, range, request} = context;
+  const {books, range, request, t, getCounterpartyLabel} = context;
   const isNarrowed = request.counterpartyId !== undefined;
   const ledgers = listCounterpartyLedgers(books, range).filter(
     ledger => !isNarrowed || ledger.counterpartyId === request.counterpartyId,
   );
   if (ledgers.length === 0) return {pages: []};
-  const ledgerSections = ledgers.map(ledger => buildLedgerSection(context, ledger));
+  const headline = createHeadline(context, ledgers);
+  const buildLedgerPage = () => ({
+    sections: ledgers.map(ledger => buildLedgerSection(context, ledger)),
+  });
+  if (isNarrowed) return {headline, pages: [buildLedgerPage()], isLandscape: true};
+  const customerShares = ledgers
+    .filter(({counterpartyId}) => counterpartyId !== null)
+    .map(({counterpartyId, revenueYen}) => ({
+      label: getCounterpartyLabel(counterpartyId),
+      amountYen: revenueYen,
+      link: linkToLedger(context, counterpartyId),
+    }));
   return {
-    headline: createHeadline(context, ledgers),
-    pages: [
-      {
-        sections: isNarrowed
-          ? ledgerSections
-          : [buildIndexSection(context, ledgers), ...ledgerSections],
-      },
-    ],
+    headline,
+    breakdown: createBreakdown(t('reports.counterpartyLedger.breakdown'), customerShares),
+    pages: [{sections: [buildIndexSection(context, ledgers)]}],
+    buildAppendix: buildLedgerPage,
+    isLandscape: true,
   };
 }

@@ -14,12 +14,13 @@ export const ENTRY_COLUMN_SLOTS = {
 } as const;
 
 /** An entry has no number until it has reached the server. */
-export function listEntryCells(books: Books, entry: PostedEntry): Cell[] {
+export function listEntryCells(books: Books, entry: PostedEntry, trailingCells: Cell[]): Cell[] {
   return [
     entry.date,
     entry.entryNumber?.toString() ?? null,
     entry.description,
     getCounterpartyName(books, entry),
+    ...trailingCells,
   ];
 }
 

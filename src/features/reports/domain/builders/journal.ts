@@ -1,10 +1,10 @@
 import {getJapanDate, isInRange} from '@aotoji/books/dates';
 import {listPostedEntries} from '@aotoji/books/entries/entries';
 import {computeImbalanceYen, getEntryAmountYen} from '@aotoji/books/entries/lines';
-import type {EntryLine, PostedEntry} from '@aotoji/books/records/entry';
+import type {PostedEntry} from '@aotoji/books/records/entry';
 import {listOrderedEntries} from '@aotoji/books/reports/period';
 import {formatNumber, sumYen} from '@aotoji/books/yen';
-import type {Cell, Report, Row} from '../report';
+import type {Report, Row} from '../report';
 import type {ReportContext} from '../reportContext';
 import {
   createTaxCategoryFormatter,
@@ -28,23 +28,26 @@ function createInputDateFormatter(): (entry: PostedEntry) => string {
 
 /** Each row pairs one debit with one credit, as a Japanese journal does. */
 function listEntryRows(context: ReportContext, entries: readonly PostedEntry[]): Row[] {
+  const {books, getAccountName} = context;
   const formatTaxCategory = createTaxCategoryFormatter(context);
   const formatInputDate = createInputDateFormatter();
-  const listLineCells = (line: EntryLine | undefined): Cell[] =>
-    line
-      ? [context.getAccountName(line.accountId), line.amountYen, formatTaxCategory(line)]
-      : [null, null, null];
   const rows: Row[] = [];
   for (const entry of entries) {
     const debits = entry.lines.filter(line => line.side === 'debit');
     const credits = entry.lines.filter(line => line.side === 'credit');
     for (let index = 0; index < Math.max(debits.length, credits.length); index++) {
+      const debit = debits[index];
+      const credit = credits[index];
       rows.push({
-        cells: listEntryCells(context.books, entry).concat(
-          listLineCells(debits[index]),
-          listLineCells(credits[index]),
+        cells: listEntryCells(books, entry, [
+          debit ? getAccountName(debit.accountId) : null,
+          debit ? debit.amountYen : null,
+          debit ? formatTaxCategory(debit) : null,
+          credit ? getAccountName(credit.accountId) : null,
+          credit ? credit.amountYen : null,
+          credit ? formatTaxCategory(credit) : null,
           formatInputDate(entry),
-        ),
+        ]),
         link: {kind: 'entry', entryId: entry.id},
         isContinuation: index > 0,
       });
@@ -97,5 +100,6 @@ export function buildJournal(context: ReportContext): Report {
       tiles: [],
     },
     pages: [{sections: [section]}],
+    isLandscape: true,
   };
 }

@@ -6,8 +6,9 @@ import {
   listAccountLedgers,
   listMonthEndBalances,
 } from '@aotoji/books/reports/accountLedgers';
+import {listTrialBalanceRows, type TrialBalanceRow} from '@aotoji/books/reports/trialBalance';
 import {sumYen} from '@aotoji/books/yen';
-import type {Headline, MonthlyChart, Report, ReportPage, Row, Section} from '../report';
+import type {Headline, MonthlyChart, Report, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
 import {
   createSideFormatter,
@@ -32,7 +33,7 @@ function buildLedgerSection(
   const formatSide = createSideFormatter(context);
   const isDebitAccount = getNormalSide(ledger.account) === 'debit';
   const postingRows = ledger.postings.map(({entry, line, balanceYen}): Row => ({
-    cells: listEntryCells(books, entry).concat([
+    cells: listEntryCells(books, entry, [
       formatSide(entry, getOppositeSide(line.side)),
       formatTaxCategory(line),
       line.side === 'debit' ? line.amountYen : null,
@@ -78,45 +79,51 @@ function buildLedgerSection(
   };
 }
 
-/** Several ledgers are preceded by an index, whose rows each open one ledger alone. */
+/** One account gives its ledger. Several give an index, whose rows each open one ledger. */
 function buildPages(
   context: ReportContext,
-  ledgers: AccountLedger[],
+  accountRows: TrialBalanceRow[],
   sideKeys: SideKeys,
-): ReportPage[] {
-  const {request, t, createColumns, getAccountName} = context;
-  if (ledgers.length === 0) return [];
-  const ledgerSections = ledgers.map(ledger => buildLedgerSection(context, ledger, sideKeys));
+): Pick<Report, 'pages' | 'buildAppendix'> {
+  const {books, range, request, t, createColumns, getAccountName} = context;
+  const buildLedgerPage = () => ({
+    sections: listAccountLedgers(books, range, accountRows).map(ledger =>
+      buildLedgerSection(context, ledger, sideKeys),
+    ),
+  });
+  if (accountRows.length === 0) return {pages: []};
+  if (accountRows.length === 1) return {pages: [buildLedgerPage()]};
   const indexSection: Section = {
     title: t('reports.ledger.index'),
     columns: createColumns({account: 'title', balance: 'amount'}),
-    rows: ledgers.map(({account, closingYen}) => ({
+    rows: accountRows.map(({account, closingYen}) => ({
       cells: [getAccountName(account.id), closingYen],
       link: {kind: 'report', request: {...request, accountIds: [account.id]}},
     })),
+    notes: [t('reports.ledger.indexNote')],
   };
-  return [{sections: ledgers.length > 1 ? [indexSection, ...ledgerSections] : ledgerSections}];
+  return {pages: [{sections: [indexSection]}], buildAppendix: buildLedgerPage};
 }
 
 function createHeadline(
   {t}: ReportContext,
   subject: string,
-  ledgers: AccountLedger[],
+  accountRows: TrialBalanceRow[],
   [debitKey, creditKey]: SideKeys,
 ): Headline {
   return {
     label: t('reports.ledger.headline', {subject}),
-    amountYen: sumYen(ledgers, ledger => ledger.closingYen),
+    amountYen: sumYen(accountRows, row => row.closingYen),
     tiles: [
       {
         id: 'debit',
         label: t(`reports.columns.${debitKey}`),
-        amountYen: sumYen(ledgers, ledger => ledger.debitYen),
+        amountYen: sumYen(accountRows, row => row.debitYen),
       },
       {
         id: 'credit',
         label: t(`reports.columns.${creditKey}`),
-        amountYen: sumYen(ledgers, ledger => ledger.creditYen),
+        amountYen: sumYen(accountRows, row => row.creditYen),
       },
     ],
   };
@@ -128,13 +135,15 @@ function isRequested({request}: ReportContext, account: Account): boolean {
 
 export function buildGeneralLedger(context: ReportContext): Report {
   const {books, range, getAccountName} = context;
-  const ledgers = listAccountLedgers(books, range, account => isRequested(context, account));
-  const onlyLedger = ledgers.length === 1 ? ledgers[0] : undefined;
+  const accountRows = listTrialBalanceRows(books, range).filter(({account}) =>
+    isRequested(context, account),
+  );
+  const onlyRow = accountRows.length === 1 ? accountRows[0] : undefined;
   return {
     headline:
-      onlyLedger &&
-      createHeadline(context, getAccountName(onlyLedger.account.id), ledgers, LEDGER_SIDE_KEYS),
-    pages: buildPages(context, ledgers, LEDGER_SIDE_KEYS),
+      onlyRow &&
+      createHeadline(context, getAccountName(onlyRow.account.id), accountRows, LEDGER_SIDE_KEYS),
+    ...buildPages(context, accountRows, LEDGER_SIDE_KEYS),
   };
 }
 
@@ -154,17 +163,17 @@ export function buildMoneyBook(context: ReportContext, paymentKind: 'cash' | 'ba
   const {books, range, t} = context;
   const isSelected = (account: Account) =>
     account.paymentKind === paymentKind && isRequested(context, account);
-  const ledgers = listAccountLedgers(books, range, isSelected);
+  const accountRows = listTrialBalanceRows(books, range).filter(({account}) => isSelected(account));
   const headline = createHeadline(
     context,
     t(`reports.ledger.${paymentKind}`),
-    ledgers,
+    accountRows,
     MONEY_SIDE_KEYS,
   );
-  if (ledgers.length === 0) return {headline, pages: []};
+  if (accountRows.length === 0) return {headline, pages: []};
   return {
     headline,
     monthlyChart: createBalanceChart(context, isSelected),
-    pages: buildPages(context, ledgers, MONEY_SIDE_KEYS),
+    ...buildPages(context, accountRows, MONEY_SIDE_KEYS),
   };
 }

@@ -101,6 +101,7 @@ export function buildMonthlyTrend(context: ReportContext): Report {
     return {headline, pages: []};
   return {
     headline,
+    isLandscape: true,
     monthlyChart: {
       title: t('reports.monthlyTrend.chart'),
       series: [

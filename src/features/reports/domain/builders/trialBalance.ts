@@ -23,12 +23,11 @@ function buildUnbalancedSection(
       const debitYen = getEntryAmountYen(entry);
       const imbalanceYen = computeImbalanceYen(entry.lines);
       return {
-        cells: [
-          ...listEntryCells(books, entry),
+        cells: listEntryCells(books, entry, [
           debitYen,
           debitYen - imbalanceYen,
           Math.abs(imbalanceYen),
-        ],
+        ]),
         link: {kind: 'entry', entryId: entry.id},
       };
     }),

@@ -1,4 +1,4 @@
-import type {Report, Row, Section} from '../report';
+import {listExportedPages, type Report, type Row, type Section} from '../report';
 import {
   computeTableLayout,
   estimateLineCount,
@@ -23,6 +23,25 @@ export interface Sheet {
 export interface SheetSize {
   widthPt: number;
   heightPt: number;
+  maxColumnCount: number;
+}
+
+/** Prints a table with too many columns as two, which both start with its first column. */
+function splitWideSection(section: Section, maxColumnCount: number): Section[] {
+  if (section.columns.length <= maxColumnCount) return [section];
+  const selectColumns = (isSelected: (columnIndex: number) => boolean) => ({
+    title: section.title,
+    columns: section.columns.filter((_, index) => isSelected(index)),
+    rows: section.rows.map(row => ({
+      ...row,
+      cells: row.cells.filter((_, index) => isSelected(index)),
+    })),
+  });
+  const middleIndex = section.columns.length / 2;
+  return [
+    selectColumns(index => index <= middleIndex),
+    {...selectColumns(index => index === 0 || index > middleIndex), notes: section.notes},
+  ];
 }
 
 /** Fills sheets from top to bottom, by estimated heights. */
@@ -82,11 +101,15 @@ class SheetWriter {
  * Splits a report into sheets that each repeat the table's title and column headings. The WebView
  * cannot be left to do it: WebKit, which prints on iOS, does not repeat a <thead>.
  */
-export function paginateReport({notices = [], pages}: Report, size: SheetSize): Sheet[] {
-  return pages.flatMap(({heading, sections}, pageIndex) => {
+export function paginateReport(report: Report, size: SheetSize): Sheet[] {
+  const {notices = []} = report;
+  return listExportedPages(report).flatMap(({heading, sections}, pageIndex) => {
     const writer = new SheetWriter(size, heading?.title);
     if (pageIndex === 0) for (const {message} of notices) writer.addText('paragraph', message);
-    for (const section of sections) writer.addSection(section);
+    const printedSections = sections.flatMap(section =>
+      splitWideSection(section, size.maxColumnCount),
+    );
+    for (const section of printedSections) writer.addSection(section);
     return writer.sheets;
   });
 }

@@ -1,5 +1,11 @@
 import {type CsvCell, formatCsv} from '@aotoji/books/csv';
-import type {Report, ReportPage, ReportTitle, Section} from '../report';
+import {
+  listExportedPages,
+  type Report,
+  type ReportPage,
+  type ReportTitle,
+  type Section,
+} from '../report';
 
 function toTextRows(texts: readonly (string | undefined)[]): CsvCell[][] {
   return texts.filter(text => text !== undefined).map(text => [text]);
@@ -20,10 +26,11 @@ function listPageRows({heading, sections}: ReportPage): CsvCell[][] {
 }
 
 /** A title row, any banner and notices, then each table after an empty row. */
-export function formatReportCsv(title: ReportTitle, {banner, notices = [], pages}: Report): string {
+export function formatReportCsv(title: ReportTitle, report: Report): string {
+  const {banner, notices = []} = report;
   return formatCsv([
     [title.reportName, title.businessName, title.periodLabel],
     ...toTextRows([banner, ...notices.map(notice => notice.message)]),
-    ...pages.flatMap(listPageRows),
+    ...listExportedPages(report).flatMap(listPageRows),
   ]);
 }

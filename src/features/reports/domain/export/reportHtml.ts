@@ -11,15 +11,13 @@ import {CELL_PADDING_X_EM, CELL_PADDING_Y_EM, formatCell, LINE_HEIGHT_EM} from '
 
 type Orientation = 'portrait' | 'landscape';
 
-const MAX_PORTRAIT_COLUMN_COUNT = 9;
-
 /**
  * A4 inside its 12 mm margins and below the sheet's header, less 7%: iOS prints a CSS pixel as
  * 0.8 pt rather than 0.75.
  */
 const SHEET_SIZES: Record<Orientation, SheetSize> = {
-  portrait: {widthPt: 490, heightPt: 675},
-  landscape: {widthPt: 720, heightPt: 445},
+  portrait: {widthPt: 490, heightPt: 675, maxColumnCount: 9},
+  landscape: {widthPt: 720, heightPt: 445, maxColumnCount: 14},
 };
 
 const HTML_ENTITIES: Record<string, string> = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
@@ -54,7 +52,7 @@ function renderStyles(orientation: Orientation): string {
     .total { background: ${page}; font-weight: bold; }`;
 }
 
-function renderCell(tag: 'th' | 'td', cell: Cell, isAmount: boolean): string {
+function renderCell(tag: 'th' | 'td', cell: Cell, isAmount = false): string {
   return `<${tag}${isAmount ? ' class="amount"' : ''}>${escapeHtml(formatCell(cell))}</${tag}>`;
 }
 
@@ -74,11 +72,7 @@ function renderBlock(block: Block): string {
     widthEm => `<col style="width: ${((widthEm / totalWidthEm) * 100).toFixed(2)}%">`,
   );
   const headings = section.columns.map(({label}, index) =>
-    renderCell(
-      'th',
-      label,
-      section.rows.some(({cells}) => typeof cells[index] === 'number'),
-    ),
+    renderCell('th', label, layout.areAmountColumns[index]),
   );
   return `<table style="font-size: ${layout.fontSizePt.toFixed(2)}pt">
     <colgroup>${columnTags.join('')}</colgroup>
@@ -92,10 +86,7 @@ export function renderReportHtml(
   title: ReportTitle,
   report: Report,
 ): {html: string; orientation: Orientation} {
-  const isWide = report.pages
-    .flatMap(page => page.sections)
-    .some(section => section.columns.length > MAX_PORTRAIT_COLUMN_COUNT);
-  const orientation = isWide ? 'landscape' : 'portrait';
+  const orientation = report.isLandscape ? 'landscape' : 'portrait';
   const banner = report.banner
     ? `<strong class="banner">${escapeHtml(report.banner)}</strong>`
     : '';

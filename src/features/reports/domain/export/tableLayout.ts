@@ -1,12 +1,12 @@
 import {formatNumber} from '@aotoji/books/yen';
 import type {Cell, Section} from '../report';
 
-const MAX_FONT_SIZE_PT = 9;
+const MAX_FONT_SIZE_PT = 8.5;
 /** The font shrinks to this size before any text wraps. */
 const WRAPPING_FONT_SIZE_PT = 7;
-export const LINE_HEIGHT_EM = 1.35;
+export const LINE_HEIGHT_EM = 1.3;
 export const CELL_PADDING_X_EM = 0.4;
-export const CELL_PADDING_Y_EM = 0.2;
+export const CELL_PADDING_Y_EM = 0.16;
 const BORDER_WIDTH_PT = 0.75;
 /** The width of a bold digit in Hiragino Sans, the widest of the system fonts. */
 const HALF_WIDTH_EM = 0.72;
@@ -19,6 +19,7 @@ export interface TableLayout {
   fontSizePt: number;
   /** Padding included. Together they fill the page's width. */
   columnWidthsEm: number[];
+  areAmountColumns: boolean[];
 }
 
 export function formatCell(cell: Cell | undefined): string {
@@ -68,19 +69,17 @@ export function computeTableLayout(section: Section, pageWidthPt: number): Table
     pageWidthPt / minTotalEm,
   );
   const pageWidthEm = pageWidthPt / fontSizePt;
-  if (preferredTotalEm <= Math.max(pageWidthEm, minTotalEm)) {
-    return {
-      fontSizePt,
-      columnWidthsEm: columns.map(
-        ({preferredEm}) => (preferredEm * pageWidthEm) / preferredTotalEm,
-      ),
-    };
-  }
+  const isWrapped = preferredTotalEm > Math.max(pageWidthEm, minTotalEm);
   const growthFraction = (pageWidthEm - minTotalEm) / (preferredTotalEm - minTotalEm);
   return {
     fontSizePt,
-    columnWidthsEm: columns.map(
-      ({minEm, preferredEm}) => minEm + (preferredEm - minEm) * growthFraction,
+    columnWidthsEm: columns.map(({minEm, preferredEm}) =>
+      isWrapped
+        ? minEm + (preferredEm - minEm) * growthFraction
+        : (preferredEm * pageWidthEm) / preferredTotalEm,
+    ),
+    areAmountColumns: columns.map((_, index) =>
+      section.rows.some(({cells}) => typeof cells[index] === 'number'),
     ),
   };
 }

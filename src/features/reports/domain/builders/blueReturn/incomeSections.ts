@@ -27,7 +27,7 @@ export function buildIncomeSection(
     : [];
   return {
     title: t('reports.blueReturn.incomeTitle'),
-    columns: createColumns({lineNumber: 'title', item: 'title', amount: 'amount'}),
+    columns: createColumns({lineNumber: 'lineNumber', item: 'title', amount: 'amount'}),
     rows: lines.map(({number, name, amountYen, accountIds}) => {
       const label =
         'item' in name

@@ -50,7 +50,7 @@ function listAssetCells(context: ReportContext, row: ScheduleRow): Cell[] {
     cost: row.costYen,
     guarantee: row.guaranteeYen,
     depreciationBase: row.baseYen,
-    method: t(`yearEnd.methods.${row.method}`),
+    method: t(`reports.blueReturn.schedule.methods.${row.method}`),
     usefulLife:
       row.usefulLifeYears === null
         ? null

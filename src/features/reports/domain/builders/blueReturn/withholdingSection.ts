@@ -40,7 +40,7 @@ export function buildWithholdingSection({
       {
         cells: [
           t('reports.total'),
-          sumYen(payers, payer => payer.revenueYen),
+          sumYen(payers, payer => payer.revenueYen) || null,
           sumAmounts(payers),
           null,
         ],
