@@ -1,5 +1,8 @@
+import {applyWrites} from '@aotoji/books/books';
+import {createYearSettings} from '@aotoji/books/years';
 import {createInstance} from 'i18next';
 import {buildReport} from '../../src/features/reports/domain/buildReport';
+import {listExportedPages} from '../../src/features/reports/domain/report';
 import {createReportContext} from '../../src/features/reports/domain/reportContext';
 import {ja} from '../../src/i18n/ja';
 
@@ -19,7 +22,7 @@ export function buildTestReport(books, reportId, {year = 2026, ...request} = {})
 }
 
 export function listSections(report) {
-  return report.pages.flatMap(page => page.sections);
+  return listExportedPages(report).flatMap(page => page.sections);
 }
 
 /** The cells of every row in the section with this title. */
@@ -27,4 +30,10 @@ export function listSectionCells(report, title) {
   return listSections(report)
     .find(section => section.title === title)
     .rows.map(row => row.cells);
+}
+
+/** Changes a year's settings, and starts the year if the books do not have it yet. */
+export function setYearSettings(books, year, fields = {}) {
+  const record = createYearSettings(year, {...books.yearSettings.get(String(year)), ...fields});
+  return applyWrites(books, [{collection: 'yearSettings', record}]);
 }

@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {Column, ReportLink, Row} from '../domain/report';
-import {type Field, listFields} from '../domain/rowFields';
+import {listFields} from '../domain/rowFields';
 import {CopyableFigure} from './CopyableFigure';
 import {useOpenReportLink} from './useOpenReportLink';
 

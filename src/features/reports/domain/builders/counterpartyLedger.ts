@@ -9,6 +9,7 @@ import {
 import {sumYen} from '@aotoji/books/yen';
 import type {Cell, Headline, Report, ReportLink, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
+import {createBreakdown} from './accountRows';
 import {
   createSideFormatter,
   ENTRY_COLUMN_SLOTS,

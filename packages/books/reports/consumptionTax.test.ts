@@ -1,0 +1,169 @@
+import {addYearEndRecords, postAllSteps} from '../../../dev/inspect/books/yearEnd';
+import {buildBooks} from '../../../test/support/books';
+import {setYearSettings} from '../../../test/support/reports';
+import {applyWrites} from '../books';
+import {findCounterpartyByName} from '../counterparties';
+import {getYear, getYearRange} from '../dates';
+import {computeConsumptionTaxSummary} from './consumptionTax';
+
+const UNREGISTERED = {counterparty: '山田工房'};
+const CAR = {
+  name: '車',
+  account: '車両運搬具',
+  costYen: 2_200_000,
+  usefulLifeYears: 6,
+  method: 'straightLine',
+  businessUseRatio: 60,
+};
+
+function buildTaxableBooks(entries, options = {}) {
+  const books = buildBooks(entries, {taxStatus: 'general', ...options});
+  const supplier = findCounterpartyByName(books, UNREGISTERED.counterparty);
+  if (!supplier) return books;
+  return applyWrites(books, [
+    {collection: 'counterparties', record: {...supplier, isUnregisteredSupplier: true}},
+  ]);
+}
+
+function summarizeYear(books, year = 2026) {
+  return computeConsumptionTaxSummary(books, getYearRange(year));
+}
+
+test('an exempt business has no summary', () => {
+  expect(summarizeYear(buildBooks(['2026-03-01 売上 | 現金 110000 / 売上高 110000']))).toBeNull();
+});
+
+test('the general method credits each rate and supplier percentage separately', () => {
+  const books = buildTaxableBooks([
+    '2026-03-01 売上 | 現金 6,543,210 / 売上高 6,543,210',
+    '2026-04-01 仕入 | 仕入高 1,234,567 + 会議費 32,400 taxable8 / 現金 1,266,967',
+    ['2026-09-30 外注 | 外注工賃 220,000 / 現金 220,000', UNREGISTERED],
+    ['2026-10-01 外注 | 外注工賃 110,000 / 現金 110,000', UNREGISTERED],
+  ]);
+  expect(summarizeYear(books).ownResult).toMatchObject({
+    creditYen: 107_354,
+    nationalYen: 356_500,
+    localYen: 100_500,
+  });
+});
+
+test.each([
+  ['2026-09-30', 110_000, 6_240],
+  ['2026-10-01', 110_000, 5_460],
+  ['2028-10-01', 110_000, 3_900],
+  ['2030-10-01', 110_000, 2_340],
+  ['2031-10-01', 110_000, 0],
+  ['2026-11-01', 9_900, 702],
+  ['2026-11-01', 11_000, 546],
+  ['2029-10-01', 9_900, 351],
+])(
+  'on %s, a purchase of %d from an unregistered supplier earns %d',
+  (date, amountYen, expectedCreditYen) => {
+    const year = getYear(date);
+    const books = buildTaxableBooks(
+      [[`${date} 外注 | 外注工賃 ${amountYen} / 現金 ${amountYen}`, UNREGISTERED]],
+      {year},
+    );
+    expect(summarizeYear(books, year).ownResult.creditYen).toBe(expectedCreditYen);
+  },
+);
+
+test('the ¥10,000 limit for full credit applies to the whole purchase, not to each line', () => {
+  const books = buildTaxableBooks([
+    ['2026-11-01 材料 | 消耗品費 5500 + 荷造運賃 5500 / 現金 11000', UNREGISTERED],
+  ]);
+  expect(summarizeYear(books).ownResult.creditYen).toBe(546);
+});
+
+test.each([
+  [1, 59_300],
+  [2, 118_800],
+  [3, 178_300],
+  [4, 237_800],
+  [5, 297_300],
+  [6, 356_700],
+])('simplified category %d pays %d, whatever the purchases', (simplifiedCategory, expectedYen) => {
+  const books = buildBooks(
+    [
+      '2026-03-01 売上 | 現金 6,543,210 / 売上高 6,543,210',
+      '2026-04-01 仕入 | 仕入高 990,000 / 現金 990,000',
+    ],
+    {taxStatus: 'simplified', simplifiedCategory},
+  );
+  expect(summarizeYear(books).ownResult.payableYen).toBe(expectedYen);
+});
+
+test.each([
+  [2026, true, 118_800],
+  [2027, true, 178_300],
+  [2028, true, 178_300],
+  [2029, true, undefined],
+  [2026, false, undefined],
+])(
+  'in %d with eligibility %s, the special rule gives %s',
+  (year, isSpecialRuleEligible, expectedYen) => {
+    const books = buildTaxableBooks([`${year}-03-01 売上 | 現金 6,543,210 / 売上高 6,543,210`], {
+      year,
+    });
+    const summary = summarizeYear(setYearSettings(books, year, {isSpecialRuleEligible}), year);
+    expect(summary.specialRuleResult?.payableYen).toBe(expectedYen);
+  },
+);
+
+test('apportionment removes the private share from the credit', () => {
+  const books = buildTaxableBooks(['2026-06-01 回線 | 通信費 132,000 / 現金 132,000'], {
+    businessUse: {通信費: 60},
+  });
+  expect(summarizeYear(postAllSteps(books, 2026)).ownResult.creditYen).toBe(5_616);
+});
+
+test("apportionment reduces an unregistered supplier's purchases at their own percentage", () => {
+  const books = buildTaxableBooks(
+    [['2026-06-01 家賃 | 地代家賃 1,100,000 / 現金 1,100,000', UNREGISTERED]],
+    {businessUse: {地代家賃: 10}},
+  );
+  expect(summarizeYear(postAllSteps(books, 2026)).ownResult.creditYen).toBe(6_240);
+});
+
+test('only the business share of an asset bought in the year is credited', () => {
+  const books = buildTaxableBooks(['2026-06-01 車 | 車両運搬具 2,200,000 / 普通預金 2,200,000']);
+  const assets = [{...CAR, acquiredOn: '2026-06-01'}];
+  expect(summarizeYear(addYearEndRecords(books, 2026, {assets})).ownResult.creditYen).toBe(93_600);
+});
+
+test("the business share of a sold asset's price is a taxable sale", () => {
+  const sale = {priceYen: 1_100_000, paymentAccountId: 'cash'};
+  const assets = [{...CAR, acquiredOn: '2024-01-01', disposedOn: '2026-03-10', sale}];
+  const books = postAllSteps(addYearEndRecords(buildTaxableBooks([]), 2026, {assets}), 2026);
+  expect(summarizeYear(books).ownResult.taxBaseYen).toBe(600_000);
+});
+
+test('stock brought from an exempt year is credited', () => {
+  const books = setYearSettings(buildBooks([], {year: 2025, opening: {商品: 1_741_000}}), 2026, {
+    taxStatus: 'general',
+  });
+  expect(summarizeYear(books).ownResult.creditYen).toBe(123_452);
+});
+
+test('stock left for an exempt year loses its credit', () => {
+  const books = buildTaxableBooks(['2026-06-01 仕入 | 仕入高 330,000 / 現金 330,000']);
+  const inventory = {openingYen: 0, closingYen: 110_000};
+  const countedBooks = postAllSteps(addYearEndRecords(books, 2026, {inventory}), 2026);
+  expect(
+    summarizeYear(setYearSettings(countedBooks, 2027, {taxStatus: 'exempt'})).ownResult.creditYen,
+  ).toBe(15_600);
+});
+
+test.each([
+  [50_000, false],
+  [50_001, true],
+])(
+  'non-taxable sales of %d beside 950,000 taxable restrict the credit: %s',
+  (amountYen, isCreditRestricted) => {
+    const books = buildTaxableBooks([
+      '2026-03-01 売上 | 現金 1,045,000 / 売上高 1,045,000',
+      `2026-04-01 住宅の家賃 | 現金 ${amountYen} / 売上高 ${amountYen} nontaxable`,
+    ]);
+    expect(summarizeYear(books).isCreditRestricted).toBe(isCreditRestricted);
+  },
+);
