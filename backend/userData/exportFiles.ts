@@ -13,7 +13,7 @@ import type {ArchiveFile} from './zipWriter';
 const EXPORT_FORMAT_VERSION = 1;
 // Typical compressed sizes, used only to show progress.
 const BASE_BYTE_COUNT = 4_000;
-const BYTES_PER_REVISION = 300;
+const BYTES_PER_REVISION = 220;
 
 export async function summarizeExport(database: Queryable, userId: string): Promise<ExportSummary> {
   const counts = await queryOne<Pick<ExportSummary, 'postedEntryCount' | 'revisionCount'>>(

@@ -52,11 +52,7 @@ test('a corrected opening balance reaches Home and keeps the others', async ({pa
   await expect(page.getByTestId('deposits-total')).toHaveText('¥500,000');
 });
 
-test('a closed year’s tax status and opening balances are read-only', async ({
-  page,
-  backend,
-  openHome,
-}) => {
+test('a closed year’s tax status and opening balances are read-only', async ({page, openHome}) => {
   const user = await openHome({books: buildBooks([], {opening: {現金: 10_000}})});
   const {cursor} = await user.api.call(pullEndpoint, {cursor: null});
   await user.api.call(closeYearEndpoint, {year: 2026, cursor, pendingChangeCount: 0});
