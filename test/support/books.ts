@@ -52,3 +52,12 @@ export function formatLines(books, lines) {
       .join(' + ');
   return `${formatSide('debit')} / ${formatSide('credit')}`;
 }
+
+/** Books as JSON objects keyed by id, in which an undefined property equals an absent one. */
+export function toPlainJson(books) {
+  return JSON.parse(
+    JSON.stringify(books, (_key, value) =>
+      value instanceof Map ? Object.fromEntries(value) : value,
+    ),
+  );
+}
