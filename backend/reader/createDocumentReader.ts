@@ -1,21 +1,24 @@
 import {ApiError} from '@aotoji/books/api/errors';
-import pLimit from 'p-limit';
+import pLimit, {type LimitFunction} from 'p-limit';
 import {readPages} from './readPages';
 import {readReceipt} from './readReceipt';
 import type {DocumentFile, DocumentReader} from './types';
 import {createWorkerPool, type RunTask, type WorkerPool} from './workerPool';
 
-/** Documents beyond this wait undecoded. Two keep both workers busy during detection. */
-const ACTIVE_DOCUMENT_COUNT = 2;
+/** Further receipts wait undecoded. Two keep both workers busy during detection. */
+const ACTIVE_RECEIPT_COUNT = 2;
 export const MAX_QUEUED_DOCUMENT_COUNT = 32;
 
 /** The worker threads start with the first document. */
 export function createDocumentReader(): DocumentReader {
-  const limit = pLimit(ACTIVE_DOCUMENT_COUNT);
+  const receiptQueue = pLimit(ACTIVE_RECEIPT_COUNT);
+  // A scanned statement can take minutes, so receipts do not queue behind one.
+  const statementQueue = pLimit(1);
   const jobs = new Set<Promise<unknown>>();
   let pool: WorkerPool | undefined;
 
   async function enqueue<Result>(
+    queue: LimitFunction,
     {mime}: DocumentFile,
     read: (runTask: RunTask) => Promise<Result>,
   ): Promise<Result> {
@@ -23,14 +26,15 @@ export function createDocumentReader(): DocumentReader {
       throw new ApiError('file_unsupported', `No decoder for mime "${mime}"`);
     if (jobs.size >= MAX_QUEUED_DOCUMENT_COUNT)
       throw new ApiError('server_busy', `Reader queue is full (${jobs.size} documents)`);
-    const job = limit(() => read((pool ??= createWorkerPool()).runTask));
+    const job = queue(() => read((pool ??= createWorkerPool()).runTask));
     jobs.add(job);
     return job.finally(() => jobs.delete(job));
   }
 
   return {
-    readReceipt: file => enqueue(file, runTask => readReceipt(runTask, file)),
-    readPages: (file, signal) => enqueue(file, runTask => readPages(runTask, file, signal)),
+    readReceipt: file => enqueue(receiptQueue, file, runTask => readReceipt(runTask, file)),
+    readPages: (file, signal) =>
+      enqueue(statementQueue, file, runTask => readPages(runTask, file, signal)),
     async close() {
       await Promise.allSettled(jobs);
       await pool?.close();

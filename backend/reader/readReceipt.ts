@@ -6,26 +6,46 @@ import {
 import {decodeImage, type GrayImage} from './ocr/image';
 import {readImage} from './ocr/readImage';
 import {rereadBox} from './ocr/reread';
-import {hasTextLayer, readPdfText, renderPdfPage} from './pdf/tasks';
+import {hasTextLayer, readPdfText, renderPdfPage, runWithTimeout} from './pdf/tasks';
 import {listDoubtfulBoxes} from './receipt/doubtfulBoxes';
+import {mergeReadings} from './receipt/mergeReadings';
+import type {PageText} from './rows';
 import type {DocumentFile} from './types';
 import type {RunTask} from './workerPool';
 
-async function readReceiptImage(runTask: RunTask, image: GrayImage): Promise<ReceiptReading> {
+function isRegistrationNumberLost(pages: readonly PageText[], reading: ReceiptReading): boolean {
+  const isPrinted = pages.some(page =>
+    page.textBoxes.some(({text}) => /[録者]番号|T[\d-]{10}/.test(text)),
+  );
+  return isPrinted && reading.registrationNumber === null;
+}
+
+async function recognizeReceipt(
+  runTask: RunTask,
+  image: GrayImage,
+): Promise<{page: PageText; reading: ReceiptReading}> {
   const page = await readImage(runTask, image);
   const firstReading = await runTask('parseReceipt', [page]);
   const doubtfulBoxes = listDoubtfulBoxes(page, firstReading);
-  if (doubtfulBoxes.length === 0) return firstReading;
+  if (doubtfulBoxes.length === 0) return {page, reading: firstReading};
   const textBoxes = await Promise.all(
     page.textBoxes.map(textBox =>
       doubtfulBoxes.includes(textBox) ? rereadBox(runTask, image, textBox) : textBox,
     ),
   );
-  return runTask('parseReceipt', [{...page, textBoxes}]);
+  return {page, reading: await runTask('parseReceipt', [{...page, textBoxes}])};
 }
 
-function countTrustedFields(reading: ReceiptReading): number {
-  return READING_FIELDS.filter(field => isFieldTrusted(reading, field)).length;
+async function readReceiptImage(runTask: RunTask, image: GrayImage): Promise<ReceiptReading> {
+  const {page, reading} = await recognizeReceipt(runTask, image);
+  const isComplete =
+    isFieldTrusted(reading, 'amountYen') &&
+    isFieldTrusted(reading, 'date') &&
+    !isRegistrationNumberLost([page], reading);
+  if (isComplete) return reading;
+  // Whitening can erase faded print, so it is only the second attempt.
+  const secondAttempt = await recognizeReceipt(runTask, await runTask('whitenPaper', image));
+  return mergeReadings(reading, secondAttempt.reading);
 }
 
 async function readReceiptPdf(runTask: RunTask, content: Uint8Array): Promise<ReceiptReading> {
@@ -33,23 +53,15 @@ async function readReceiptPdf(runTask: RunTask, content: Uint8Array): Promise<Re
   const pages = (await readPdfText(runTask, content)).filter(
     (_, index, all) => index < 2 || index === all.length - 1,
   );
-  const textReading = await runTask('parseReceipt', pages.filter(hasTextLayer));
-  const isRegistrationNumberLost =
-    textReading.registrationNumber === null &&
-    pages.some(page => page.textBoxes.some(({text}) => text.includes('登録番号')));
-  if (!isRegistrationNumberLost && READING_FIELDS.every(field => textReading[field] !== null))
-    return textReading;
+  const textReading = await runWithTimeout(signal =>
+    runTask('parseReceipt', pages.filter(hasTextLayer), signal),
+  );
+  const hasAllFields = READING_FIELDS.every(field => textReading[field] !== null);
+  if (hasAllFields && !isRegistrationNumberLost(pages, textReading)) return textReading;
 
   // Scans have no text layer, and other PDFs may draw a logo or some digits without one.
   const imageReading = await readReceiptImage(runTask, await renderPdfPage(runTask, content, 0));
-  const isImageBetter =
-    textReading.amountYen === null ||
-    (countTrustedFields(imageReading) > countTrustedFields(textReading) &&
-      imageReading.amountYen === textReading.amountYen);
-  return {
-    ...(isImageBetter ? imageReading : textReading),
-    registrationNumber: textReading.registrationNumber ?? imageReading.registrationNumber,
-  };
+  return mergeReadings(textReading, imageReading);
 }
 
 export async function readReceipt(

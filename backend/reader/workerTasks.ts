@@ -1,6 +1,7 @@
 import {ApiError, type ApiErrorCode} from '@aotoji/books/api/errors';
 import {detectText} from './ocr/detection';
 import {recognizeText} from './ocr/recognition';
+import {whitenPaper} from './ocr/whitening';
 import type {PdfPageRequest} from './pdf/pages';
 import {parseReceipt} from './receipt/parseReceipt';
 
@@ -11,6 +12,7 @@ const importPdfPages = () => import('./pdf/pages');
 const WORKER_TASKS = {
   detectText,
   recognizeText,
+  whitenPaper,
   parseReceipt,
   readPdfText: async (content: Uint8Array) => (await importPdfPages()).readPdfText(content),
   renderPdfPage: async (request: PdfPageRequest) => (await importPdfPages()).renderPdfPage(request),

@@ -20,7 +20,17 @@ from texts import create_word_generator
 SHARD_COUNT = 90
 LINES_PER_SHARD = 1000
 # (width, height) by shard. The reader's first pass uses a height of 32 and its second 48.
-LINE_SIZES = [(256, 32), (128, 32), (256, 48), (384, 32), (256, 32), (80, 32), (160, 48), (256, 32), (192, 32)]
+LINE_SIZES = [
+    (256, 32),
+    (128, 32),
+    (256, 48),
+    (384, 32),
+    (256, 32),
+    (80, 32),
+    (160, 48),
+    (256, 32),
+    (192, 32),
+]
 
 
 @functools.cache
@@ -50,7 +60,9 @@ def write_shard(system_root, work_directory, shard_index):
 def main():
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--system-root", type=Path, default=Path("/"), help="where the Debian packages are unpacked")
+    parser.add_argument(
+        "--system-root", type=Path, default=Path("/"), help="where the Debian packages are unpacked"
+    )
     parser.add_argument("--process-count", type=int, default=2)
     arguments = parser.parse_args()
     arguments.work_directory.mkdir(parents=True, exist_ok=True)

@@ -155,6 +155,10 @@ def build_detector():
     return graph.build_model({"probabilities": onnx.TensorProto.FLOAT})
 
 
+def list_upstream_classes():
+    return ["", *(UPSTREAM_DIRECTORY / "ppocr_keys_v1.txt").read_text("utf-8").splitlines(), " "]
+
+
 def load_recognizer_graph():
     """Averages over the whole height, as in upstream's training, so that any line height works."""
     graph = load_optimized_graph("ch_PP-OCRv4_rec_infer.onnx")

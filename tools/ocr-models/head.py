@@ -54,6 +54,8 @@ class JapaneseHead(nn.Module):
             pads=[CONTEXT_FRAME_COUNT // 2] * 2,
         )
         context = append_linear("context_output", append_transpose(append("Relu", [context])))
-        encoder_features = append("Slice", [features, [-ENCODER_FEATURE_COUNT], [FEATURE_COUNT], [2]])
+        encoder_features = append(
+            "Slice", [features, [-ENCODER_FEATURE_COUNT], [FEATURE_COUNT], [2]]
+        )
         combined = append("Concat", [append("Add", [embedding, context]), encoder_features], axis=2)
         return append_linear("classifier", combined)

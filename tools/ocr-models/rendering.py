@@ -34,7 +34,9 @@ FONT_WEIGHTS = {
 }
 BITMAP_FONT_SIZES = {"b24.pcf.gz": 24, "b16.pcf.gz": 16}
 HANDWRITING_FONTS = {"KleeOne-SemiBold.ttf", "YuseiMagic-Regular.ttf", "setofont.ttf"}
-HALF_WIDTH_KANA = {unicodedata.normalize("NFKC", chr(code)): chr(code) for code in range(0xFF66, 0xFFA0)}
+HALF_WIDTH_KANA = {
+    unicodedata.normalize("NFKC", chr(code)): chr(code) for code in range(0xFF66, 0xFFA0)
+}
 PIXELS_PER_FRAME = 8
 MAX_CHARACTERS_PER_FRAME = 0.72
 
@@ -132,7 +134,9 @@ def simulate_camera(rng, noise_rng, paper, line_height, size):
     shear = rng.uniform(-0.2, 0.2) if rng.random() < 0.3 else 0
     top = (paper.height - line_height - slope * paper.width) / 2 + rng.uniform(-0.08, 0.08) * size
     matrix = (1, shear, -shear * line_height / 2, slope, 1, top)
-    line = paper.transform((paper.width, line_height), Image.AFFINE, matrix, Image.BILINEAR, fillcolor=255)
+    line = paper.transform(
+        (paper.width, line_height), Image.AFFINE, matrix, Image.BILINEAR, fillcolor=255
+    )
     line = line.filter(ImageFilter.GaussianBlur(rng.uniform(0, 0.04) * size))
     if rng.random() < 0.4:
         scale = rng.uniform(9, 16) / size
@@ -146,7 +150,9 @@ def simulate_camera(rng, noise_rng, paper, line_height, size):
         pixels = pixels * (1 - rng.uniform(0, 0.2) * (1 + np.tanh(distance)))
     pixels = pixels + noise_rng.normal(0, 9 * rng.random() ** 2, pixels.shape)
     jpeg = io.BytesIO()
-    Image.fromarray(pixels.clip(0, 255).astype(np.uint8)).save(jpeg, "JPEG", quality=rng.randint(45, 95))
+    Image.fromarray(pixels.clip(0, 255).astype(np.uint8)).save(
+        jpeg, "JPEG", quality=rng.randint(45, 95)
+    )
     return Image.open(jpeg)
 
 
@@ -172,6 +178,8 @@ def render_line(rng, generate_word, system_root, width, height):
         if 0 < len(label) <= width / PIXELS_PER_FRAME * MAX_CHARACTERS_PER_FRAME:
             break
     add_clutter(rng, ink, size)
-    photo = simulate_camera(rng, noise_rng, simulate_printer(rng, noise_rng, ink), line_height, size)
+    photo = simulate_camera(
+        rng, noise_rng, simulate_printer(rng, noise_rng, ink), line_height, size
+    )
     pixels = stretch_contrast(np.asarray(photo.resize((width, height), Image.BILINEAR)))
     return (-pixels if rng.random() < 0.04 else pixels), label

@@ -8,8 +8,18 @@ import string
 from pathlib import Path
 
 SYMBOLS = "¥※〒、。・「」【】★☆●○◎■◆▲△々ー×"
-LEVEL_2_KANJI = "丼珈琲餃饅麹炒焙檸檬苺澤齋邊舘國龍鮨茹燻拉條惠廣壽櫻濱炙絆壺饂飩蕎鮪鰤萬藝燒處庵髙﨑眞籠嶋"
-IPADIC_FILES = ["Noun", "Noun.verbal", "Noun.org", "Noun.place", "Noun.name", "Noun.proper", "Adverb"]
+LEVEL_2_KANJI = (
+    "丼珈琲餃饅麹炒焙檸檬苺澤齋邊舘國龍鮨茹燻拉條惠廣壽櫻濱炙絆壺饂飩蕎鮪鰤萬藝燒處庵髙﨑眞籠嶋"
+)
+IPADIC_FILES = [
+    "Noun",
+    "Noun.verbal",
+    "Noun.org",
+    "Noun.place",
+    "Noun.name",
+    "Noun.proper",
+    "Adverb",
+]
 IPADIC_COST_SCALE = 1500
 LATIN_SYLLABLES = [
     onset + vowel + coda
@@ -88,7 +98,9 @@ def create_word_generator(system_root):
     character_set = set(characters)
     word_costs = {}
     for name in IPADIC_FILES:
-        with open(system_root / f"usr/share/mecab/dic/ipadic/{name}.csv", encoding="euc_jp") as file:
+        with open(
+            system_root / f"usr/share/mecab/dic/ipadic/{name}.csv", encoding="euc_jp"
+        ) as file:
             rows = csv.reader(file)
             word_costs |= {row[0]: int(row[3]) for row in rows if character_set.issuperset(row[0])}
     receipt_words = Path(__file__).with_name("receipt_words.txt").read_text("utf-8").split()

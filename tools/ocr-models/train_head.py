@@ -7,7 +7,7 @@ from pathlib import Path
 import numpy as np
 import torch
 
-from graphs import UPSTREAM_DIRECTORY, load_recognizer_graph
+from graphs import list_upstream_classes, load_recognizer_graph
 from head import ENCODER_FEATURE_COUNT, JapaneseHead
 from texts import list_characters
 
@@ -41,10 +41,9 @@ def create_head(sample_features):
     constants = load_recognizer_graph().constants
     upstream_weight = torch.tensor(constants["linear_85.w_0"]).T
     upstream_bias = torch.tensor(constants["linear_85.b_0"])
-    upstream_characters = (UPSTREAM_DIRECTORY / "ppocr_keys_v1.txt").read_text("utf-8")
     weight = upstream_weight.mean(0).repeat(len(CLASSES), 1)
     bias = (upstream_bias.mean() + NEW_CLASS_BIAS_OFFSET).repeat(len(CLASSES))
-    for index, character in enumerate(["", *upstream_characters.splitlines(), " "]):
+    for index, character in enumerate(list_upstream_classes()):
         if character in CLASS_INDEXES:
             weight[CLASS_INDEXES[character]] = upstream_weight[index]
             bias[CLASS_INDEXES[character]] = upstream_bias[index]

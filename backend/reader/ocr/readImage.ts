@@ -14,7 +14,11 @@ const TARGET_LINE_HEIGHT = 22;
 const MAX_SKEW_RADIANS = 0.15;
 const REGION_MARGIN_LINES = 6;
 
-const FAST_FORMAT: LineFormat = {height: 32, stretch: 1.1};
+/** Short boxes hold the amounts, whose repeated digits merge in a narrower format. */
+const SHORT_BOX_FORMAT: LineFormat = {height: 32, stretch: 1.35};
+const LONG_BOX_FORMAT: LineFormat = {height: 32, stretch: 1.1};
+const MAX_SHORT_BOX_ASPECT = 4.5;
+
 const ORIENTATION_SAMPLE_COUNT = 6;
 const ORIENTATION_SAMPLE_ASPECT = 7;
 const UPRIGHT_CONFIDENCE = 0.9;
@@ -44,6 +48,10 @@ async function detectLines(runTask: RunTask, image: GrayImage): Promise<Detectio
   return runTask('detectText', {image, region, scale});
 }
 
+function chooseFormat({width, height}: OrientedBox): LineFormat {
+  return width <= MAX_SHORT_BOX_ASPECT * height ? SHORT_BOX_FORMAT : LONG_BOX_FORMAT;
+}
+
 function flipBox(box: OrientedBox): OrientedBox {
   return {...box, angle: box.angle + Math.PI};
 }
@@ -55,7 +63,9 @@ function getOverallConfidence(textBoxes: readonly TextBox[]): number {
 /** Finds and reads the text at any rotation. */
 export async function readImage(runTask: RunTask, image: GrayImage): Promise<PageText> {
   const recognizeAll = (boxes: readonly OrientedBox[]) =>
-    Promise.all(boxes.map(box => runTask('recognizeText', {image, box, format: FAST_FORMAT})));
+    Promise.all(
+      boxes.map(box => runTask('recognizeText', {image, box, format: chooseFormat(box)})),
+    );
   const {boxes, angle} = await detectLines(runTask, image);
   const size = {width: image.width, height: image.height};
 

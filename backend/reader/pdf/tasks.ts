@@ -9,7 +9,7 @@ const PDF_TASK_TIMEOUT_MS = 30_000;
 const MIN_TEXT_LAYER_LENGTH = 30;
 const MAX_UNMAPPED_SHARE = 0.2;
 
-async function runWithTimeout<Result>(
+export async function runWithTimeout<Result>(
   run: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const signal = AbortSignal.timeout(PDF_TASK_TIMEOUT_MS);

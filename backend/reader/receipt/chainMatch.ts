@@ -1,6 +1,8 @@
 import {groupBy} from '@aotoji/books/collections';
 import {type Chain, findChainSpelling, listChainSpellings} from '@aotoji/books/shops/chains';
-import {foldGlyphs} from './keywords';
+import type {RecognizedText} from '../rows';
+import {compileKeywords, foldGlyphs} from './keywords';
+import {sumWeights} from './scoring';
 
 export interface ChainMatch {
   chain: Chain;
@@ -9,8 +11,16 @@ export interface ChainMatch {
   errorCount: number;
 }
 
-/** A shorter spelling must match the whole text. */
-const MIN_SUBSTRING_LENGTH = 5;
+/** These occur by chance inside other words, so they must match the whole text. */
+const SHORT_KEY = /^(?:[a-z\d]{1,6}|[ァ-ヶ]{1,4}|.{1,3})$/;
+const MIN_KEY_LENGTH = 3;
+const KANJI_WEIGHT = 1.5;
+const LATIN_WEIGHT = 0.7;
+const TRADE_WORD = compileKeywords(
+  /タクシー|ドラッグ(?:ストア)?|ホテル|コーヒー|珈琲店?|ストア|スーパー|ホームセンター|レンタカー|パーキング|パーク|ラーメン/,
+  /書店|百貨店|交通局?|水道局|(?:旅客|電気)?鉄道|電鉄|高速道路|電力|石油|薬局|hotel|coffee|com$/,
+);
+const CLEAR_CHARACTER_CONFIDENCE = 0.9;
 
 function listBigrams(text: string): string[] {
   return Array.from({length: text.length - 1}, (_, index) => text.slice(index, index + 2));
@@ -20,6 +30,7 @@ const SPELLINGS_BY_BIGRAM = groupBy(
   listChainSpellings()
     .filter(({isAmbiguous}) => !isAmbiguous)
     .map(({chain, key}) => ({chain, key: foldGlyphs(key)}))
+    .filter(({key}) => key.length >= MIN_KEY_LENGTH)
     .flatMap(spelling => listBigrams(spelling.key).map(bigram => ({bigram, spelling}))),
   ({bigram}) => bigram,
 );
@@ -39,29 +50,54 @@ function measureSubstringDistance(pattern: string, text: string): number {
   return Math.min(...distances);
 }
 
-/** Latin letters carry less information than kana, and names in kanji often differ by just one. */
-function getAllowedErrorCount(key: string, text: string): number {
-  const isWholeText = text.length <= key.length + 1;
-  const charactersPerError = (/^[a-z\d]+$/.test(key) ? 7 : 6) - (isWholeText ? 2.5 : 0);
-  return Math.floor(key.length / charactersPerError);
+/** A key's length in kana, counting only what distinguishes it from other shops of its trade. */
+function measureDistinctiveness(key: string): number {
+  const weights = Array.from(key.replace(TRADE_WORD, ''), character =>
+    /\p{sc=Han}/u.test(character) ? KANJI_WEIGHT : /\w/.test(character) ? LATIN_WEIGHT : 1,
+  );
+  return weights.reduce((sum, weight) => sum + weight, 0);
 }
 
-/**
- * Finds a chain in OCR text. `maxErrorCount` is the number of characters that may be misread, so
- * that a clearly printed name is not corrected into a chain that it resembles.
- */
-export function matchChain(text: string, maxErrorCount: number): ChainMatch | undefined {
-  const exact = findChainSpelling(text);
+function getAllowedErrorCount(key: string, text: string, isHeader: boolean): number {
+  const isWholeText = text.length <= key.length + 2;
+  const errorRate = sumWeights([
+    [true, 0.15],
+    [isWholeText, 0.14],
+    [isHeader, 0.07],
+  ]);
+  return Math.min(
+    Math.floor(measureDistinctiveness(key) * errorRate),
+    Math.floor((key.length - 1) / 2),
+    key.length - MIN_KEY_LENGTH,
+  );
+}
+
+/** A clearly printed name is not corrected into a chain that it resembles: 山本交通, 日本交通. */
+function countPlausibleErrors({text, confidences}: RecognizedText): number {
+  const unclearCount = confidences.filter(
+    (confidence, index) => confidence < CLEAR_CHARACTER_CONFIDENCE && text[index] !== ' ',
+  ).length;
+  // A dropped character leaves no trace in the confidences.
+  return 2 * unclearCount + Number(/[A-Za-zァ-ー ]{7}/.test(text));
+}
+
+/** Finds a chain in OCR text. A header is matched more tolerantly, since logos read poorly. */
+export function matchChain(phrase: RecognizedText, isHeader: boolean): ChainMatch | undefined {
+  const exact = findChainSpelling(phrase.text);
   const matches: ChainMatch[] = exact
     ? [{chain: exact.chain, length: exact.key.length, errorCount: 0}]
     : [];
-  const foldedText = foldGlyphs(text);
+  const foldedText = foldGlyphs(phrase.text).replace(/株式会社|^株|株$/, '');
   const entries = listBigrams(foldedText).flatMap(bigram => SPELLINGS_BY_BIGRAM.get(bigram) ?? []);
+  const plausibleErrorCount = countPlausibleErrors(phrase);
   for (const {chain, key} of new Set(entries.map(({spelling}) => spelling))) {
-    if (key.length < MIN_SUBSTRING_LENGTH && (key.length < 3 || foldedText.length !== key.length))
-      continue;
+    if (SHORT_KEY.test(key) && foldedText.length !== key.length) continue;
     const errorCount = measureSubstringDistance(key, foldedText);
-    if (errorCount <= Math.min(maxErrorCount, getAllowedErrorCount(key, foldedText)))
+    const maxErrorCount = Math.min(
+      plausibleErrorCount,
+      getAllowedErrorCount(key, foldedText, isHeader),
+    );
+    if (errorCount <= maxErrorCount)
       matches.push({chain, length: key.length - errorCount, errorCount});
   }
   return matches.sort(

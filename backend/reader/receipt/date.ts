@@ -8,9 +8,11 @@ import {
   type Line,
   locateDigits,
 } from './lines';
+import {sumWeights} from './scoring';
 
 interface PrintedDate extends Field<string> {
   score: number;
+  isPrintDate: boolean;
   /** Undefined where no weekday is printed. */
   isWeekdayCorrect: boolean | undefined;
 }
@@ -24,7 +26,7 @@ const ERA_YEAR = String.raw`(?<era>令 ?和|平 ?成|(?<![A-Z])[RH])[ .]*(?<eraY
 const YEAR = String.raw`(?:${ERA_YEAR}|(?<year>2 ?0 ?[0-4] ?\d|(?<![\d.,/-])\d{1,2}))`;
 /** The time may follow without a space. Railways pad with a hyphen: 2025.-5.-3. */
 const MONTH = String.raw`[ -]*(?<month>1 ?[0-2]|0? ?[1-9]) *`;
-const DAY = String.raw`[ -]*(?<day>3[01]|[12]\d|0?[1-9]|[0-3] \d(?= ?日))(?=\D|$|\d\d:)`;
+const DAY = String.raw`[ -]*(?<day>3[01]|[12]\d|0?[1-9]|[0-3] \d(?= ?日))(?=\D|$|\d\d:)(?![^ (\[日]日)`;
 const MONTH_NAME = String.raw`(?<monthName>${MONTH_NAMES.join('|')})[a-z]*\.?`;
 const DATE_PATTERNS = [
   String.raw`${YEAR} *年${MONTH}月${DAY} *日`,
@@ -32,6 +34,7 @@ const DATE_PATTERNS = [
   String.raw`${MONTH_NAME}${DAY},? *(?<year>20\d\d)`,
   String.raw`(?<!\d)${DAY} ${MONTH_NAME},? (?<year>20\d\d)`,
   // Misread separators.
+  String.raw`(?<!\d)(?<year>20[1-3]\d)\d(?=\d\d月)${MONTH}月(?<day>[0-3]\d)`,
   String.raw`(?<!\d)(?<year>20[1-3]\d)\D{1,2}${MONTH}\D{1,2}${DAY}日?`,
 ].map(source => new RegExp(source, 'gi'));
 const MONTH_AND_DAY = new RegExp(String.raw`(?<![\d/])${MONTH}[月/]${DAY}日?`);
@@ -39,18 +42,20 @@ const WEEKDAY = new RegExp(`^[ 日]*[(\\[] ?([${WEEKDAYS}])|^ *([${WEEKDAYS}]) ?
 const TIME = /\d ?[:時] ?[0-5]\d/;
 
 const SETTLEMENT = compileKeywords(/[精清]算|出[庫場]/);
+const PRINT_DATE = compileKeywords(/表示|印刷|出力/);
 const LABEL_SCORES: readonly [RegExp, number][] = [
   [compileKeywords(/期限|期日|期間|有効|失効|次回|予定|締|due|expir/), -10],
   [SETTLEMENT, 4],
-  [compileKeywords(/入[庫場]|乗車日|搭乗|チェックイン|到着|発送|表示|印刷|出力/), -3],
-  [compileKeywords(/(?:購入|領収|支払|入金|決済|取引)(?:年月)?日|paid/), 5],
+  [compileKeywords(/入[庫場]|乗車日|搭乗|チェックイン|到着|発送/), -3],
+  [PRINT_DATE, -3],
+  [compileKeywords(/(?:購入|領収|支払|入金|決済|取引)(?:年月)?日|paid|purchase/), 5],
   [compileKeywords(/発行|利用|取扱|請求日|注文日|日[付時]|date/), 1],
 ];
 /** A deadline or one end of a period, as on a coupon. */
 const PERIOD_SUFFIX = compileKeywords(
-  /^(?:\(.{1,3}\))?(?:[ap]m)?[\d:]*(?:まで|迄|から|より|以降|[~〜])/,
+  /^(?:\(.{1,3}\))?(?:[ap]m)?[\d:]*(?:まで|迄|から|より|以降|[~〜]|-.{0,6}月)/,
 );
-const PERIOD_PREFIX = /[~〜]$/;
+const PERIOD_PREFIX = /[~〜]$|月\d+日.*-$/;
 const BASE_SCORE = 4;
 const MIN_SCORE_MARGIN = 2;
 
@@ -96,7 +101,17 @@ function evaluateMatch(
     return [];
   const score = BASE_SCORE + labelScore + (hasTime ? 2 : 0) + (confirmedDate ? 1 : 0);
   const isWeekdayCorrect = weekday === undefined ? undefined : confirmedDate !== undefined;
-  return score > 0 ? [{...locateDigits(line, match), value, score, isWeekdayCorrect}] : [];
+  return score > 0
+    ? [
+        {
+          ...locateDigits(line, match),
+          value,
+          score,
+          isWeekdayCorrect,
+          isPrintDate: PRINT_DATE.test(label),
+        },
+      ]
+    : [];
 }
 
 function listLineDates(line: Line, lineAbove: Line | undefined): PrintedDate[] {
@@ -137,8 +152,14 @@ export function findDate(lines: readonly Line[]): Field<string> | undefined {
   const getRank = (date: PrintedDate) =>
     date.score +
     date.confidence +
-    Number(isRepeated(date)) +
-    (date.isWeekdayCorrect === undefined ? 0 : date.isWeekdayCorrect ? 1 : -2);
+    sumWeights([
+      [date === dates[0], 0.5],
+      [isRepeated(date), 1],
+      [date.isWeekdayCorrect === true, 1],
+      [date.isWeekdayCorrect === false, -2],
+      // A browser repeats the print date, unlabeled, in the page's header.
+      [dates.some(other => other.isPrintDate && other.value === date.value), -4],
+    ]);
   const [best, ...others] = dates.toSorted((left, right) => getRank(right) - getRank(left));
   if (!best) return undefined;
 

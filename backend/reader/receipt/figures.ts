@@ -14,13 +14,14 @@ export interface Figure extends Field<number> {
   rate: TaxRate | undefined;
   /** Printed with ¥ or 円. */
   hasCurrency: boolean;
+  isNegative: boolean;
   isLarge: boolean;
 }
 
 const GROUPED_DIGITS = String.raw`\d{1,3}(?: ?[,.]{1,2} ?\d ?\d ?\d){1,2}`;
 const SPACED_DIGITS = String.raw`(?<=¥ ?)\d{1,3}(?: \d{3}){1,2}|(?<=¥ ?)\d{1,2}(?: \d{1,2}){1,4}(?= ?[-)円]|$)|\d(?: \d){2,7}`;
 const AMOUNT = new RegExp(
-  String.raw`(?<minus>[-▲△] ?)?(?<prefix>¥[ *]*-?)?(?<![\d,.])` +
+  String.raw`(?<minus>(?<![-ー] ?)[-▲△])?(?<prefix>¥[ *]*-?)?(?<![\d,.])` +
     String.raw`(?<digits>${GROUPED_DIGITS}|${SPACED_DIGITS}|\d{1,8})` +
     String.raw`(?![,.:/-]?\d| ?[%点個名枚通件年月日時分])(?<suffix> ?円)?`,
   'g',
@@ -28,7 +29,7 @@ const AMOUNT = new RegExp(
 /** Unit prices, foreign currencies, and the last part of a time, date or code. */
 const NON_AMOUNT_PREFIX = /(?:[@$€£#単]|USD|EUR) ?$|\d[:/-]?$|[A-Za-z]$/;
 /** An amount without a currency sign ends its line, or precedes a tax note. */
-const BARE_AMOUNT_SUFFIX = /^[^\dA-Za-z]{0,3}$|^[ (]*(?:内|うち|消費|税)/;
+const BARE_AMOUNT_SUFFIX = /^[^\dA-Za-z]{0,3}$|^[ (]*(?:内|うち|消|税)/;
 /** Formal receipts close the amount so that digits cannot be added: ¥5,000- or 金5,000円也. */
 const CLOSING_MARK = /^ ?(?:\.?[-ー―—~]|也)/;
 const LARGE_HEIGHT_RATIO = 1.3;
@@ -73,11 +74,11 @@ export function listFigures(lines: readonly Line[]): Figure[] {
       labelOffset = match.index + match[0].length;
 
       const hasCurrency = Boolean(prefix ?? suffix);
+      const isNegative = Boolean(minus ?? prefix?.endsWith('-'));
       let role = classifyLabel(label);
       if (role === 'item' && hasCurrency && CLOSING_MARK.test(line.text.slice(labelOffset)))
         role = 'charge';
-      if ((minus ?? prefix?.endsWith('-')) && (role === 'item' || role === 'taxBase'))
-        role = 'discount';
+      if (isNegative && (role === 'item' || role === 'taxBase')) role = 'discount';
 
       // A tax line without a rate belongs to the taxable amount just before it.
       const previous = figures.at(-1);
@@ -91,6 +92,7 @@ export function listFigures(lines: readonly Line[]): Figure[] {
         role,
         rate: findTaxRate(label) ?? inheritedRate,
         hasCurrency,
+        isNegative,
         isLarge: location.boxes.some(box => box.height > LARGE_HEIGHT_RATIO * usualHeight),
       });
     }

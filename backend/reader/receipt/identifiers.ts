@@ -1,7 +1,9 @@
 import {compileKeywords} from './keywords';
 import type {Line} from './lines';
 
-export const REGISTRATION_LABEL = compileKeywords(/登.{0,2}番|録番|登録no|事業者|適格|インボイス/);
+export const REGISTRATION_LABEL = compileKeywords(
+  /登.{0,2}番|録番|(?<!会員|伝票|端末|取引|注文|決済|承認)番号:?1\d{13}(?!\d)|登録no|事業者|適格|インボイス/,
+);
 /** A leading ☎ is read as 8. */
 export const PHONE_NUMBER =
   /(?<![\d-])8?\(?(0\d{1,4})[-() ]{1,3}(\d{1,4})[-) ]{1,3}(\d{3,4})(?![\d-])/;
@@ -22,7 +24,7 @@ function compactDigits(line: Line | undefined): string {
 function listRegistrationCandidates(lines: readonly Line[]): string[] {
   const prefixed = lines.flatMap(line =>
     [line.numericText, compactDigits(line)].flatMap(
-      text => text.match(/(?<=(?<![A-Z])T:?)\d{13}(?!\d)/g) ?? [],
+      text => text.match(/(?<=(?<![A-Z])[TI]:?)\d{13}(?!\d)/g) ?? [],
     ),
   );
   // Beside its label, the number may wrap onto the next line, and its T may be read as 1 or 7.

@@ -22,14 +22,21 @@ export const DOUBTFUL_CONFIDENCE = 0.5;
 /** The confidence of a field that other parts of the receipt confirm. */
 export const CONFIRMED_CONFIDENCE = 0.98;
 
+const DIGIT_LOOKALIKES = 'DUロ口Il|!ZSらフB';
+const LOOKALIKE_DIGITS = '0000111125578';
+const DIGIT_LOOKALIKE = new RegExp(
+  String.raw`(?<=[\d¥])[${DIGIT_LOOKALIKES}](?=[,.]?\d|[年月日円])|(?<=¥[\d,]*)[${DIGIT_LOOKALIKES}](?=\)?$)(?<![Il|!])`,
+  'g',
+);
+
 function restoreDigits(text: string): string {
   return text
-    .replace(/\\(?= ?\d)/g, '¥')
+    .replace(/\\(?= ?\d)|(?<=^|[ (])[VYv](?=\d[\d,.]+\)?$)/g, '¥')
     .replace(/(?<=\d)[ー一−‐–](?=\d)/g, '-')
     .replace(/(?<=[\d¥][,.]?)[Oo]+(?![A-Za-z])|(?<![A-Za-z])[Oo]+(?=\d)/g, run =>
       '0'.repeat(run.length),
     )
-    .replace(/(?<=[\d¥])[Il|](?=[,\d])/g, '1');
+    .replace(DIGIT_LOOKALIKE, glyph => LOOKALIKE_DIGITS.charAt(DIGIT_LOOKALIKES.indexOf(glyph)));
 }
 
 export function createLines(rows: readonly Row[]): Line[] {

@@ -12,9 +12,9 @@ import {findPhoneNumber, findRegistrationNumber} from './identifiers';
 import {compileKeywords} from './keywords';
 import {createLines, type Line} from './lines';
 import {findMainPayment} from './payment';
-import {ADDRESS, SENTENCE} from './phrases';
 import {classifyLabel} from './roles';
 import {findShop} from './shop';
+import {ADDRESS, SENTENCE} from './shopName';
 import {findTaxSplit} from './taxSplit';
 import {findTotal} from './total';
 
@@ -79,7 +79,7 @@ export function parseReceipt(pages: readonly PageText[]): ReceiptReading {
     }),
     registrationNumber: findRegistrationNumber(lines),
     phoneNumber: findPhoneNumber(lines),
-    payment: findMainPayment(lines, figures),
+    payment: findMainPayment(lines, figures, total?.value),
     keywordAccountIds: listKeywordAccountIds(lines),
   };
 }

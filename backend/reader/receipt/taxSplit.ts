@@ -14,8 +14,6 @@ const TAX_RATES = [10, 8] as const;
 const MAX_UNTAXED_PART_COUNT = 4;
 /** Each rate's tax is rounded separately. */
 const MAX_ROUNDING_YEN = 2;
-/** The tax on a smaller amount, such as a carrier bag, can round to zero. */
-const MIN_TAXED_YEN = 14;
 const TAX_WORD = compileKeywords(/税|対象|tax/);
 /** "※印は軽減税率(8%)対象" is printed whether or not any item has the mark. */
 const LEGEND = compileKeywords(/印|マーク|は軽|です|適用商品|対象(?:商品|品目)/);
@@ -113,19 +111,22 @@ export function findExactSplit(figures: readonly Figure[], totalYen: number): Ta
 
 /** One rate's amount is unread or not printed, but its tax confirms that it is the remainder. */
 function findRemainderSplit(figures: readonly Figure[], totalYen: number): TaxSplit | undefined {
+  const knownAmounts = TAX_RATES.flatMap(rate =>
+    listRateCandidates(figures, rate).map(amountYen => ({rate, amountYen})),
+  );
+  const confirmedAmounts = knownAmounts.filter(({rate, amountYen}) =>
+    isIncludedTaxPrinted(figures, amountYen, rate),
+  );
+  const absentAmounts = TAX_RATES.toReversed().map(rate => ({rate, amountYen: 0}));
+  const amounts =
+    confirmedAmounts.length > 0 ? confirmedAmounts : [...knownAmounts, ...absentAmounts];
   for (const untaxedParts of listSubsets(listUntaxedParts(figures))) {
     const taxedYen = totalYen - sumYen(untaxedParts, part => part.amountYen);
-    const findKnownYen = (knownRate: TaxRate, remainderRate: TaxRate) =>
-      [...listRateCandidates(figures, knownRate), 0].find(
-        knownYen =>
-          knownYen < taxedYen &&
-          (knownYen < MIN_TAXED_YEN || isIncludedTaxPrinted(figures, knownYen, knownRate)) &&
-          isIncludedTaxPrinted(figures, taxedYen - knownYen, remainderRate),
-      );
-    const reducedYen = findKnownYen(8, 10);
-    const standardYen = reducedYen === undefined ? findKnownYen(10, 8) : taxedYen - reducedYen;
-    if (standardYen !== undefined)
-      return createSplit({10: standardYen, 8: taxedYen - standardYen}, untaxedParts);
+    for (const {rate, amountYen} of amounts) {
+      const remainderYen = taxedYen - amountYen;
+      if (remainderYen > 0 && isIncludedTaxPrinted(figures, remainderYen, rate === 8 ? 10 : 8))
+        return createSplit({10: remainderYen, 8: remainderYen, [rate]: amountYen}, untaxedParts);
+    }
   }
   return undefined;
 }

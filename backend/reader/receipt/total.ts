@@ -123,13 +123,16 @@ function lacksSupport(
   {value, printings, sourceCount, hasSatisfiedCheck}: Candidate,
 ): boolean {
   const [printing] = printings;
-  if (!printing) return true;
+  // A negative total is a refund, which must not be posted as an expense unchecked.
+  if (!printing || printing.isNegative) return true;
   if (!['total', 'charge', 'payment'].includes(printing.role))
     return (
       !listCashPaid(figures).includes(value) && findIncludedTaxRate(figures, value) === undefined
     );
   if (hasSatisfiedCheck) return false;
-  const otherValues = listValues(figures, 'subtotal', 'taxBase', 'tax', 'payment', 'charge');
+  const otherValues = listValues(figures, 'subtotal', 'taxBase', 'tax', 'payment').concat(
+    listValues(figures, 'charge').filter(chargeYen => chargeYen > value),
+  );
   return (
     printings.every(mayStartWithYenSign) ||
     (sourceCount === 1 && otherValues.some(other => other > 0 && other !== value))

@@ -11,6 +11,7 @@ interface TotalCheck {
   isSatisfied(figures: readonly Figure[], totalYen: number): boolean;
 }
 
+const BANKNOTE_YEN = 1000;
 const MAX_ADJUSTMENT_COUNT = 8;
 
 function sumValues(values: readonly number[]): number {
@@ -59,8 +60,8 @@ function isSplitTender(figures: readonly Figure[], totalYen: number): boolean {
   return isSettledBy(payments, figures, totalYen);
 }
 
-/** Finds tendered and change by arithmetic alone, for when one of their labels is unread. */
-function isFollowedByTenderAndChange(figures: readonly Figure[], totalYen: number): boolean {
+/** Finds tendered and change by arithmetic alone, for when their labels are unread. */
+export function isFollowedByTenderAndChange(figures: readonly Figure[], totalYen: number): boolean {
   const totalIndex = figures.findIndex(({value}) => value === totalYen);
   const laterFigures = figures
     .slice(totalIndex + 1)
@@ -70,7 +71,11 @@ function isFollowedByTenderAndChange(figures: readonly Figure[], totalYen: numbe
     laterFigures.some((tender, index) => {
       const change = laterFigures[index + 1];
       if (!change || change.value === 0 || tender.value - change.value !== totalYen) return false;
-      return isCashTender(tender) || change.role === 'change';
+      return (
+        isCashTender(tender) ||
+        change.role === 'change' ||
+        (tender.role === 'item' && tender.value % BANKNOTE_YEN === 0)
+      );
     })
   );
 }

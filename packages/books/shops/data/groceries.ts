@@ -16,6 +16,7 @@ export const GROCERY_CHAINS: readonly ChainGroup[] = [
       ['ポプラ'],
       ['スリーエフ'],
       ['キヨスク', 'KIOSK', 'キオスク'],
+      ['グランドキヨスク', 'GRAND KIOSK'],
       ['ベルマート', 'Bellmart'],
       ['アンスリー'],
       ['トモニー', 'TOMONY'],
