@@ -24,6 +24,17 @@ const COMMON_ACCOUNT_IDS: readonly string[] = [
   ACCOUNT_ID.utilities,
   ACCOUNT_ID.outsourcing,
   ACCOUNT_ID.purchases,
+  ACCOUNT_ID.cash,
+  ACCOUNT_ID.ordinaryDeposit,
+  ACCOUNT_ID.otherPayables,
+  ACCOUNT_ID.accountsReceivable,
+  ACCOUNT_ID.accountsPayable,
+  ACCOUNT_ID.prepayments,
+  ACCOUNT_ID.depositsReceived,
+  ACCOUNT_ID.advancesPaid,
+  ACCOUNT_ID.suspensePayments,
+  ACCOUNT_ID.leaseDeposits,
+  ACCOUNT_ID.loansReceivable,
 ];
 
 function getDefaultRank({id, type}: Account): number {

@@ -92,7 +92,7 @@ const RULES = {
     defaultAccountId: ACCOUNT_ID.otherPayables,
     isOtherAccount: ({paymentKind}) => paymentKind === 'card',
     paymentKinds: ['bank', 'cash', 'private'],
-    adjustmentTypes: ['privateShare', 'interest', 'transferFee'],
+    adjustmentTypes: ['interest', 'transferFee', 'privateShare'],
   },
   supplierPayment: {
     ...TRANSFER_OUT,
@@ -202,6 +202,14 @@ export function getMainSide(type: TransactionType): Side {
 export function isMainAccount(type: TransactionType, account: Account): boolean {
   const {defaultAccountId, isOtherAccount} = TRANSACTION_RULES[type];
   return account.id === defaultAccountId || (isOtherAccount?.(account) ?? false);
+}
+
+/** True if another type exists for this account, as "collection" does for receivables. */
+export function hasDedicatedType(type: TransactionType, accountId: string): boolean {
+  return (
+    TRANSACTION_TYPES.some(other => TRANSACTION_RULES[other].defaultAccountId === accountId) &&
+    TRANSACTION_RULES[type].defaultAccountId !== accountId
+  );
 }
 
 /** The accounts that can pay or receive, the default first. */

@@ -26,7 +26,7 @@ export const journal: typeof ja = {
     range: '{{start}} – {{end}}',
     account: 'Account',
     any: 'Any',
-    noCounterparty: 'No counterparty',
+    noCounterparty: 'No payee',
     searchCounterparty: 'Search by name',
     moreChoices: 'Search to find the others.',
     linkedEntries: 'Related entries only',

@@ -5,6 +5,7 @@ import {editAmount, editPayee, editTransactionType, selectInvoice} from './prefi
 import {createAdjustmentForm} from './simpleForm';
 import {
   createTransactionForm,
+  editMainAccount,
   editSimpleForm,
   loadTransactionForm,
   readFormLines,
@@ -70,6 +71,14 @@ test('collecting from a customer who withheld last time prefills the withholding
 
 test('an invoice posted net of withholding is collected without it', () => {
   expect(formatForm(collectInvoice('表紙'))).toBe('普通預金 199580 / 売掛金 199580');
+});
+
+test("choosing a transfer's source as its destination swaps the accounts", () => {
+  const withdrawal = editAmount(createTransactionForm(BOOKS, 'moneyTransfer'), '30,000');
+
+  const deposit = editMainAccount(withdrawal, BOOKS.accounts.get('ordinaryDeposit'));
+
+  expect(formatForm(deposit)).toBe('普通預金 30000 / 現金 30000');
 });
 
 test('a refund reverses every line with its tax category', () => {

@@ -1,11 +1,18 @@
 import type {Books} from '@aotoji/books/books';
+import type {Account} from '@aotoji/books/records/account';
 import type {TemplateContent, TemplateLine} from '@aotoji/books/records/template';
 import {buildTemplateLines} from '@aotoji/books/simpleEntry/buildLines';
 import {parseLines} from '@aotoji/books/simpleEntry/parseLines';
 import {TRANSACTION_RULES, type TransactionType} from '@aotoji/books/simpleEntry/transactionTypes';
 import isEqual from 'fast-deep-equal';
 import {expandSimpleForm, type LineForm, readLineForms, toLineForm} from './lineForms';
-import {createSimpleForm, type SimpleForm, toSimpleEntry, toSimpleForm} from './simpleForm';
+import {
+  createSimpleForm,
+  type SimpleForm,
+  toAccountFields,
+  toSimpleEntry,
+  toSimpleForm,
+} from './simpleForm';
 
 /** What an entry and a template have in common, as typed. */
 export interface TransactionForm {
@@ -55,6 +62,16 @@ export function editSimpleForm(
     simple: {...form.simple, ...fields},
     ownValues: {...form.ownValues, simple: {...form.ownValues.simple, ...fields}},
   };
+}
+
+/** Choosing a transfer's source as its destination swaps the two. */
+export function editMainAccount(form: TransactionForm, account: Account): TransactionForm {
+  const {accountId, paymentAccountId} = form.simple;
+  const isSwap = accountId !== null && account.id === paymentAccountId;
+  return editSimpleForm(form, {
+    ...toAccountFields(account),
+    ...(isSwap && {paymentAccountId: accountId}),
+  });
 }
 
 export function editDescription(form: TransactionForm, description: string): TransactionForm {

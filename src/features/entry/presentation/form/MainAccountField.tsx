@@ -7,12 +7,15 @@ import {useBooks} from '@/store/hooks';
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {searchAccounts} from '@aotoji/books/accounts/search';
 import type {Account} from '@aotoji/books/records/account';
-import {isMainAccount, isPurchasedAsset} from '@aotoji/books/simpleEntry/transactionTypes';
+import {
+  hasDedicatedType,
+  isMainAccount,
+  isPurchasedAsset,
+} from '@aotoji/books/simpleEntry/transactionTypes';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
 import {editTransactionType} from '../../domain/prefill';
-import {toAccountFields} from '../../domain/simpleForm';
-import {editSimpleForm} from '../../domain/transactionForm';
+import {editMainAccount} from '../../domain/transactionForm';
 import type {FormControl} from './formControl';
 
 const CHIP_COUNT = 5;
@@ -28,7 +31,9 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
   const accounts = searchAccounts(books, '', explainAccount).filter(account =>
     isMainAccount(type, account),
   );
-  const chipAccounts = new Set(accounts.slice(0, CHIP_COUNT));
+  const chipAccounts = new Set(
+    accounts.filter(({id}) => !hasDedicatedType(type, id)).slice(0, CHIP_COUNT),
+  );
   if (selectedAccount) chipAccounts.add(selectedAccount);
   if (selectedAccount && chipAccounts.size === 1) return null;
 
@@ -37,7 +42,7 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
 
   function selectAccount(account: Account) {
     if (isPrivateCost(account)) onChange(editTransactionType(books, form, 'ownerDraw'));
-    else if (account.id !== accountId) onChange(editSimpleForm(form, toAccountFields(account)));
+    else if (account.id !== accountId) onChange(editMainAccount(form, account));
   }
 
   function getHint(account: Account): string {
