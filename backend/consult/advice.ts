@@ -60,9 +60,10 @@ function listRuleSentences(
   context: AdviceContext,
 ): string[] {
   const wording = WORDING[context.language];
-  const priceSentences = inquiry.price?.isExact
-    ? [wording.describePrice(inquiry.price.amountYen)]
-    : [];
+  const priceSentences =
+    inquiry.price && inquiry.price.kind !== 'bound'
+      ? [wording.describePrice(inquiry.price.amountYen)]
+      : [];
   return ruleNames.flatMap(name =>
     name === 'fixedAsset'
       ? [...priceSentences, wording.rules[name], ...listWriteOffOptions(inquiry, context)]
@@ -77,7 +78,7 @@ export function describeRuling(ruling: Ruling, inquiry: Inquiry, context: Advice
   const isOverruled = verdict === 'no' && topic.verdict !== 'no';
   const paragraphs = [
     isOverruled ? '' : topic[language].reason,
-    listRuleSentences(ruling, inquiry, context).join(language === 'ja' ? '' : ' '),
+    ...listRuleSentences(ruling, inquiry, context),
   ];
   const account = accounts.get(ruling.accountId);
   const followUp = ruling.followUp && FOLLOW_UPS[ruling.followUp];

@@ -25,6 +25,7 @@ describe('the price', () => {
     店の礼金19万円: 'yes 地代家賃',
     店の礼金20万円: 'asset 長期前払費用',
     年額12万円のCADソフト: 'yes 通信費',
+    '15万円の万年筆': 'asset 工具器具備品',
     '15万円のソファ': 'depends 消耗品費',
     'A ¥240,000 MacBook for my design work': 'asset 工具器具備品',
   });
@@ -48,6 +49,7 @@ describe('private use', () => {
     私用には使わないスマホの料金: 'yes 通信費',
     仕事では使わないマウス: 'no 事業主貸',
     事業用のカードで買った子どものノート: 'no 事業主貸',
+    出張先のボウリング代: 'out-of-scope',
     自宅のお風呂の修理代: 'no 事業主貸',
     結婚式の招待状の切手代: 'depends 通信費',
     "I'm a designer. Ink for my wedding invitations": 'depends 消耗品費',
@@ -170,7 +172,12 @@ describe('a draft from a stationery shop', () => {
 
 describe('a ¥132,000 draft from an electronics chain', () => {
   testConversations(
-    {仕事用のパソコンです: 'asset 工具器具備品', 'このうちマウス3,000円は？': 'yes 消耗品費'},
+    {
+      仕事用のパソコンです: 'asset 工具器具備品',
+      仕事用です: 'depends 消耗品費',
+      '仕事用です > ¥100,000未満': 'yes 消耗品費',
+      'このうちマウス3,000円は？': 'yes 消耗品費',
+    },
     {draft: buildAttachedDraft({shop: 'ヨドバシカメラ', amountYen: 132_000})},
   );
 });

@@ -32,7 +32,7 @@ export function answerFromGuide(consultation: Consultation): GuideAnswer {
   if (refusal) return refuseQuestion(refusal, consultation);
 
   const inquiry =
-    (previousInquiry && continueInquiry(previousInquiry, question)) ??
+    (previousInquiry && continueInquiry(previousInquiry, question, draft)) ??
     startInquiry(question, draft);
   if (!inquiry) {
     return refuseQuestion(

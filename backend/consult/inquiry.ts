@@ -88,11 +88,17 @@ function readPurchaseMonth(text: string): string | null {
   return year ? buildDate(Number(year), Number(month), 1) : null;
 }
 
+function getDraftPrice(draft: AttachedDraft | undefined): Price | null {
+  return draft?.amountYen ? {amountYen: draft.amountYen, kind: 'total'} : null;
+}
+
 /** Null if neither the question nor a draft names anything in the guide. */
 export function startInquiry(question: ParsedQuestion, draft?: AttachedDraft): Inquiry | null {
   const note = parseQuestion(draft?.description ?? '');
   const writtenTopics = [question.topics[0], note.topics[0]];
-  const shopTopic = draft && findShopTopic(draft.shop);
+  const shop =
+    draft?.shop ?? (question.topics.length === 0 ? findChain(question.text)?.name : undefined);
+  const shopTopic = shop === undefined ? undefined : findShopTopic(shop);
   // An item that the guide does not know still falls under the general rule if its use is stated.
   const unknownItemTopic =
     question.facts.includes('workUse') && isAboutBookkeeping(question.text)
@@ -107,8 +113,7 @@ export function startInquiry(question: ParsedQuestion, draft?: AttachedDraft): I
     topicId: topic.id,
     isTopicFromShop: topic === shopTopic,
     facts: mergeFacts(note.facts, question.facts),
-    price:
-      question.price ?? (draft?.amountYen ? {amountYen: draft.amountYen, isExact: true} : null),
+    price: question.price ?? getDraftPrice(draft),
     acquiredOn: readPurchaseMonth(question.text) ?? draft?.date ?? null,
   };
 }
@@ -123,15 +128,21 @@ function isTypedReply({text, topics, facts, price}: ParsedQuestion): boolean {
 }
 
 /** `previous` with what `question` adds to it, or null if `question` is about something else. */
-export function continueInquiry(previous: Inquiry, question: ParsedQuestion): Inquiry | null {
+export function continueInquiry(
+  previous: Inquiry,
+  question: ParsedQuestion,
+  draft?: AttachedDraft,
+): Inquiry | null {
   // A stored inquiry may name a topic that a later guide no longer has.
   if (!hasTopic(previous.topicId)) return null;
   const {followUp} = decideRuling(previous);
   const reply = followUp && findReply(followUp, question.text);
   if (!reply && !isTypedReply(question)) return null;
+  // The draft's amount is read again, because the user may have corrected it.
+  const statedPrice = previous.price?.kind === 'total' ? null : previous.price;
   return {
     ...previous,
     facts: mergeFacts(previous.facts, reply ? reply.facts : question.facts),
-    price: question.price ?? previous.price,
+    price: question.price ?? statedPrice ?? getDraftPrice(draft),
   };
 }

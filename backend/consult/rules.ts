@@ -6,6 +6,7 @@ import type {Topic} from './guide/topic';
 import type {RuleName} from './guide/wording';
 import type {Inquiry} from './inquiry';
 import type {Fact} from './question/facts';
+import type {Price} from './question/price';
 
 export interface Ruling {
   topic: Topic;
@@ -68,14 +69,19 @@ const applyPrivateUse: Rule = (ruling, inquiry) => {
     return reviseRuling(ruling, privateCost, 'noStaff');
   }
   const isForPrivateLife =
-    hasAnyFact(inquiry, 'personal', 'family', 'friend') &&
+    hasAnyFact(inquiry, 'personal') && !hasAnyFact(inquiry, 'business', 'mixed');
+  const isForPrivatePerson =
+    hasAnyFact(inquiry, 'family', 'friend') &&
     !hasAnyFact(inquiry, 'workUse', 'mixed', 'notified', 'separateHousehold');
   const isSharedCost = ruling.verdict === 'partly' && hasAnyFact(inquiry, 'business');
   const isForHousehold =
     (ruling.verdict === 'depends' || ruling.verdict === 'asset') &&
     hasAnyFact(inquiry, 'home') &&
     !hasAnyFact(inquiry, 'business', 'trade', 'mixed');
-  return hasAnyFact(inquiry, 'notForWork') || (isForPrivateLife && !isSharedCost) || isForHousehold
+  return hasAnyFact(inquiry, 'notForWork') ||
+    isForPrivateLife ||
+    (isForPrivatePerson && !isSharedCost) ||
+    isForHousehold
     ? reviseRuling(ruling, privateCost, 'privateUse')
     : ruling;
 };
@@ -130,35 +136,46 @@ const applyDoubt: Rule = (ruling, inquiry) => {
   return mayBePrivate ? reviseRuling(ruling, askPurpose, 'unclearUse') : ruling;
 };
 
-const applyPrice: Rule = (ruling, inquiry) => {
-  const {topic, verdict, followUp} = ruling;
-  const {price} = inquiry;
-  if (!topic.assetAccountId) return ruling;
-  const thresholdYen = topic.isDeferredCharge ? MIN_DEFERRED_CHARGE_YEN : MIN_ASSET_COST_YEN;
-  const isCapitalized = price ? price.amountYen >= thresholdYen : verdict === 'asset';
-  // A costly camera is presumed to be for work; a costly sofa is not.
-  const isWorkPresumed =
-    followUp === topic.followUp &&
-    (followUp === 'purpose' || (topic.isGeneric && hasAnyFact(inquiry, 'business', 'trade')));
-  if (verdict === 'depends' && !(isCapitalized && isWorkPresumed)) return ruling;
+/** Whether one unit reaches the topic's threshold, or null if the user has to be asked. */
+function reachesThreshold(topic: Topic, price: Price | null): boolean | null {
+  const isUsuallyAsset = topic.verdict === 'asset';
+  if (!price) return topic.isAmountRequired ? null : isUsuallyAsset;
+  if (price.amountYen < (topic.isDeferredCharge ? MIN_DEFERRED_CHARGE_YEN : MIN_ASSET_COST_YEN))
+    return false;
+  const mayBeSeveralUnits = price.kind === 'total' && !topic.isAmountRequired && !isUsuallyAsset;
+  return mayBeSeveralUnits ? null : true;
+}
 
-  // A deferred charge's own reason states its threshold.
-  const listRuleNames = (name: RuleName) => (topic.isDeferredCharge ? [] : [name]);
-  if (isCapitalized) {
-    return reviseRuling(
-      ruling,
-      {verdict: 'asset', accountId: topic.assetAccountId},
-      ...listRuleNames('fixedAsset'),
-    );
-  }
-  if (!price && topic.isAmountRequired) {
+/** A costly camera is presumed to be for work; a costly sofa is not. */
+function isWorkPresumed({topic, followUp}: Ruling, inquiry: Inquiry): boolean {
+  const isUseUnstated = !hasAnyFact(inquiry, 'business');
+  if (isUseUnstated && (inquiry.isTopicFromShop || hasAnyFact(inquiry, 'home'))) return false;
+  return (
+    followUp === 'purpose' || (topic.isGeneric === true && hasAnyFact(inquiry, 'business', 'trade'))
+  );
+}
+
+const applyPrice: Rule = (ruling, inquiry) => {
+  const {assetAccountId, isDeferredCharge} = ruling.topic;
+  if (!assetAccountId) return ruling;
+  const isCapitalized = reachesThreshold(ruling.topic, inquiry.price);
+  if (ruling.verdict === 'depends' && !(isCapitalized && isWorkPresumed(ruling, inquiry)))
+    return ruling;
+  if (isCapitalized === null) {
     return reviseRuling(ruling, {
       verdict: 'depends',
-      followUp: topic.isDeferredCharge ? 'deferredChargeAmount' : 'assetAmount',
+      followUp: isDeferredCharge ? 'deferredChargeAmount' : 'assetAmount',
     });
   }
-  const expenseVerdict = verdict === 'partly' || isUseMixed(ruling, inquiry) ? 'partly' : 'yes';
-  return reviseRuling(ruling, {verdict: expenseVerdict}, ...listRuleNames('belowThreshold'));
+
+  // A deferred charge's own reason states its threshold.
+  const ruleNames: RuleName[] = isDeferredCharge
+    ? []
+    : [isCapitalized ? 'fixedAsset' : 'belowThreshold'];
+  if (isCapitalized)
+    return reviseRuling(ruling, {verdict: 'asset', accountId: assetAccountId}, ...ruleNames);
+  const isShared = ruling.verdict === 'partly' || isUseMixed(ruling, inquiry);
+  return reviseRuling(ruling, {verdict: isShared ? 'partly' : 'yes'}, ...ruleNames);
 };
 
 const applyTiming: Rule = (ruling, inquiry) => {

@@ -1,5 +1,5 @@
 const RELATIVE =
-  '(?:家族|妻|(?<![丈工])夫|嫁|旦那|主人|奥さん|配偶者|子ども|子供|こども|息子|娘|孫|両親|親戚|親族|身内|親|[父母]親?|兄弟|兄|姉|弟|妹|甥|姪|いとこ|[叔伯][父母]|恋人|彼女|彼氏)(?:たち|達)?';
+  '(?:家族|妻|(?<![丈工])夫|嫁|旦那|主人|奥さん|配偶者|子ども|子供|こども|息子|娘|孫|両親|親戚|親族|身内|親|[父母]親?|兄弟|兄|姉|弟|妹|[甥姪](?:っ子)?|いとこ|[叔伯][父母]|恋人|彼女|彼氏)(?:たち|達)?';
 const ENGLISH_RELATIVE =
   '(?:family|wife|husband|spouse|kids?|child|children|son|daughter|parents?|mother|father|mom|mum|dad|brother|sister|relatives?|cousin|girlfriend|boyfriend)';
 /** Matches where the person just named is a supplier, not someone whom the spending benefits. */
@@ -43,7 +43,7 @@ export const PURPOSE_PATTERNS = {
   ],
   /** The asker names their trade, which is weaker evidence than an activity. */
   trade: [
-    /経営|営んで|運営|屋です|デザイナー|エンジニア|プログラマ|ライター|編集者です|カメラマン|フォトグラファー|イラストレーター|クリエイター|youtuber|ユーチューバー|コンサル|講師|インストラクター|トレーナー|美容師|理容師|ネイリスト|整体師|大工|職人|ドライバー|配達員|農家|作家|漫画家|翻訳|通訳|作曲|ミュージシャン|ナレーター|[一-鿿]業(?:です|を|で)/,
+    /経営|営んで|運営|屋(?:です|。|をや)|デザイナー|エンジニア|プログラマ|ライター|編集者です|カメラマン|フォトグラファー|イラストレーター|クリエイター|youtuber|ユーチューバー|コンサル|講師|インストラクター|トレーナー|美容師|理容師|ネイリスト|整体師|大工|職人|ドライバー|配達員|農家|作家|漫画家|翻訳|通訳|作曲|ミュージシャン|ナレーター|[一-鿿]業(?:です|を|で)/,
     /\b(?:i run|i teach|designer|engineer|developer|programmer|writer|photographer|illustrator|videographer|teacher|instructor|builder|carpenter|driver|farmer|translator)\b/,
   ],
   /** The item itself is used in the work. */
@@ -68,7 +68,7 @@ export const PURPOSE_PATTERNS = {
     /\b(?:both|partly|half|mixed use)\b|\b(?:also|sometimes)(?: \w+){0,4} (?:private|personal|work|family)|\b(?:private|personal)(?:ly| use)? (?:too|as well)|\b(?:work|business) and (?:for )?(?:private|personal|play|leisure)|\b[2-9]\d%/,
   ],
   personal: [
-    /私用|私的|私物|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|ペット用|(?:愛|飼い)[犬猫]|推し|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行(?:で|用|の|に)/,
+    /私用|私的|私物(?![^。]*(?:使い始|転用))|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|ペット用|(?:愛|飼い)[犬猫]|推し|晩酌|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行(?:で|用|の|に)/,
     /\b(?:personal|personally|private|privately|hobby|for fun|leisure|vacation|holiday|sightseeing|divorce|inheritance)\b/,
   ],
   family: [
@@ -110,7 +110,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   premises: [
     /事務所|オフィス(?!チェア)|事業所|仕事場|作業場|仕事部屋|作業部屋|工房|アトリエ|工場|倉庫|厨房|客席|待合|受付|テナント|施術室|畑|田んぼ|農園|ハウスの/,
     /店(?:舗|内|先|頭|用|の|に(?:置|飾|付|つけ|取|設|入)|で(?:使|出|流|着|履|提供|販売|売))/,
-    /(?:サロン|教室|カフェ|美容室|整体院|治療院|スタジオ|居酒屋|食堂|塾|屋)(?:で(?:使|出|流|提供)|に(?:置|飾|設置)|用)|(?:サロン|(?<!部)屋)の/,
+    /(?:サロン|教室|カフェ|美容室|整体院|治療院|スタジオ|居酒屋|食堂|塾|(?<![部床本酒])屋)(?:で(?:使|出|流|提供)|に(?![行通寄泊入])|用)|(?:サロン|(?<![部床本酒古])屋)の/,
     /\b(?:my|our|the) (?:\w+ )?(?:shop|store|office|salon|studio|workshop|caf[eé]|restaurant|bakery|classroom|farm|waiting room)\b|\b(?:office|shop) (?:rent|electricity|internet)/,
   ],
   cafe: [
@@ -176,7 +176,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   self: [/自分|自身|本人|事業主[のにへ]/, /\b(?:myself|my own|my salary)\b/],
   familyPayee: [
     new RegExp(
-      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|実家[にへ]|専従者`,
+      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|(?:実家|自分)[にへ]|専従者`,
     ),
     new RegExp(
       `\\b(?:pay|pays|paid|paying|to|hired?|employ) my ${ENGLISH_RELATIVE}\\b|\\b${ENGLISH_RELATIVE}'s (?:salary|wages?)`,
@@ -194,7 +194,7 @@ export const CIRCUMSTANCE_PATTERNS = {
 
   // What happens to the item.
   resale: [
-    /(?:販売|転売|店販|物販|せどり)(?:用|目的|する(?:ため)?)(?!の?(?:商品|作品))|売るため|で売る|で販売(?:し|する)|[をて]仕入れ|仕入れた|の仕入/,
+    /(?:販売|転売|店販|物販|せどり)(?:用|目的|する(?:ため)?)(?!の?(?:商品|作品))|売るため|で売る|で販売(?:し|する)|[をて]仕入れ|仕入れた|の仕入|(?:業者|問屋|卸|市場)(?:から|で)[^。]{0,10}(?:まとめて|大量に)/,
     /\b(?:to|for) (?:resell|resale|sell)\b/,
   ],
   ownUse: [
@@ -259,6 +259,7 @@ export const CIRCUMSTANCE_PATTERNS = {
     /(?:開業|開店|オープン|起業|独立|創業)(?:届を出す|日|する)?(?:より|の)?(?:[\d半数]+[かヶカ]?[月年週日]間?)?(?:前|準備)|(?:事業|店|商売)を(?:始める|開く)前|開業(?:のため|に向け)/,
     /\bbefore (?:i |we )?(?:open|start|launch)\w*|\bpre.opening/,
   ],
+  insured: [/保険/, /\binsur/],
   loan: [/返済/, /\brepay/],
   interest: [/利息|利子|金利/, /\binterest\b/],
   principal: [/元本|元金|返済[額\d]|うち利息|利息込|利息を含/, /\bprincipal\b/],

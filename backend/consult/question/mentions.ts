@@ -14,12 +14,13 @@ export interface Mention extends Span {
   topic: Topic;
 }
 
-const MAX_JAPANESE_TERM_LENGTH = 14;
 const MAX_TERM_LENGTH = 34;
 /** A shorter run of kana occurs by chance inside other words, as バス does in アドバイス. */
 const MIN_EMBEDDED_KANA_LENGTH = 4;
 /** Words this long are also found with one mistyped character. */
 const FUZZY_WORD = /[ァ-ー]{7,}|[a-z]{9,}/g;
+const SEPARATORS = " ・'-";
+const PHRASE = /^[\p{L}\d][\p{L}\d ・'-]*/u;
 const KANJI_OR_DIGIT = /[\p{sc=Han}\d]/u;
 
 const segmenter = new Intl.Segmenter('ja', {granularity: 'word'});
@@ -33,15 +34,18 @@ export function toSearchKey(term: string): string {
     .replace(/(?<=[ァ-ー]{3})ー$/, '');
 }
 
-const searchIndex = new MiniSearch<{id: string; keys: string}>({
-  fields: ['keys'],
-  tokenize: keys => keys.split(' '),
-});
-searchIndex.addAll(
-  TOPICS.map(topic => ({
-    id: topic.id,
-    keys: listTerms(topic).map(normalizeQuestion).map(toSearchKey).join(' '),
-  })),
+const documents = TOPICS.map(topic => ({
+  id: topic.id,
+  keys: listTerms(topic).map(normalizeQuestion).map(toSearchKey).join(' '),
+}));
+const searchIndex = new MiniSearch({fields: ['keys'], tokenize: keys => keys.split(' ')});
+searchIndex.addAll(documents);
+
+/** Ends a scan as soon as no term can follow, which keeps a long question's query small. */
+const keyPrefixes = new Set(
+  documents
+    .flatMap(({keys}) => keys.split(' '))
+    .flatMap(key => Array.from(key, (_, index) => key.slice(0, index + 1))),
 );
 
 /** Whether a term of `termLength` may start or end at `index`. */
@@ -70,31 +74,32 @@ function isStandaloneCharacter(text: string, index: number): boolean {
   return !KANJI_OR_DIGIT.test(neighbors);
 }
 
-/** Every span that could be a term. */
-function listCandidateSpans(text: string): Span[] {
-  const wordBoundaries = new Set([...segmenter.segment(text)].map(({index}) => index)).add(
-    text.length,
-  );
+/** The spans from `startIndex` that could be a term. */
+function listSpansFrom(
+  text: string,
+  startIndex: number,
+  wordBoundaries: ReadonlySet<number>,
+): Span[] {
+  const [phrase = ''] = PHRASE.exec(text.slice(startIndex, startIndex + MAX_TERM_LENGTH)) ?? [];
   const spans: Span[] = [];
-  for (let startIndex = 0; startIndex < text.length; startIndex++) {
-    const maxLength = /[a-z]/.test(text.charAt(startIndex))
-      ? MAX_TERM_LENGTH
-      : MAX_JAPANESE_TERM_LENGTH;
-    const [phrase = ''] =
-      /^[\p{L}\d][\p{L}\d ・'-]*/u.exec(text.slice(startIndex, startIndex + maxLength)) ?? [];
-    for (let length = 1; length <= phrase.length; length++) {
-      const endIndex = startIndex + length;
-      if (
-        !" ・'-".includes(phrase.charAt(length - 1)) &&
-        isTermEdge(text, startIndex, length, wordBoundaries) &&
-        isTermEdge(text, endIndex, length, wordBoundaries) &&
-        (length > 1 || isStandaloneCharacter(text, startIndex))
-      ) {
-        spans.push({startIndex, endIndex});
-      }
-    }
+  for (let length = 1; length <= phrase.length; length++) {
+    const endIndex = startIndex + length;
+    const hasTermEdges =
+      !SEPARATORS.includes(phrase.charAt(length - 1)) &&
+      isTermEdge(text, startIndex, length, wordBoundaries) &&
+      isTermEdge(text, endIndex, length, wordBoundaries);
+    if (!hasTermEdges) continue;
+    if (!keyPrefixes.has(toSearchKey(phrase.slice(0, length)))) break;
+    if (length > 1 || isStandaloneCharacter(text, startIndex)) spans.push({startIndex, endIndex});
   }
   return spans;
+}
+
+function listCandidateSpans(text: string): Span[] {
+  const wordBoundaries = new Set(Array.from(segmenter.segment(text), ({index}) => index)).add(
+    text.length,
+  );
+  return text.split('').flatMap((_, index) => listSpansFrom(text, index, wordBoundaries));
 }
 
 function findExactMentions(text: string): Mention[] {

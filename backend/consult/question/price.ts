@@ -4,8 +4,8 @@ import {prorateYen, sumYen} from '@aotoji/books/yen';
 /** The tax-inclusive price of one unit or set, which is what the asset thresholds test. */
 export interface Price {
   amountYen: number;
-  /** False for a bound such as "under ¥100,000". */
-  isExact: boolean;
+  /** "bound" is as in "under ¥100,000"; "total" is a draft's amount, which may cover several units. */
+  kind: 'unit' | 'bound' | 'total';
 }
 
 interface AmountMention {
@@ -120,11 +120,11 @@ export function hasIncidentalCost(text: string): boolean {
 
 function readBound({amountYen, prefix, suffix}: AmountMention): Price | null {
   if (/^(?:未満|弱|もしな|しな)/.test(suffix) || /(?:under|below|less than) ?$/.test(prefix)) {
-    return {amountYen: amountYen - 1, isExact: false};
+    return {amountYen: amountYen - 1, kind: 'bound'};
   }
   const isLowerBound =
     /^ ?(?:以上|超|を超え|or more)/.test(suffix) || /(?:over|above|more than) ?$/.test(prefix);
-  return isLowerBound ? {amountYen, isExact: false} : null;
+  return isLowerBound ? {amountYen, kind: 'bound'} : null;
 }
 
 /** `text` is a normalized question. Monthly and yearly amounts are not prices. */
@@ -135,5 +135,5 @@ export function readPrice(text: string): Price | null {
   const exactMentions = mentions.filter(mention => !readBound(mention));
   if (exactMentions.length === 0) return mentions[0] ? readBound(mentions[0]) : null;
 
-  return {amountYen: computeTaxInclusivePriceYen(text, exactMentions), isExact: true};
+  return {amountYen: computeTaxInclusivePriceYen(text, exactMentions), kind: 'unit'};
 }

@@ -28,7 +28,7 @@ const CONTEXT_LENGTH = 30;
 /** Tested against the text after a term. The first match decides. */
 const JAPANESE_ROLES: [RegExp, Role][] = [
   [
-    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営|運営|開業|開い|やって|教え|して(?:い|お|ま|る))|^の仕事|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|を|として)/u,
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営|運営|開業|開い|やって|教え|して(?:い|お|ま|る))|^の仕事|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|。|を|として)/u,
     'unrelated',
   ],
   [/^料?(?:で(?:落と|ok|いい|よい|良い|処理|計上|合って)|にして(?:いい|も)|扱い)/, 'purpose'],
@@ -74,6 +74,13 @@ function getEnglishRole(
   return mentions.some(other => other.startIndex === endIndex + 1) ? 'modifier' : 'subject';
 }
 
+function computeWeight({isGeneric, verdict}: Topic, role: Role): number {
+  if (!isGeneric) return ROLE_WEIGHTS[role];
+  // An occasion, as in 出張先で買った○○, must not vouch for an item that the guide does not know.
+  const isMereOccasion = verdict === 'yes' && (role === 'purpose' || role === 'modifier');
+  return isMereOccasion ? 0 : ROLE_WEIGHTS[role] * GENERIC_TOPIC_WEIGHT;
+}
+
 /** The topics that a normalized question mentions, the likeliest subject first. */
 export function rankTopics(text: string): Topic[] {
   const mentions = findMentions(text);
@@ -84,9 +91,7 @@ export function rankTopics(text: string): Topic[] {
   const rankedTopics = mentions
     .map(mention => ({
       ...mention,
-      weight:
-        ROLE_WEIGHTS[getRole(text, mention, mentions)] *
-        (mention.topic.isGeneric ? GENERIC_TOPIC_WEIGHT : 1),
+      weight: computeWeight(mention.topic, getRole(text, mention, mentions)),
     }))
     .filter(({weight}) => weight > 0)
     .sort(

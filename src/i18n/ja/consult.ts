@@ -2,8 +2,7 @@ export const consult = {
   title: 'AI相談',
   intro: {
     title: 'これは経費になる？',
-    message:
-      '「何を・何のために・いくらで」払ったかを書くと、経費になるかと勘定科目をお答えします。',
+    message: '「何を・何のために・いくらで」払ったかを書くと、経費になるかと科目がわかります。',
     draftTitle: 'この下書きについて相談',
     draftMessage: 'お店と金額は質問と一緒に送られます。何を・何のために買ったかを書いてください。',
   },
@@ -22,8 +21,7 @@ export const consult = {
   placeholder: '質問を入力',
   send: '送信',
   thinking: '調べています…',
-  offline:
-    'オフラインのため送信できません。入力した質問は残ります。通信が戻ったら送信してください。',
+  offline: 'オフラインのため送信できません。通信が戻ったら、このまま送れます。',
   historyFailed: 'これまでの相談を読み込めませんでした。',
   showEarlier: '以前の相談を見る',
   attachedDraft: '相談中の下書き',

@@ -112,7 +112,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     proof: 'attendees',
     ja: {
       title: '取引先との会食',
-      terms: '会食、接待、接待費、交際費、懇親会、親睦会',
+      terms: '会食、接待、接待費、交際費、懇親会、親睦会、お座敷、料亭',
       reason:
         '取引先をもてなす飲食代は接待交際費です。個人事業には金額の上限がありませんが、仕事との関係を説明できることが条件です。',
     },
@@ -463,7 +463,8 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     proof: 'event',
     ja: {
       title: '交流会',
-      terms: '交流会、異業種交流会、名刺交換会、賀詞交歓会、ミートアップ、bni',
+      terms:
+        '交流会、異業種交流会、名刺交換会、賀詞交歓会、ミートアップ、bni、ビジネス交流会、朝活、経営者の会',
       reason: '仕事の相手を見つけるための交流会の参加費は経費です。',
     },
     en: {

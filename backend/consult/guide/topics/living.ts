@@ -10,7 +10,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: 'スーツ',
       terms:
-        'スーツ、スーツ代、背広、ワイシャツ、ネクタイ、革靴、ビジネスシューズ、パンプス、ジャケット',
+        'スーツ、スーツ代、背広、ワイシャツ、ネクタイ、革靴、ビジネスシューズ、パンプス、ジャケット、オーダースーツ、セットアップ、スラックス、仕事着',
       reason:
         'スーツや革靴は私用でも着られるため、原則は生活費です。仕事だけで着ると示せる場合に限り、その分を経費にできます。',
     },
@@ -35,7 +35,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: 'ふだんの服・靴',
       terms:
-        '服、洋服、服代、私服、普段着、ふだん着、衣類、衣服、部屋着、パジャマ、下着、靴下、シャツ、tシャツ、パーカー、セーター、ニット、ブラウス、ワンピース、スカート、ズボン、ジーンズ、コート、ダウン、靴、スニーカー、ブーツ、サンダル、帽子、マフラー、喪服、礼服、ユニクロ',
+        '服、洋服、服代、私服、普段着、ふだん着、衣類、衣服、部屋着、パジャマ、下着、靴下、シャツ、tシャツ、パーカー、セーター、ニット、ブラウス、ワンピース、スカート、ズボン、ジーンズ、コート、ダウン、靴、スニーカー、ブーツ、サンダル、帽子、マフラー、喪服、礼服、ユニクロ、ヒートテック、インナー、肌着、ストッキング、ベルト、古着、オフィスカジュアル',
       reason: 'ふだんも着られる服や靴は、仕事のときに着ていても生活費です。',
     },
     en: {
@@ -73,7 +73,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '腕時計・アクセサリー',
       terms:
-        '腕時計、時計、高級時計、ロレックス、アクセサリー、ネックレス、指輪、ピアス、ジュエリー、財布、ブランド品、ブランドバッグ、サングラス、香水',
+        '腕時計、時計、高級時計、ロレックス、アクセサリー、ネックレス、指輪、ピアス、ジュエリー、財布、ブランド品、ブランドバッグ、サングラス、香水、イヤリング、ブレスレット、日傘、ハンカチ',
       reason: '腕時計や装身具は、仕事の場で着けても個人の持ち物です。',
     },
     en: {
@@ -103,7 +103,12 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'grooming',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {performance: 'appearanceStyling', treatment: 'salonSupplies'},
+    variants: {
+      performance: 'appearanceStyling',
+      treatment: 'salonSupplies',
+      business: 'appearanceStyling',
+      trade: 'appearanceStyling',
+    },
     ja: {
       title: '美容院・ネイル・エステ',
       terms:
@@ -128,6 +133,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
       premises: 'salonSupplies',
       performance: 'appearanceCosmetics',
       research: 'appearanceCosmetics',
+      business: 'appearanceCosmetics',
     },
     ja: {
       title: '化粧品',
@@ -168,7 +174,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '医療費',
       terms:
-        '医療費、病院、病院代、治療費、治療、診察、通院、入院、手術、歯医者、歯科、歯の治療、歯列矯正、インプラント、クリニック、薬、薬代、風邪薬、頭痛薬、湿布、出産費用、カウンセリング、処方箋、漢方、花粉症、眼科、皮膚科、心療内科、不妊治療、絆創膏',
+        '医療費、病院、病院代、治療費、治療、診察、通院、入院、手術、歯医者、歯科、歯の治療、歯列矯正、インプラント、クリニック、薬、薬代、風邪薬、頭痛薬、湿布、出産費用、カウンセリング、処方箋、漢方、花粉症、眼科、皮膚科、心療内科、不妊治療、絆創膏、差し歯、入れ歯、鎮痛剤、胃薬、市販薬、リハビリ',
       reason:
         '自分や家族の医療費は、仕事中のけがでも経費になりません。確定申告の医療費控除に使えることがあります。',
     },
@@ -187,7 +193,8 @@ export const LIVING_TOPICS: readonly Topic[] = [
     variants: {staff: 'staffHealth'},
     ja: {
       title: '健康診断・予防接種',
-      terms: '健康診断、健診、検診、人間ドック、予防接種、ワクチン、インフルエンザ、pcr検査',
+      terms:
+        '健康診断、健診、検診、人間ドック、予防接種、ワクチン、インフルエンザ、pcr検査、脳ドック、歯科検診、がん検診、インフル、血液検査',
       reason:
         '事業主本人の健康診断や予防接種は経費になりません。従業員に受けさせるものは福利厚生費です。',
     },
@@ -207,7 +214,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: 'マッサージ・整体',
       terms:
-        'マッサージ、整体、整骨院、接骨院、鍼灸、鍼、カイロプラクティック、リラクゼーション、サウナ、銭湯、温泉、スパ、岩盤浴、マッサージチェア、マッサージ機、マッサージガン',
+        'マッサージ、整体、整骨院、接骨院、鍼灸、鍼、カイロプラクティック、リラクゼーション、サウナ、銭湯、温泉、スパ、岩盤浴、マッサージチェア、マッサージ機、マッサージガン、もみほぐし、指圧、ヘッドスパ、足つぼ、ストレッチ専門店',
       reason: '体のケアは、仕事の疲れが原因でも生活費です。',
     },
     en: {
@@ -243,7 +250,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: 'ジム・運動',
       terms:
-        'ジム、ジム代、スポーツジム、スポーツクラブ、フィットネス、フィットネスクラブ、パーソナルトレーニング、筋トレ、ヨガ、ヨガ教室、ピラティス、プール、ランニング、ランニングシューズ、マラソン、チョコザップ',
+        'ジム、ジム代、スポーツジム、スポーツクラブ、フィットネス、フィットネスクラブ、パーソナルトレーニング、筋トレ、ヨガ、ヨガ教室、ピラティス、プール、ランニング、ランニングシューズ、マラソン、チョコザップ、エニタイム、ライザップ、ホットヨガ、ボクシングジム、テニススクール、水泳',
       reason: '健康や体力づくりの費用は、体が資本の仕事でも生活費です。',
     },
     en: {
@@ -278,7 +285,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '保育料・家事代行',
       terms:
-        '保育園、保育料、保育所、幼稚園、託児、託児所、一時保育、延長保育、ベビーシッター、シッター、学童、家事代行、家政婦、介護費用、デイサービス、おむつ、ベビーカー',
+        '保育園、保育料、保育所、幼稚園、託児、託児所、一時保育、延長保育、ベビーシッター、シッター、学童、家事代行、家政婦、介護費用、デイサービス、おむつ、ベビーカー、保育費、こども園、病児保育、ファミサポ、預かり保育、老人ホーム',
       reason: '保育や家事、介護の費用は、働くために必要でも生活費とされます。',
     },
     en: {
@@ -293,17 +300,18 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'schooling',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    variants: {family: 'childEducation', business: 'qualification'},
     ja: {
       title: '学費・習い事',
       terms:
-        '学費、授業料、入学金、教育費、塾代、塾、予備校、習い事、月謝、給食費、ランドセル、大学、大学院、専門学校、mba',
-      reason: '子どもの教育費や、学位・新しい職業のための自分の学費は経費になりません。',
+        '学費、授業料、入学金、教育費、塾代、塾、予備校、習い事、月謝、大学、大学院、専門学校、mba',
+      reason: '学位・新しい職業のための学費や、趣味の習い事は経費になりません。',
     },
     en: {
       title: 'School fees',
       terms: 'tuition, school fee, university, graduate school, cram school, college',
       reason:
-        'Your children’s education, and your own study for a degree or a new career, do not count.',
+        'Study for a degree or a new career does not count, nor do lessons taken as a pastime.',
     },
   },
   {
@@ -378,6 +386,21 @@ export const LIVING_TOPICS: readonly Topic[] = [
       terms: '',
       reason:
         'Cosmetics bought for a shoot or review count as far as your posts or articles show. Everyday use does not.',
+    },
+  },
+  {
+    id: 'childEducation',
+    verdict: 'no',
+    accountId: 'ownerDrawings',
+    ja: {
+      title: '子どもの教育費',
+      terms: '給食費、ランドセル、学用品、修学旅行',
+      reason: '子どもの学費や習い事は生活費です。',
+    },
+    en: {
+      title: 'Children’s education',
+      terms: 'school lunch',
+      reason: 'Your children’s schooling and lessons are living costs.',
     },
   },
 ];

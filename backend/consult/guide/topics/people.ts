@@ -10,7 +10,7 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
     ja: {
       title: '外注費',
       terms:
-        '外注、外注費、外注代、業務委託、委託費、委託料、下請け、下請、応援、人工代、常用、手間賃、加工賃、工賃、デザイン料、原稿料、翻訳料、編集代、撮影料、イラスト代、モデル代、モデル料、出演料、ギャラ、ナレーション、文字起こし、校正、アシスタント代、アシスタント、オンライン秘書、伴奏、コーディング、動画編集、レタッチ、字幕、データ入力、テープ起こし',
+        '外注、外注費、外注代、業務委託、委託費、委託料、下請け、下請、応援、人工代、常用、手間賃、加工賃、工賃、デザイン料、原稿料、翻訳料、編集代、撮影料、イラスト代、モデル代、モデル料、出演料、ギャラ、ナレーション、文字起こし、校正、アシスタント代、アシスタント、オンライン秘書、伴奏、コーディング、動画編集、レタッチ、字幕、データ入力、テープ起こし、外部委託、再委託、協力会社への支払、ライティング代、作曲依頼、ミックス、マスタリング、内職代、縫製代、カメラマン代',
       reason:
         '仕事の一部を外の人に頼んだ代金は外注工賃です。従業員に給料を払っている人は、原稿料やデザイン料から源泉徴収が必要です。',
     },
@@ -44,12 +44,12 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
     id: 'wages',
     verdict: 'yes',
     accountId: 'wages',
-    variants: {familyPayee: 'familyPay', self: 'ownSalary'},
+    variants: {self: 'ownSalary', familyPayee: 'familyPay'},
     proof: 'payroll',
     ja: {
       title: '従業員の給料',
       terms:
-        '給料、給与、賃金、時給、日給、月給、バイト代、アルバイト代、パート代、人件費、残業代、退職金',
+        '給料、給与、賃金、時給、日給、月給、バイト代、アルバイト代、パート代、人件費、残業代、退職金、日払い、アルバイト料、パート給与',
       reason: '従業員やアルバイトの給料は経費です。天引きした所得税は預り金にします。',
     },
     en: {
@@ -62,7 +62,7 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
     id: 'bonus',
     verdict: 'yes',
     accountId: 'wages',
-    variants: {familyPayee: 'familyPay', self: 'ownSalary'},
+    variants: {self: 'ownSalary', familyPayee: 'familyPay'},
     proof: 'payroll',
     ja: {
       title: '従業員の賞与・手当',

@@ -65,13 +65,13 @@ export const PREMISES_TOPICS: readonly Topic[] = [
       title: '家族に払う家賃',
       terms: '',
       reason:
-        '生計が同じ家族に払う家賃は経費になりません。その家族が払う固定資産税や減価償却費のうち、仕事に使う分は経費にできます。',
+        '自分や、生計が同じ家族に払う家賃は経費になりません。その家族が払う固定資産税や減価償却費のうち、仕事に使う分は経費にできます。',
     },
     en: {
       title: 'Rent paid to family',
       terms: '',
       reason:
-        'Rent to family in your household does not count. The business share of their property tax and depreciation does.',
+        'Rent to yourself or to family in your household does not count. The business share of their property tax and depreciation does.',
     },
   },
   {
@@ -82,7 +82,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     ja: {
       title: 'コワーキングスペース',
       terms:
-        'コワーキング、コワーキングスペース、シェアオフィス、レンタルオフィス、ドロップイン、ワークスペース、テレワークブース、自習室、wework',
+        'コワーキング、コワーキングスペース、シェアオフィス、レンタルオフィス、ドロップイン、ワークスペース、テレワークブース、自習室、wework、コワーキング代、時間貸しオフィス、ワークブース',
       reason: '仕事のためのコワーキングスペースやシェアオフィスの利用料は経費です。',
     },
     en: {
@@ -116,7 +116,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     ja: {
       title: 'スタジオ・会場代',
       terms:
-        'スタジオ代、スタジオ、レンタルスタジオ、レンタルスペース、会場費、会場代、会場、ホール、公民館、ギャラリー、ロケ地、場所代、体育館',
+        'スタジオ代、スタジオ、レンタルスタジオ、レンタルスペース、会場費、会場代、会場、ホール、公民館、ギャラリー、ロケ地、場所代、体育館、貸しスタジオ、撮影スタジオ、練習スタジオ、レンタルキッチン、レンタルサロン、貸し教室、ハウススタジオ',
       reason: '撮影・レッスン・催しのために借りた場所の料金は経費です。',
     },
     en: {
@@ -166,7 +166,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     proof: 'contract',
     ja: {
       title: '敷金・保証金',
-      terms: '敷金、保証金、差入保証金、デポジット',
+      terms: '敷金、保証金、差入保証金、デポジット、預け金、営業保証金',
       reason:
         '返ってくる敷金や保証金は、経費ではなく資産です。契約で返らないと決まっている部分は、礼金と同じ扱いです。',
     },
@@ -367,6 +367,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     verdict: 'asset',
     accountId: 'supplies',
     assetAccountId: 'buildings',
+    variants: {home: 'ownHome'},
     proof: 'purchase',
     ja: {
       title: '建物',
@@ -531,6 +532,25 @@ export const PREMISES_TOPICS: readonly Topic[] = [
       title: 'Neighbourhood dues',
       terms: 'neighbourhood association, neighborhood association',
       reason: 'Dues paid as a shop or office count. Those paid as a resident do not.',
+    },
+  },
+  {
+    id: 'ownHome',
+    verdict: 'partly',
+    accountId: 'depreciation',
+    isVerdictFixed: true,
+    proof: 'area',
+    ja: {
+      title: '持ち家の減価償却',
+      terms: '持ち家の減価償却、自宅の減価償却',
+      reason:
+        '持ち家は建物を固定資産に登録し、減価償却費のうち仕事に使う床面積の分を経費にします。土地は償却できません。',
+    },
+    en: {
+      title: 'Depreciation of your home',
+      terms: 'home depreciation',
+      reason:
+        'Register the building as a fixed asset; the depreciation on the floor area used for work counts. Land is not depreciated.',
     },
   },
 ];

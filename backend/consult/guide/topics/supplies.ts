@@ -5,6 +5,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
     id: 'stationery',
     verdict: 'yes',
     accountId: 'supplies',
+    assetAccountId: 'equipment',
     proof: 'receipt',
     ja: {
       title: '文房具・事務用品',
@@ -40,6 +41,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
     id: 'seal',
     verdict: 'yes',
     accountId: 'supplies',
+    assetAccountId: 'equipment',
     proof: 'receipt',
     ja: {
       title: '印鑑・ゴム印',
@@ -99,7 +101,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
     ja: {
       title: '作業着・制服',
       terms:
-        '作業着、作業服、つなぎ、制服、ユニフォーム、白衣、エプロン、コックコート、調理服、割烹着、施術着、スクラブ、作務衣、空調服、ファン付きベスト、スタッフtシャツ、前掛け、法被',
+        '作業着、作業服、つなぎ、制服、ユニフォーム、白衣、エプロン、コックコート、調理服、割烹着、施術着、スクラブ、作務衣、空調服、ファン付きベスト、スタッフtシャツ、前掛け、法被、鳶服、ニッカ、ニッカポッカ、防護服、ナース服、コック帽、三角巾、ヤッケ',
       reason: '仕事でしか着ない作業着や制服は経費です。',
     },
     en: {
@@ -112,11 +114,12 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
     id: 'safetyGear',
     verdict: 'yes',
     accountId: 'supplies',
+    assetAccountId: 'equipment',
     proof: 'receipt',
     ja: {
       title: '安全用品',
       terms:
-        '安全靴、作業靴、地下足袋、長靴、ヘルメット、軍手、作業用手袋、ゴム手袋、手袋、安全帯、ハーネス、フルハーネス、保護メガネ、保護ゴーグル、防塵マスク、防じんマスク、保護具、反射ベスト、腰袋、カラーコーン',
+        '安全靴、作業靴、地下足袋、長靴、ヘルメット、軍手、作業用手袋、ゴム手袋、手袋、安全帯、ハーネス、フルハーネス、保護メガネ、保護ゴーグル、防塵マスク、防じんマスク、保護具、反射ベスト、腰袋、カラーコーン、耐切創手袋、ニトリル手袋、溶接面、安全ベスト、膝当て',
       reason: '作業の安全のための装備は経費です。',
     },
     en: {
@@ -228,7 +231,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
     ja: {
       title: '送料・宅配便',
       terms:
-        '送料、配送料、配送費、発送費、発送代、運送料、運送費、宅配便、宅急便、宅配、ゆうパック、ゆうパケット、クリックポスト、ネコポス、バイク便、国際郵便、ems、着払い、発送代行、ヤマト、佐川、クール便、配送代、運賃着払い、チャーター便、梱包代',
+        '送料、配送料、配送費、発送費、発送代、運送料、運送費、宅配便、宅急便、宅配、ゆうパック、ゆうパケット、クリックポスト、ネコポス、バイク便、国際郵便、ems、着払い、発送代行、ヤマト、佐川、クール便、配送代、運賃着払い、チャーター便、梱包代、赤帽、郵送費、発送、配達料、運搬費、搬入費、定形外',
       reason:
         '商品や納品物を送る費用は荷造運賃です。仕入れや固定資産にかかった送料は、その代金に含めます。',
     },

@@ -10,7 +10,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '電車・バス',
       terms:
-        '電車、電車代、電車賃、地下鉄、バス、バス代、高速バス、夜行バス、新幹線、特急、特急券、グリーン車、指定席、乗車券、切符、きっぷ、回数券、運賃、交通費、移動費、旅費、フェリー、jr、モノレール、路面電車、のぞみ、電車移動、ロープウェイ',
+        '電車、電車代、電車賃、地下鉄、バス、バス代、高速バス、夜行バス、新幹線、特急、特急券、グリーン車、指定席、乗車券、切符、きっぷ、回数券、運賃、交通費、移動費、旅費、フェリー、jr、モノレール、路面電車、のぞみ、電車移動、ロープウェイ、在来線、路線バス、リムジンバス、空港バス、電車とバス',
       reason:
         '仕事のための移動の運賃は旅費交通費です。領収書が出ないときは、日付・区間・目的の記録で足ります。',
     },
@@ -66,7 +66,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '宿泊',
       terms:
-        'ホテル、ホテル代、ビジネスホテル、宿泊、宿泊費、宿泊代、宿代、宿、旅館、民泊、airbnb、前泊、宿泊税、ウィークリーマンション、マンスリーマンション',
+        'ホテル、ホテル代、ビジネスホテル、宿泊、宿泊費、宿泊代、宿代、宿、旅館、民泊、airbnb、前泊、宿泊税、ウィークリーマンション、マンスリーマンション、民宿、ゲストハウス、カプセルホテル、ビジホ',
       reason: '仕事で泊まった宿泊費は、実際に払った額が旅費交通費です。',
     },
     en: {
@@ -208,6 +208,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     followUp: 'purpose',
     accountId: 'travel',
     isGeneric: true,
+    variants: {received: 'topUp'},
     proof: 'route',
     ja: {
       title: '交通系ICカード',
@@ -228,7 +229,8 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     proof: 'route',
     ja: {
       title: '高速代',
-      terms: '高速代、高速料金、高速道路、高速、有料道路、通行料、etc、首都高',
+      terms:
+        '高速代、高速料金、高速道路、高速、有料道路、通行料、etc、首都高、etc料金、etc代、橋の通行料',
       reason: '仕事の移動で払った通行料は旅費交通費です。',
     },
     en: {
@@ -349,7 +351,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     verdict: 'asset',
     accountId: 'supplies',
     assetAccountId: 'vehicles',
-    variants: {loan: 'loanPrincipal'},
+    variants: {loan: 'loanPrincipal', insured: 'vehicleInsurance'},
     proof: 'purchase',
     ja: {
       title: '自動車',
@@ -371,6 +373,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     accountId: 'supplies',
     assetAccountId: 'vehicles',
     isAmountRequired: true,
+    variants: {insured: 'vehicleInsurance'},
     proof: 'purchase',
     ja: {
       title: '自転車・バイク',
@@ -393,7 +396,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '車検・車の維持費',
       terms:
-        '車検、車検代、法定点検、オイル交換、エンジンオイル、タイヤ、タイヤ交換、スタッドレス、スタッドレスタイヤ、洗車、ワイパー、jaf、ロードサービス、車庫証明、維持費',
+        '車検、車検代、法定点検、オイル交換、エンジンオイル、タイヤ、タイヤ交換、スタッドレス、スタッドレスタイヤ、洗車、ワイパー、jaf、ロードサービス、車庫証明、維持費、車検費用、バッテリー上がり、ウォッシャー液、カーコーティング、12ヶ月点検',
       reason:
         '車の維持費は、仕事で走る割合の分が経費です。車検のうち重量税は租税公課、自賠責は損害保険料に分けます。',
     },
