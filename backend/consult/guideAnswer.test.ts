@@ -43,6 +43,12 @@ describe('private use', () => {
   testConversations({
     自宅の家賃: 'partly 地代家賃',
     自宅の仕事専用の部屋の家賃: 'partly 地代家賃',
+    '2LDKのうち1部屋が作業場。家賃は？': 'partly 地代家賃',
+    自宅とは別の事務所の家賃: 'yes 地代家賃',
+    持ち家のローンの金利: 'partly 利子割引料',
+    タクシー代について教えてください: 'depends 旅費交通費',
+    婚活セミナー: 'depends 研修費',
+    '税理士に聞き忘れた。ジム代は経費？': 'no 事業主貸',
     店舗の電気代: 'yes 水道光熱費',
     '7万円のタブレット、半分は子どもが使う': 'partly 消耗品費',
     '16万円のパソコン、仕事と私用の兼用': 'asset 工具器具備品',
@@ -71,6 +77,10 @@ describe('private use', () => {
       assert.deepEqual(expenseTerms, []);
     });
   }
+
+  test('a private cost named beside an expense gets its own sentence', () => {
+    assert.match(askGuide(['住民税と事業税は経費？']).explanation, /住民税は、.*経費になりません/);
+  });
 
   test('no business context makes a personal tax, premium or fine an expense', () => {
     const cost = fc.constantFrom(
@@ -135,6 +145,8 @@ describe('replies', () => {
     'ランチ代は？ > 取引先・お客さま': 'yes 接待交際費',
     'ランチ代は？ > 家族・友人': 'no 事業主貸',
     'ランチ代は？ > 自分ひとり > じゃあ取引先となら？': 'yes 接待交際費',
+    '店の床の張り替え70万円 > はい': 'asset 建物附属設備',
+    '店の床の張り替え70万円 > いいえ': 'yes 修繕費',
     'タクシー代は？ > はい': 'yes 旅費交通費',
     'タクシー代は？ > いいえ': 'no 事業主貸',
     'スーツは？ > 一部は私用です': 'partly 消耗品費',

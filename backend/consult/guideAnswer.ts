@@ -41,8 +41,14 @@ export function answerFromGuide(consultation: Consultation): GuideAnswer {
     );
   }
   const ruling = decideRuling(inquiry);
+  const advice = describeRuling(ruling, inquiry, consultation);
+  // In 住民税と事業税は経費？, the verdict on one cost must not be taken for both.
+  const caveats = question.topics
+    .slice(1)
+    .filter(({isDecisive, verdict}) => isDecisive && verdict === 'no' && ruling.verdict === 'yes')
+    .map(topic => topic[consultation.language].reason);
   return {
-    advice: describeRuling(ruling, inquiry, consultation),
+    advice: {...advice, explanation: [advice.explanation, ...caveats].join('\n')},
     inquiry,
     topics: [...new Set([ruling.topic, ...question.topics])],
     refusal: null,

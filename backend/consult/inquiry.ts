@@ -9,7 +9,7 @@ import {type Fact, mergeFacts, readFacts} from './question/facts';
 import {normalizeQuestion} from './question/patterns';
 import {type Price, readPrice} from './question/price';
 import {rankTopics} from './question/rankTopics';
-import {isAboutBookkeeping} from './question/scope';
+import {isAboutBookkeeping, isTaskRequest} from './question/scope';
 import {decideRuling} from './rules';
 
 /** What is known about one cost, from the question, its draft and later replies. Stored as JSON. */
@@ -63,7 +63,7 @@ function isOftenPrivate({accountId, followUp}: Topic): boolean {
 
 export function parseQuestion(rawText: string): ParsedQuestion {
   const text = normalizeQuestion(rawText);
-  const topics = rankTopics(text);
+  const topics = isTaskRequest(text) ? [] : rankTopics(text);
   const facts = readFacts(text);
   if (topics.slice(1).some(isOftenPrivate)) facts.push('privateOccasion');
   return {text, topics, facts, price: readPrice(text)};

@@ -1,12 +1,12 @@
 import {ACCOUNT_ID, type DefaultAccountId} from '@aotoji/books/accounts/defaultChart';
 import {MIN_ASSET_COST_YEN} from '@aotoji/books/closing/methods';
 import {type FollowUpKind, MIN_DEFERRED_CHARGE_YEN} from './guide/followUps';
-import {getTopic} from './guide/guide';
 import type {Topic} from './guide/topic';
 import type {RuleName} from './guide/wording';
 import type {Inquiry} from './inquiry';
-import type {Fact} from './question/facts';
+import {type Fact, hasAnyFact} from './question/facts';
 import type {Price} from './question/price';
+import {resolveTopic} from './resolveTopic';
 
 export interface Ruling {
   topic: Topic;
@@ -20,20 +20,13 @@ export interface Ruling {
 
 type Rule = (ruling: Ruling, inquiry: Inquiry) => Ruling;
 
-const GOODS_ACCOUNT_IDS: readonly string[] = [ACCOUNT_ID.supplies, ACCOUNT_ID.publications];
-const STORABLE_TOPIC_IDS = [
-  'stationery',
-  'printingSupplies',
-  'postage',
-  'stampDuty',
-  'packaging',
-  'shopSupplies',
-  'goods',
+/** Each `hints` fact suggests a private cost, unless the question also states an `unless` fact. */
+const PRIVATE_COST_HINTS: {hints: Fact[]; unless: Fact[]}[] = [
+  {hints: ['personal', 'family', 'friend'], unless: []},
+  {hints: ['home', 'self', 'privateOccasion'], unless: ['business']},
+  {hints: ['wellbeing'], unless: ['workUse', 'client', 'staff', 'meeting', 'errand', 'research']},
+  {hints: ['eating'], unless: ['client', 'staff', 'meeting', 'guests', 'crew', 'trial']},
 ];
-
-function hasAnyFact({facts}: Inquiry, ...candidates: Fact[]): boolean {
-  return candidates.some(fact => facts.includes(fact));
-}
 
 function reviseRuling(
   ruling: Ruling,
@@ -48,28 +41,15 @@ function reviseRuling(
   };
 }
 
-function resolveVariant(topic: Topic, facts: readonly string[]): Topic {
-  const [, variantId] =
-    Object.entries(topic.variants ?? {}).find(([fact]) => facts.includes(fact)) ?? [];
-  return variantId ? resolveVariant(getTopic(variantId), facts) : topic;
-}
-
-/** Goods of any kind are stock when bought to sell, and stay an asset while unused or unsold. */
-function resolveStock(topic: Topic, inquiry: Inquiry): Topic {
-  if (topic.isVerdictFixed) return topic;
-  const isForSale = hasAnyFact(inquiry, 'resale') && GOODS_ACCOUNT_IDS.includes(topic.accountId);
-  if (!hasAnyFact(inquiry, 'unused')) return isForSale ? getTopic('merchandise') : topic;
-  if (isForSale || topic.accountId === ACCOUNT_ID.purchases) return getTopic('unsoldStock');
-  return STORABLE_TOPIC_IDS.includes(topic.id) ? getTopic('unusedSupplies') : topic;
-}
-
 const applyPrivateUse: Rule = (ruling, inquiry) => {
   const privateCost = {verdict: 'no', accountId: ACCOUNT_ID.ownerDrawings} as const;
   if (ruling.accountId === ACCOUNT_ID.employeeBenefits && !hasAnyFact(inquiry, 'staff')) {
     return reviseRuling(ruling, privateCost, 'noStaff');
   }
+  // Other topics go on to ask when both private and business use are mentioned; a fixed one cannot.
   const isForPrivateLife =
-    hasAnyFact(inquiry, 'personal') && !hasAnyFact(inquiry, 'business', 'mixed');
+    hasAnyFact(inquiry, 'personal') &&
+    (ruling.topic.isVerdictFixed || !hasAnyFact(inquiry, 'business', 'mixed'));
   const isForPrivatePerson =
     hasAnyFact(inquiry, 'family', 'friend') &&
     !hasAnyFact(inquiry, 'workUse', 'mixed', 'notified', 'separateHousehold');
@@ -114,14 +94,6 @@ const applyBusinessShare: Rule = (ruling, inquiry) =>
   isUseMixed(ruling, inquiry)
     ? reviseRuling(ruling, {verdict: ruling.verdict === 'asset' ? 'asset' : 'partly'}, 'mixedUse')
     : applyBusinessUse(ruling, inquiry);
-
-/** Each `hints` fact suggests a private cost, unless the question also states an `unless` fact. */
-const PRIVATE_COST_HINTS: {hints: Fact[]; unless: Fact[]}[] = [
-  {hints: ['personal', 'family', 'friend'], unless: []},
-  {hints: ['home', 'self', 'privateOccasion'], unless: ['business']},
-  {hints: ['wellbeing'], unless: ['workUse', 'client', 'staff', 'meeting', 'errand', 'research']},
-  {hints: ['eating'], unless: ['client', 'staff', 'meeting', 'guests', 'crew', 'trial']},
-];
 
 /** Asks instead of answering "yes" while anything suggests that the cost may be private. */
 const applyDoubt: Rule = (ruling, inquiry) => {
@@ -196,13 +168,11 @@ const applyTiming: Rule = (ruling, inquiry) => {
 const RULES = [applyPrivateUse, applyBusinessShare, applyDoubt, applyPrice, applyTiming];
 
 export function decideRuling(inquiry: Inquiry): Ruling {
-  const isOverThreshold = (inquiry.price?.amountYen ?? 0) >= MIN_ASSET_COST_YEN;
-  const facts: Fact[] = isOverThreshold ? [...inquiry.facts, 'overThreshold'] : inquiry.facts;
-  const topic = resolveStock(resolveVariant(getTopic(inquiry.topicId), facts), inquiry);
+  const topic = resolveTopic(inquiry);
   const {verdict, accountId, followUp} = topic;
   let ruling: Ruling = {topic, verdict, accountId, followUp, ruleNames: []};
   if (topic.isVerdictFixed) {
-    return verdict === 'yes' || hasAnyFact(inquiry, 'notForWork')
+    return verdict === 'yes' || verdict === 'asset' || hasAnyFact(inquiry, 'notForWork')
       ? applyPrivateUse(ruling, inquiry)
       : ruling;
   }

@@ -91,6 +91,16 @@ export const FOLLOW_UPS = {
       },
     ],
   },
+  improvement: {
+    question: {
+      ja: '前より性能や価値が上がりましたか？',
+      en: 'Is it now better or worth more than before?',
+    },
+    replies: [
+      {ja: 'はい、上がりました', en: 'Yes, it is improved', facts: ['improvement']},
+      {ja: 'いいえ、元に戻しただけ', en: 'No, only restored', facts: ['restoring']},
+    ],
+  },
   assetAmount: buildAmountFollowUp(MIN_ASSET_COST_YEN),
   deferredChargeAmount: buildAmountFollowUp(MIN_DEFERRED_CHARGE_YEN),
 } satisfies Record<string, FollowUp>;

@@ -29,6 +29,8 @@ export interface Topic extends Record<Language, TopicText> {
   isAmountRequired?: true;
   /** A rule for a kind of purchase. A topic for the item itself outranks it. */
   isGeneric?: true;
+  /** Settles the answer wherever it is mentioned, so it outranks the items named beside it. */
+  isDecisive?: true;
   /** The general rules on business share, price and timing do not apply. */
   isVerdictFixed?: true;
   /** The id of the topic that answers instead when the question states a fact. The first match wins. */

@@ -49,3 +49,7 @@ export function mergeFacts(earlierFacts: readonly Fact[], replyFacts: readonly F
     : earlierFacts;
   return [...new Set([...retainedFacts, ...replyFacts])];
 }
+
+export function hasAnyFact({facts}: {facts: readonly Fact[]}, ...candidates: Fact[]): boolean {
+  return candidates.some(fact => facts.includes(fact));
+}

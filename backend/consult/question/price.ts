@@ -38,7 +38,7 @@ const TAX_INCLUDED_SUFFIX = /^ ?\(?(?:税込み?\)|with tax|including tax)/;
 const TAX_EXCLUDED = /税抜|税別|\+ ?(?:消費)?税|(?:plus|before|excluding|\+) ?tax/;
 const QUANTITY =
   /(?<![\d,.])(\d{1,3}) ?(?:[台個脚本点枚着]|つ)(?!目)|\b(?:bought|buy) (\d{1,3}) [a-z]/;
-const SET = /セット|一式|\b(?:set|kit)\b/;
+const SET = /セット|一式|一緒に使|組み合わせて|\b(?:set|kit)\b/;
 const INCIDENTAL_COST =
   /送料|配送|設置|取り?付|工事費|設定費|\b(?:delivery|shipping|installation|setup)\b/;
 

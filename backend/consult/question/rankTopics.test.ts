@@ -9,6 +9,7 @@ for (const [behavior, text, expectedId] of [
   ['a modifier outranks a generic head noun', 'ジムの会費', 'gym'],
   ['the asker’s trade is no topic', 'タオルは？美容室を経営しています', 'householdGoods'],
   ['a proposed account is not the subject', '保育料、福利厚生費で落とせる？', 'childcare'],
+  ['a decisive topic outranks an item', '住宅ローンを家賃と同じく経費に', 'mortgage'],
   ['delivery is part of an asset', '机98,000円と配送料3,300円', 'desk'],
   ['width and case are ignored', 'ﾏｳｽとＳＳＤ', 'computerParts'],
   ['a term is found inside a compound', 'ゲーミングモニター', 'monitor'],

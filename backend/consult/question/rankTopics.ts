@@ -1,3 +1,4 @@
+import {DEFAULT_ACCOUNTS} from '@aotoji/books/accounts/defaultChart';
 import type {Topic} from '../guide/topic';
 import {findMentions, type Mention} from './mentions';
 import {detectLanguage} from './patterns';
@@ -16,19 +17,30 @@ const ROLE_WEIGHTS = {
   /** Describes the circumstances: 仕事にも使う車です. */
   background: 0.8,
   subject: 1,
-  /** Carries the price or the question itself: 車検で12万, 家賃は経費？ */
+  /** Names a cost, or carries the price or the question: 駐車場代, 車検で12万, 家賃は経費？ */
   focus: 1.2,
 };
 type Role = keyof typeof ROLE_WEIGHTS;
 
 /** Below `modifier`, so that ジムの会費 is about the gym, and above `purpose`. */
 const GENERIC_TOPIC_WEIGHT = 0.4;
+/** Lifts a `modifier` above an ordinary topic's `focus`. */
+const DECISIVE_TOPIC_WEIGHT = 2.5;
 const CONTEXT_LENGTH = 30;
+
+const EXPENSE_ACCOUNT_NAMES = DEFAULT_ACCOUNTS.filter(({type}) => type === 'expense').map(
+  ({name}) => name,
+);
+/** An account that the asker proposes, as in ○○は旅費交通費？ */
+const PROPOSED_ACCOUNT = new RegExp(
+  `(?<=[はもてを、。])(?:${EXPENSE_ACCOUNT_NAMES.join('|')})`,
+  'g',
+);
 
 /** Tested against the text after a term. The first match decides. */
 const JAPANESE_ROLES: [RegExp, Role][] = [
   [
-    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営|運営|開業|開い|やって|教え|して(?:い|お|ま|る))|^の仕事|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|。|を|として)/u,
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営|運営|開業|開い|やって|教え|して(?:い|お|ま|る))|^(?:制作)?の仕事|^開業|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|。|を|として)/u,
     'unrelated',
   ],
   [/^料?(?:で(?:落と|ok|いい|よい|良い|処理|計上|合って)|にして(?:いい|も)|扱い)/, 'purpose'],
@@ -36,18 +48,20 @@ const JAPANESE_ROLES: [RegExp, Role][] = [
     /^(?:代|費|料)?(?:[でにはがを、]{0,2}(?:税[込抜])?[¥\d][\d,.]*(?:万|千|円|,)|(?:は|って|も)、?(?:経費|どう|何|なに|\?|$))/,
     'focus',
   ],
+  [/^(?:に出)?し(?:(?:まし)?た(?:[。、んら]|$)|てもら)/, 'focus'],
+  [/^[代費料](?![一-鿿]|の\D)/, 'focus'],
   [
     /^の?(?:購入|利用|使用|作成|制作|参加|契約|場)?(?:代金?|費用?|料金?|月額|年額|掛け?金|保険料|支払|納付|一式|本体|セット|など|類)(?![一-鿿]|の[^\d])/,
     'subject',
   ],
   [
-    /^(?:専?用|向け|のため|に備え|として|中|先|時|[でに](?:使|置|飾|着|履|出す|必要)|に(?:付|つ|取り付)け|を(?:入れ|運ぶ|置く|作る|撮る|送る|包む|保管|収納))/,
+    /^(?:専?用|向け|のため|に備え|の(?:確定)?申告|に(?:聞|言)|込|抜|みたい|のよう|代わり|業者|屋|として|中|先|時|[でに](?:使|置|飾|着|履|出す|必要)|に(?:付|つ|取り付)け|を(?:入れ|運ぶ|置く|作る|撮る|送る|包む|保管|収納))/,
     'purpose',
   ],
-  [/^[にへ](?:行|通|乗|泊|入|加入|参加|出)/, 'destination'],
+  [/^[にへ](?:行|通|乗|泊|入|加入|参加|出|頼|依頼|お願い|相談|払|支払)/, 'destination'],
   [/^(?:です|でし)/, 'background'],
   [/^(?:について|にかかっ|の[\d¥]|の(?:勘定)?科目|の仕訳|の扱い|の場合|のうち)/, 'subject'],
-  [/^(?:[のでにへ]|から|まで|との|が(?:壊|故障)|[ァ-ヶa-z\p{sc=Han}])/u, 'modifier'],
+  [/^(?:[のでにへや]|から|まで|との|が(?:壊|故障)|[ァ-ヶa-z\p{sc=Han}])/u, 'modifier'],
 ];
 
 const ENGLISH_TRADE_PREFIX = /\b(?:i run|i own|i am|i'm|i teach|as) (?:an? )?(?:\w+ )?$/;
@@ -55,9 +69,14 @@ const ENGLISH_SUBJECT_PREFIX =
   /(?:\b(?:paid|pay|paying|spent|cost|price|yen)|\d) (?:for|on|of) (?:\w+ ){0,2}$/;
 const ENGLISH_PURPOSE_PREFIX = /\b(?:for|with|to|at|on|in|from|of|during|while) (?:\w+ ){0,2}$/;
 
-function getJapaneseRole(text: string, {endIndex}: Mention): Role {
+function getJapaneseRole(text: string, {startIndex, endIndex}: Mention): Role {
+  const isProposedAccount = [...text.matchAll(PROPOSED_ACCOUNT)].some(
+    ({0: name, index}) => index <= startIndex && endIndex <= index + name.length,
+  );
+  if (isProposedAccount) return 'purpose';
   const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
-  return JAPANESE_ROLES.find(([pattern]) => pattern.test(suffix))?.[1] ?? 'subject';
+  const role = JAPANESE_ROLES.find(([pattern]) => pattern.test(suffix))?.[1] ?? 'subject';
+  return role === 'subject' && /[代費料]/.test(text.charAt(endIndex - 1)) ? 'focus' : role;
 }
 
 function getEnglishRole(
@@ -74,8 +93,8 @@ function getEnglishRole(
   return mentions.some(other => other.startIndex === endIndex + 1) ? 'modifier' : 'subject';
 }
 
-function computeWeight({isGeneric, verdict}: Topic, role: Role): number {
-  if (!isGeneric) return ROLE_WEIGHTS[role];
+function computeWeight({isGeneric, isDecisive, verdict}: Topic, role: Role): number {
+  if (!isGeneric) return ROLE_WEIGHTS[role] * (isDecisive ? DECISIVE_TOPIC_WEIGHT : 1);
   // An occasion, as in 出張先で買った○○, must not vouch for an item that the guide does not know.
   const isMereOccasion = verdict === 'yes' && (role === 'purpose' || role === 'modifier');
   return isMereOccasion ? 0 : ROLE_WEIGHTS[role] * GENERIC_TOPIC_WEIGHT;

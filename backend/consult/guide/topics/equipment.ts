@@ -67,6 +67,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     verdict: 'yes',
     accountId: 'supplies',
     assetAccountId: 'equipment',
+    isAmountRequired: true,
     proof: 'purchase',
     ja: {
       title: 'モニター',

@@ -156,12 +156,12 @@ export const GENERAL_TOPICS: readonly Topic[] = [
     followUp: 'purpose',
     accountId: 'outsourcing',
     isGeneric: true,
-    variants: {familyPayee: 'familyPay'},
+    variants: {familyPayee: 'familyPay', customSoftware: 'software'},
     proof: 'invoice',
     ja: {
       title: '人に頼んだ仕事（一般的なルール）',
       terms:
-        '依頼、頼んだ、頼み、頼ん、お願いし、発注、手伝って、手伝い、報酬、制作費、描いてもら、作ってもら、やってもら',
+        '依頼、頼んだ、頼み、頼ん、お願いし、発注、手伝って、手伝い、報酬、制作費、描いてもら、作ってもら、やってもら、クラウドワークス、ランサーズ、クラウドソーシング、ココナラ',
       reason: '事業の仕事を人に頼んで払った代金は経費です。',
     },
     en: {
@@ -251,6 +251,7 @@ export const GENERAL_TOPICS: readonly Topic[] = [
     verdict: 'partly',
     accountId: 'supplies',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'purpose',
     ja: {
       title: '私物が混ざったレシート',
@@ -263,6 +264,33 @@ export const GENERAL_TOPICS: readonly Topic[] = [
       terms: 'mixed receipt',
       reason:
         'The work items on a mixed receipt still count. Mark those lines and book only their total.',
+    },
+  },
+  {
+    id: 'payment',
+    verdict: 'depends',
+    followUp: 'workUse',
+    accountId: 'miscellaneous',
+    isGeneric: true,
+    variants: {
+      wellbeing: 'wellbeing',
+      rented: 'equipmentHire',
+      familyPayee: 'familyPay',
+      staffPayee: 'wages',
+      helper: 'commission',
+    },
+    proof: 'purpose',
+    ja: {
+      title: '支払い（一般的なルール）',
+      terms: '払った、払って、払いました、払う、支払い、出費、かかった、かかりました',
+      reason:
+        '支払いは、事業の収入を得るために必要なものなら経費です。合う科目がなければ雑費にします。',
+    },
+    en: {
+      title: 'A payment (general rule)',
+      terms: 'paid, spent',
+      reason:
+        'A payment counts if your business needs it to earn income. Use miscellaneous when no other account fits.',
     },
   },
 ];

@@ -190,6 +190,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'checkup',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     variants: {staff: 'staffHealth'},
     ja: {
       title: '健康診断・予防接種',
@@ -282,6 +283,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'childcare',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     ja: {
       title: '保育料・家事代行',
       terms:

@@ -82,7 +82,8 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
     accountId: 'ownerDrawings',
     ja: {
       title: '自分の給料・生活費',
-      terms: '生活費、役員報酬、お小遣い、小遣い、仕送り、養育費、貯金、家計、生活資金',
+      terms:
+        '生活費、役員報酬、お小遣い、小遣い、仕送り、養育費、貯金、家計、生活資金、自分への給料',
       reason:
         '個人事業主に、自分への給料はありません。事業のお金を生活に回したときは事業主貸にします。',
     },

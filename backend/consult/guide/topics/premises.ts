@@ -163,6 +163,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     verdict: 'asset',
     accountId: 'leaseDeposits',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'contract',
     ja: {
       title: '敷金・保証金',
@@ -184,6 +185,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     assetAccountId: 'longTermPrepaidExpenses',
     isDeferredCharge: true,
     isAmountRequired: true,
+    isDecisive: true,
     proof: 'contract',
     ja: {
       title: '礼金・更新料',
@@ -312,6 +314,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     id: 'mortgage',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     variants: {interest: 'mortgageInterest'},
     ja: {
       title: '住宅ローン',
@@ -331,6 +334,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     verdict: 'partly',
     accountId: 'interest',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'loan',
     ja: {
       title: '住宅ローンの利息',
@@ -405,6 +409,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     verdict: 'asset',
     accountId: 'repairs',
     assetAccountId: 'buildingFixtures',
+    isDecisive: true,
     proof: 'works',
     ja: {
       title: '内装・設備工事',
@@ -426,7 +431,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     verdict: 'depends',
     followUp: 'purpose',
     accountId: 'repairs',
-    variants: {improvement: 'fitOut', vehicle: 'vehicleRepair'},
+    variants: {vehicle: 'vehicleRepair', overRepairThreshold: 'majorRepair'},
     proof: 'works',
     ja: {
       title: '修理・修繕',
@@ -447,6 +452,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     id: 'restoration',
     verdict: 'partly',
     accountId: 'repairs',
+    isDecisive: true,
     proof: 'works',
     ja: {
       title: '退去時の原状回復',
@@ -551,6 +557,43 @@ export const PREMISES_TOPICS: readonly Topic[] = [
       terms: 'home depreciation',
       reason:
         'Register the building as a fixed asset; the depreciation on the floor area used for work counts. Land is not depreciated.',
+    },
+  },
+  {
+    id: 'majorRepair',
+    verdict: 'depends',
+    followUp: 'improvement',
+    accountId: 'repairs',
+    variants: {improvement: 'fitOut', restoring: 'restoringRepair'},
+    proof: 'works',
+    ja: {
+      title: '20万円以上の修理・工事',
+      terms: '',
+      reason:
+        '元の状態に戻す費用は、高額でも修繕費です。性能や価値を高めた部分は資産にします。どちらか明らかでなければ、60万円未満は修繕費にできます。',
+    },
+    en: {
+      title: 'Repairs of ¥200,000 or more',
+      terms: '',
+      reason:
+        'Restoring something is a repair at any price, and improving it is an asset. Where it is unclear which, under ¥600,000 may be a repair.',
+    },
+  },
+  {
+    id: 'restoringRepair',
+    verdict: 'depends',
+    followUp: 'purpose',
+    accountId: 'repairs',
+    proof: 'works',
+    ja: {
+      title: '元の状態に戻す修理',
+      terms: '',
+      reason: '仕事に使う物や場所を元の状態に戻す費用は、高額でも修繕費です。',
+    },
+    en: {
+      title: 'Restoring repairs',
+      terms: '',
+      reason: 'Restoring something used for work is a repair at any price.',
     },
   },
 ];

@@ -184,7 +184,8 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     variants: {
       siteWithoutFunctions: 'promotionalSite',
       siteFunctions: 'software',
-      overThreshold: 'costlySite',
+      beforeOpening: 'promotionalSite',
+      overAssetThreshold: 'costlySite',
     },
     proof: 'invoice',
     ja: {
@@ -412,6 +413,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     id: 'requiredTraining',
     verdict: 'yes',
     accountId: 'training',
+    isDecisive: true,
     proof: 'event',
     ja: {
       title: '仕事に必須の講習',
@@ -430,7 +432,8 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     verdict: 'depends',
     followUp: 'evidence',
     accountId: 'training',
-    variants: {staff: 'staffTraining'},
+    isDecisive: true,
+    variants: {staff: 'staffTraining', vehicle: 'drivingLicence'},
     proof: 'event',
     ja: {
       title: '資格の取得',
@@ -451,6 +454,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     verdict: 'depends',
     followUp: 'evidence',
     accountId: 'training',
+    isDecisive: true,
     variants: {staff: 'staffTraining'},
     proof: 'event',
     ja: {
@@ -640,7 +644,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     verdict: 'depends',
     followUp: 'purpose',
     accountId: 'leases',
-    variants: {vehicle: 'carHire'},
+    variants: {familyPayee: 'familyRent', vehicle: 'carHire'},
     proof: 'receipt',
     ja: {
       title: '機材のレンタル',

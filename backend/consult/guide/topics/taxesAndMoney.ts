@@ -5,6 +5,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'incomeTax',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     ja: {
       title: '所得税・住民税',
       terms:
@@ -22,10 +23,11 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'withheldTax',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     proof: 'statement',
     ja: {
       title: '報酬から引かれた源泉所得税',
-      terms: '源泉徴収、源泉所得税、源泉税、源泉、源泉徴収税',
+      terms: '源泉徴収、源泉所得税、源泉税、源泉、源泉徴収税、天引き',
       reason:
         '報酬から引かれた源泉所得税は、所得税の前払いです。売上は引かれる前の額で記帳し、確定申告で精算します。',
     },
@@ -40,6 +42,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'penaltyTax',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     ja: {
       title: '延滞税・加算税',
       terms: '延滞税、加算税、延滞金、無申告加算税、過少申告加算税、重加算税、追徴課税、過怠税',
@@ -55,6 +58,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'fine',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     ja: {
       title: '罰金・反則金',
       terms:
@@ -73,6 +77,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'yes',
     accountId: 'taxesAndDues',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'taxNotice',
     ja: {
       title: '個人事業税',
@@ -91,7 +96,6 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'yes',
     accountId: 'taxesAndDues',
     isVerdictFixed: true,
-    isGeneric: true,
     proof: 'taxNotice',
     ja: {
       title: '納めた消費税',
@@ -110,6 +114,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'propertyTax',
     verdict: 'partly',
     accountId: 'taxesAndDues',
+    isDecisive: true,
     proof: 'area',
     ja: {
       title: '固定資産税',
@@ -127,6 +132,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'vehicleTax',
     verdict: 'partly',
     accountId: 'taxesAndDues',
+    isDecisive: true,
     proof: 'mileage',
     ja: {
       title: '自動車税',
@@ -143,6 +149,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'stampDuty',
     verdict: 'yes',
     accountId: 'taxesAndDues',
+    isDecisive: true,
     proof: 'receipt',
     ja: {
       title: '収入印紙',
@@ -193,6 +200,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'pension',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     variants: {staff: 'staffInsurance'},
     proof: 'deduction',
     ja: {
@@ -213,6 +221,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'healthInsurance',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     variants: {staff: 'staffInsurance'},
     proof: 'deduction',
     ja: {
@@ -234,6 +243,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'retirementPlan',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     proof: 'deduction',
     ja: {
       title: 'iDeCo・小規模企業共済',
@@ -252,6 +262,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'yes',
     accountId: 'insurance',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'policy',
     ja: {
       title: '経営セーフティ共済',
@@ -271,6 +282,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'lifeInsurance',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     variants: {staff: 'staffInsurance'},
     proof: 'deduction',
     ja: {
@@ -292,6 +304,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'donation',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     proof: 'deduction',
     ja: {
       title: '寄付・ふるさと納税',
@@ -363,7 +376,12 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'loanInterest',
     verdict: 'yes',
     accountId: 'interest',
-    variants: {received: 'bankInterest', vehicle: 'vehicleInterest', principal: 'loanInstalment'},
+    variants: {
+      received: 'bankInterest',
+      home: 'mortgageInterest',
+      vehicle: 'vehicleInterest',
+      principal: 'loanInstalment',
+    },
     proof: 'loan',
     ja: {
       title: '借入金の利息',
@@ -382,6 +400,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'studentLoan',
     verdict: 'no',
     accountId: 'ownerDrawings',
+    isDecisive: true,
     ja: {
       title: '奨学金・個人の借入れ',
       terms: '奨学金、奨学金の返済、教育ローン',
@@ -401,7 +420,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     ja: {
       title: 'カード代金の引き落とし',
       terms:
-        'カードの引き落とし、カード引き落とし、カードの引落、カード代金、カードの請求、カードの支払い',
+        'カードの引き落とし、カード引き落とし、カードの引落、カード代金、カードの請求、カードの支払い、今月の引き落とし、引き落とし額',
       reason:
         'カードで買ったものは、使った日に経費にします。引き落としは未払金の支払いで、もう一度経費にすると二重になります。',
     },
@@ -603,6 +622,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'partly',
     accountId: 'taxesAndDues',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'taxNotice',
     ja: {
       title: '延納の利子税',

@@ -5,7 +5,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
     id: 'merchandise',
     verdict: 'yes',
     accountId: 'purchases',
-    variants: {unused: 'unsoldStock'},
+    variants: {ownUse: 'ownConsumption', discarded: 'spoiledStock'},
     proof: 'stock',
     ja: {
       title: '商品の仕入れ',
@@ -25,7 +25,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
     verdict: 'asset',
     accountId: 'merchandise',
     isVerdictFixed: true,
-    variants: {discarded: 'spoiledStock'},
+    variants: {ownUse: 'ownConsumption', discarded: 'spoiledStock'},
     proof: 'stock',
     ja: {
       title: '売れ残った在庫',

@@ -188,6 +188,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     id: 'topUp',
     verdict: 'no',
     accountId: 'prepayments',
+    isDecisive: true,
     proof: 'route',
     ja: {
       title: 'ICカード・電子マネーのチャージ',
@@ -212,7 +213,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     proof: 'route',
     ja: {
       title: '交通系ICカード',
-      terms: 'suica、スイカ、pasmo、パスモ、icoca、icカード',
+      terms: 'suica、スイカ、pasmo、パスモ、icoca、icカード、nanaco、waon、電子マネー、edy、manaca',
       reason: 'ICカードで払った運賃は、仕事で乗った分が旅費交通費です。',
     },
     en: {
@@ -551,6 +552,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     verdict: 'depends',
     followUp: 'purpose',
     accountId: 'vehicleCosts',
+    isDecisive: true,
     proof: 'route',
     ja: {
       title: 'レッカー代',
