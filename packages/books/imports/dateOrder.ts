@@ -24,7 +24,9 @@ export function detectDateOrder(
   dateTexts: readonly string[],
   today: string,
 ): {order: DateOrder; question: DateOrderQuestion | null} {
-  const samples = [...new Set(dateTexts)].slice(0, SAMPLE_SIZE);
+  const samples = [...new Set(dateTexts)]
+    .filter(text => !/^\d{4}/.test(text))
+    .slice(0, SAMPLE_SIZE);
   const plausibleCounts = DATE_ORDERS.map(
     order => samples.filter(text => readPlausibleDate(text, order, today) !== null).length,
   );

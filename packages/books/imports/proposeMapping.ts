@@ -74,9 +74,27 @@ function proposeDescriptionColumns({headerCells, rows}: Sample): number[] {
   return [...new Set([inferredColumn, ...noteColumns])].filter(column => column !== undefined);
 }
 
-function proposeAmountColumns({headerCells, rows}: Sample): Partial<ColumnMapping> {
-  const findColumn = (role: HeaderRole) =>
-    listRoleColumns(headerCells, role).find(column => !isTextColumn(rows, column)) ?? null;
+function listFigureColumns({headerCells, rows}: Sample, ...roles: HeaderRole[]): number[] {
+  return listRoleColumns(headerCells, ...roles).filter(column => !isTextColumn(rows, column));
+}
+
+/** The best-named column that most rows fill. Beside a tax column, 合計 is the amount with tax. */
+function findSingleAmountColumn(sample: Sample): number | null {
+  const {headerCells, rows} = sample;
+  const columns = listFigureColumns(sample, 'signedIn', 'signedOut', 'out', 'in', 'amount');
+  const hasTaxColumn = headerCells.some(cell => cell.includes('消費税'));
+  return (
+    columns.find(column => hasTaxColumn && headerCells[column]?.startsWith('合計')) ??
+    columns.find(
+      column => rows.filter(row => getCell(row, column) !== '').length * 2 > rows.length,
+    ) ??
+    columns[0] ??
+    null
+  );
+}
+
+function proposeAmountColumns(sample: Sample): Partial<ColumnMapping> {
+  const findColumn = (role: HeaderRole) => listFigureColumns(sample, role)[0] ?? null;
   const balanceColumn = findColumn('balance');
   const inColumn = findColumn('in');
   // On a card statement 支払金額 is this month's instalment, and 利用金額 the price.
@@ -84,21 +102,8 @@ function proposeAmountColumns({headerCells, rows}: Sample): Partial<ColumnMappin
   if (outColumn !== null && inColumn !== null)
     return {amountLayout: 'split', outColumn, inColumn, balanceColumn};
 
-  const inferredColumns = inferAmountColumns(rows);
-  const totalColumn = headerCells.some(cell => cell.includes('消費税'))
-    ? headerCells.findIndex(cell => cell.startsWith('合計'))
-    : -1;
-  const candidates = [
-    findColumn('signedIn'),
-    outColumn,
-    inColumn,
-    totalColumn,
-    findColumn('amount'),
-  ].filter(column => column !== null && column >= 0);
-  const amountColumn =
-    candidates.find(column => rows.some(row => getCell(row, column) !== '')) ??
-    candidates[0] ??
-    null;
+  const inferredColumns = inferAmountColumns(sample.rows);
+  const amountColumn = findSingleAmountColumn(sample);
   if (amountColumn === null) {
     const hasOnlyBalance = balanceColumn !== null && inferredColumns.amountColumn === balanceColumn;
     return hasOnlyBalance ? {amountLayout: 'balance', balanceColumn} : inferredColumns;

@@ -1,19 +1,12 @@
 import type {Direction} from '../records/entry';
-import {sumYen} from '../yen';
-import {verifyBalances} from './balances';
-import {isTransactionLike} from './findHeader';
 import type {StatementLayout} from './layout';
-import {
-  getBalanceYen,
-  readRowAmounts,
-  REFUND_WORDS,
-  type RowAmount,
-  type RowAmounts,
-} from './rowAmounts';
-import {type DateQuestions, readRowDates, type RowDate} from './rowDates';
+import {getBalanceYen, readRowAmounts, REFUND_WORDS} from './rowAmounts';
+import {fillAmountsFromBalances, findOpeningRow, listBalanceChecks} from './rowBalances';
+import {type DateQuestions, readRowDates} from './rowDates';
 import {describeRow, type RowDescription} from './rowDescription';
-import {findSkipReason, hasShiftedCells, joinSplitDescription, type SkipReason} from './rowFilters';
-import {formatRowText, getCell, type Table, type TableRow} from './table';
+import {joinSplitDescription, type SkipReason} from './rowFilters';
+import {getRowOutcome, type ParsedRow, type RowOutcome, type UnreadReason} from './rowOutcome';
+import {formatRowText, getCell, type Table} from './table';
 
 export interface StatementRow extends RowDescription {
   line: number;
@@ -26,13 +19,6 @@ export interface StatementRow extends RowDescription {
   isDoubtful: boolean;
 }
 
-export type UnreadReason =
-  | Exclude<RowAmounts, RowAmount[]>
-  | 'dateMissing'
-  | 'dateInvalid'
-  | 'shiftedCells'
-  | 'unbalancedQuote';
-
 export interface OmittedLine<Reason> {
   line: number;
   text: string;
@@ -44,101 +30,6 @@ export interface Statement extends DateQuestions {
   rows: StatementRow[];
   unreadLines: OmittedLine<UnreadReason>[];
   skippedLines: OmittedLine<SkipReason>[];
-}
-
-interface ParsedRow extends RowDate {
-  row: TableRow;
-  amounts: RowAmounts;
-}
-
-type RowOutcome =
-  {date: string; amounts: RowAmount[]} | {skipReason: SkipReason} | {unreadReason: UnreadReason};
-
-/** A line with another separator, or a line of a PDF that fits no column. */
-const UNSPLIT_TRANSACTION = /^\d{1,4}[/.-]\d{1,2}[/.\d-]*[ ,;|].*[ ,;|"]\D?\d[\d,]+円?("|$|[ ,;|])/;
-
-function judgeUndatedRow(
-  {row, state, amounts}: ParsedRow,
-  previousDate: string | null,
-  {mapping}: StatementLayout,
-): RowOutcome {
-  if (!Array.isArray(amounts)) {
-    if (isTransactionLike(row) || UNSPLIT_TRANSACTION.test(row.cells[0]?.slice(0, 200) ?? ''))
-      return {unreadReason: 'shiftedCells'};
-    if (state === 'ditto') return {unreadReason: amounts};
-    const hasFigure = [mapping.amountColumn, mapping.outColumn, mapping.inColumn].some(column =>
-      /\d/.test(getCell(row, column)),
-    );
-    return hasFigure ? {unreadReason: amounts} : {skipReason: 'note'};
-  }
-  if (amounts.length === 0) return {skipReason: 'zero'};
-  if (state === 'invalid') return {unreadReason: 'dateInvalid'};
-  const isDescribed = mapping.descriptionColumns.some(column => getCell(row, column) !== '');
-  if (state === 'empty' && !isDescribed) return {skipReason: 'total'};
-  return previousDate === null ? {unreadReason: 'dateMissing'} : {date: previousDate, amounts};
-}
-
-function judgeRow(
-  parsedRow: ParsedRow,
-  previousDate: string | null,
-  headerRow: TableRow | undefined,
-  layout: StatementLayout,
-): RowOutcome {
-  const {row, state, date, amounts} = parsedRow;
-  if (row.isMalformed) return {unreadReason: 'unbalancedQuote'};
-  const skipReason = findSkipReason(row, state === 'valid' || state === 'ditto', layout);
-  if (skipReason) return {skipReason};
-  if (Array.isArray(amounts) && hasShiftedCells(row, headerRow))
-    return {unreadReason: 'shiftedCells'};
-  if (date === null) return judgeUndatedRow(parsedRow, previousDate, layout);
-  if (Array.isArray(amounts)) return amounts.length > 0 ? {date, amounts} : {skipReason: 'zero'};
-  return {unreadReason: amounts};
-}
-
-/** The oldest row of a list with balances may have no amount: nothing precedes it. */
-function findOpeningRow(datedRows: readonly ParsedRow[]): ParsedRow | undefined {
-  const [firstRow] = datedRows;
-  const lastRow = datedRows.at(-1);
-  if (!firstRow?.date || !lastRow?.date) return undefined;
-  if (firstRow.date === lastRow.date)
-    return lastRow.amounts === 'amountMissing' ? lastRow : firstRow;
-  return firstRow.date < lastRow.date ? firstRow : lastRow;
-}
-
-/** Gives each row without an amount the change of the running balance since the row before. */
-function fillAmountsFromBalances(
-  parsedRows: readonly ParsedRow[],
-  openingRow: ParsedRow | undefined,
-  {mapping}: StatementLayout,
-): ParsedRow[] {
-  const datedRows = parsedRows.filter(({date}) => date !== null);
-  if (openingRow !== datedRows[0]) datedRows.reverse();
-  const previousRows = new Map(
-    datedRows.map((datedRow, index) => [datedRow, datedRows[index - 1]]),
-  );
-  return parsedRows.map(parsedRow => {
-    const previousRow = previousRows.get(parsedRow);
-    if (parsedRow.amounts !== 'amountMissing' || !previousRow) return parsedRow;
-    const balanceYen = getBalanceYen(parsedRow.row, mapping);
-    const previousYen = getBalanceYen(previousRow.row, mapping);
-    if (balanceYen === null || previousYen === null) return parsedRow;
-    const changeYen = balanceYen - previousYen;
-    if (changeYen === 0) return {...parsedRow, amounts: []};
-    // Where the file has an amount column, an empty cell in it is reported and not computed.
-    return mapping.amountLayout === 'balance'
-      ? {...parsedRow, amounts: [{changeYen, isReversal: false}]}
-      : parsedRow;
-  });
-}
-
-/** Text placed by position or read by OCR is checked against the printed balances. */
-function listBalanceChecks(parsedRows: readonly ParsedRow[], {mapping}: StatementLayout) {
-  return verifyBalances(
-    parsedRows.map(({row, amounts}) => ({
-      changeYen: Array.isArray(amounts) ? sumYen(amounts, amount => amount.changeYen) : 0,
-      balanceYen: getBalanceYen(row, mapping),
-    })),
-  );
 }
 
 /** Reads the rows below the header. `today` serves only to tell 26/03/02 from 2002-03-26. */
@@ -178,7 +69,7 @@ export function readStatement(table: Table, layout: StatementLayout, today: stri
       getBalanceYen(row, layout.mapping) !== null;
     const outcome: RowOutcome = isOpeningBalance
       ? {skipReason: 'balanceOnly'}
-      : judgeRow(
+      : getRowOutcome(
           parsedRow,
           state === 'ditto' || omitsRepeatedDates ? previousDate : null,
           headerRow,

@@ -58,9 +58,12 @@ export function readRowDates(
 ): DateQuestions & {dates: RowDate[]} {
   const titleText = titleRows.map(formatRowText).join('\n');
   const dateTexts = listDateTexts(rows, mapping.dateColumns, titleText);
-  const detection = detectDateOrder(dateTexts, today);
-  // Known issuers write the year first; only a spreadsheet's rewrite of their file differs.
-  const dateOrderQuestion = issuer && detection.order === 'ymd' ? null : detection.question;
+  // Known issuers write the year first. Only a spreadsheet's rewrite, in four digits, may differ.
+  const detection = detectDateOrder(
+    issuer ? dateTexts.filter(text => /\d{4}/.test(text)) : dateTexts,
+    today,
+  );
+  const dateOrderQuestion = detection.question;
   const order = mapping.dateOrder ?? detection.order;
 
   const partsByText = new Map(

@@ -1,3 +1,4 @@
+import {memoizeByIdentity} from '../collections';
 import type {StatementLayout} from './layout';
 import {getCell, type TableRow} from './table';
 
@@ -12,7 +13,7 @@ const TOTAL_WORD = /小計|合計|総計|累計|月計|総額|請求金?額|tota
 const CARRY_OVER =
   /^(([前次翌先]|\d{1,4})(月|期|年度?|日|週|頁|ページ|葉)(より|から|へ)?の?)?繰り?越し?(金|残高|額|高)?$|^(繰|紛再)$|^(期首|期末|開始|月初|月末|前月末?|前日)?残高$|^(opening|closing|beginning|ending)balance$/i;
 /** A card's own record of its bill being paid. */
-const BILL_PAYMENT = /前回分?口座振替金額|^※.*リボ.*※/;
+const BILL_PAYMENT = /前回分?口座振替金額|^※.{0,20}リボ/;
 
 /** `isDated`: the row has a date of its own, so a word such as 合計 may be part of a name. */
 export function findSkipReason(
@@ -55,5 +56,20 @@ export function hasShiftedCells(row: TableRow, headerRow: TableRow | undefined):
   return (
     row.cells.slice(headerRow.cells.length).some(cell => cell !== '') ||
     /(^|\t)\D?\d{1,3}\t\d{3}円?\t/.test(row.cells.join('\t'))
+  );
+}
+
+/** Beside a column of yen or of local amounts, a currency column describes the latter instead. */
+const findCurrencyColumn = memoizeByIdentity(({cells}: TableRow) =>
+  cells.some(cell => /円|¥|JPY|現地|海外|外貨/i.test(cell))
+    ? -1
+    : cells.findIndex(cell => /^(通貨|currency)$/i.test(cell)),
+);
+
+/** "12.00" in a row of dollars must not become ¥12. */
+export function isForeignAmount(row: TableRow, headerRow: TableRow | undefined): boolean {
+  return (
+    headerRow !== undefined &&
+    /^(?!JPY)[A-Z]{3}$/i.test(getCell(row, findCurrencyColumn(headerRow)))
   );
 }

@@ -5,7 +5,7 @@ export const tableRowSchema = z.object({
   line: z.int().min(1),
   /** Each normalized by normalizeCell. */
   cells: z.array(z.string()),
-  /** A quote is unbalanced, so the cells may include the following lines. */
+  /** A quote is unbalanced, so the cells are not split correctly. */
   isMalformed: z.boolean().optional(),
   /** OCR read a figure of the row with low confidence. */
   isDoubtful: z.boolean().optional(),
@@ -46,12 +46,9 @@ export function getCell({cells}: Pick<TableRow, 'cells'>, column: number | null)
   return /^[-ー]+$/.test(cell) ? '' : cell;
 }
 
-export function countColumns(rows: readonly TableRow[]): number {
-  return rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
-}
-
 export function listColumns(rows: readonly TableRow[]): number[] {
-  return Array.from({length: countColumns(rows)}, (_, column) => column);
+  const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
+  return Array.from({length: columnCount}, (_, column) => column);
 }
 
 export function formatRowText({cells}: Pick<TableRow, 'cells'>): string {

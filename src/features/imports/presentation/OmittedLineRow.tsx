@@ -1,6 +1,7 @@
 import {Text} from '@/components/ui/Text';
-import type {OmittedLine, UnreadReason} from '@aotoji/books/imports/readStatement';
+import type {OmittedLine} from '@aotoji/books/imports/readStatement';
 import type {SkipReason} from '@aotoji/books/imports/rowFilters';
+import type {UnreadReason} from '@aotoji/books/imports/rowOutcome';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
