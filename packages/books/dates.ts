@@ -29,9 +29,10 @@ export function formatDate(date: string, format: string): string {
 
 /** Returns null if the parts are not a calendar date, such as 2026-02-30. */
 export function buildDate(year: number, month: number, day: number): string | null {
-  const date = dayjs.utc(Date.UTC(year, month - 1, day));
-  const isExact = date.year() === year && date.month() === month - 1 && date.date() === day;
-  return isExact ? date.format(DATE_FORMAT) : null;
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const isExact =
+    date.getUTCFullYear() === year && date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return isExact ? date.toISOString().slice(0, DATE_FORMAT.length) : null;
 }
 
 export function getYear(date: string): number {
