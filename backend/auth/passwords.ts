@@ -24,7 +24,8 @@ export async function verifyPassword(
   return false;
 }
 
-export function assertUncommonPassword({email, password}: Credentials): void {
+/** Rejects a password that is easy to guess. */
+export async function hashNewPassword({email, password}: Credentials): Promise<string> {
   const foldedPassword = password.normalize('NFKC').toLowerCase();
   if (
     COMMON_PASSWORDS.has(foldedPassword) ||
@@ -33,4 +34,5 @@ export function assertUncommonPassword({email, password}: Credentials): void {
   ) {
     throw new ApiError('password_too_common', 'Password is common, repetitive or part of email');
   }
+  return hashPassword(password);
 }

@@ -19,7 +19,7 @@ import {runTransaction} from '../database/pool';
 import {definePublicRoute, defineRoute, type Route} from '../http/route';
 import {confirmPassword, replacePassword, verifyCredentials} from './credentials';
 import {confirmMfaChange, startMfaChange} from './mfa';
-import {assertUncommonPassword, hashPassword} from './passwords';
+import {hashNewPassword} from './passwords';
 import {createRateLimit} from './rateLimits';
 import {replaceRecoveryCodes} from './recoveryCodes';
 import {deleteSession, getBearerToken} from './sessions';
@@ -78,8 +78,7 @@ function createSignedInRoutes(context: BackendContext): Route[] {
     }),
     defineRoute(changePasswordEndpoint, async ({input, userId, request}) => {
       const user = await confirmPassword(context, userId, input.password);
-      assertUncommonPassword({email: user.email, password: input.newPassword});
-      const passwordHash = await hashPassword(input.newPassword);
+      const passwordHash = await hashNewPassword({email: user.email, password: input.newPassword});
       await replacePassword(context, user, passwordHash, getBearerToken(request));
     }),
     defineRoute(changeMfaEndpoint, async ({input, userId}) => {

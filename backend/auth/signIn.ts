@@ -11,7 +11,7 @@ import {
 } from './challenges';
 import {replacePassword} from './credentials';
 import {verifyMfaCode} from './mfa';
-import {assertUncommonPassword, hashPassword} from './passwords';
+import {hashNewPassword} from './passwords';
 import {createSession} from './sessions';
 import {findUserByEmail, getUserCredentials, type UserCredentials} from './users';
 
@@ -61,12 +61,8 @@ export async function startPasswordReset(
   {email, password}: Credentials,
   language: Language,
 ): Promise<string> {
-  assertUncommonPassword({email, password});
-  const challenge = {
-    purpose: 'reset',
-    email,
-    newPasswordHash: await hashPassword(password),
-  } as const;
+  const newPasswordHash = await hashNewPassword({email, password});
+  const challenge = {purpose: 'reset', email, newPasswordHash} as const;
   const user = await findUserByEmail(context.pool, email);
   return user
     ? createMailedChallenge(context, {...challenge, userId: user.id}, language)

@@ -8,7 +8,7 @@ import {
   createExpiredError,
   createMailedChallenge,
 } from './challenges';
-import {assertUncommonPassword, hashPassword} from './passwords';
+import {hashNewPassword} from './passwords';
 import {createSession} from './sessions';
 import {findUserByEmail, insertUserWithHash} from './users';
 
@@ -18,12 +18,8 @@ export async function startSignUp(
   {email, password}: Credentials,
   language: Language,
 ): Promise<string> {
-  assertUncommonPassword({email, password});
-  const challenge = {
-    purpose: 'signUp',
-    email,
-    newPasswordHash: await hashPassword(password),
-  } as const;
+  const newPasswordHash = await hashNewPassword({email, password});
+  const challenge = {purpose: 'signUp', email, newPasswordHash} as const;
   return (await findUserByEmail(context.pool, email))
     ? createDecoyChallenge(context, challenge, composeNoticeMail('alreadyRegistered', language))
     : createMailedChallenge(context, challenge, language);
