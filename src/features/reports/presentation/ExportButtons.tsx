@@ -3,6 +3,7 @@ import {useAction} from '@/hooks/useAction';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useServices} from '@/services/context';
 import {useUserRuntime} from '@/store/hooks';
+import palette from '@/theme/palette.json';
 import {getBusiness} from '@aotoji/books/books';
 import FileText from 'lucide-react-native/icons/file-text';
 import Table from 'lucide-react-native/icons/table';
@@ -29,7 +30,10 @@ export function ExportButtons({context, report}: {context: ReportContext; report
   const fileStem = `${title.reportName.replaceAll(' ', '-')}_${request.month ? range.to.slice(0, 7) : year}`;
 
   const exportPdf = useAction(async () =>
-    share.sharePdf({...renderReportHtml(title, report), fileName: `${fileStem}.pdf`}),
+    share.sharePdf({
+      ...renderReportHtml(title, report, palette.light),
+      fileName: `${fileStem}.pdf`,
+    }),
   );
   const exportCsv = useAction(async () => {
     const name = `${fileStem}.csv`;

@@ -1,4 +1,4 @@
-import palette from '@/theme/palette.json';
+import type {ColorToken} from '@/theme/colors';
 import type {Cell, Report, ReportTitle, Row} from '../report';
 import {
   type Block,
@@ -10,6 +10,7 @@ import {
 import {CELL_PADDING_X_EM, CELL_PADDING_Y_EM, formatCell, LINE_HEIGHT_EM} from './tableLayout';
 
 type Orientation = 'portrait' | 'landscape';
+type Colors = Record<ColorToken, string>;
 
 /**
  * A4 inside its 12 mm margins and below the sheet's header, less 7%: iOS prints a CSS pixel as
@@ -28,8 +29,8 @@ function escapeHtml(text: string): string {
 }
 
 /** The phone prints offline, so the fonts are those that iOS and Android ship. */
-function renderStyles(orientation: Orientation): string {
-  const {ink, muted, outline, track, page, danger} = palette.light;
+function renderStyles(orientation: Orientation, colors: Colors): string {
+  const {ink, muted, outline, track, page, danger} = colors;
   return `
     @page { size: A4 ${orientation}; margin: 12mm; }
     html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; }
@@ -85,6 +86,7 @@ function renderBlock(block: Block): string {
 export function renderReportHtml(
   title: ReportTitle,
   report: Report,
+  colors: Colors,
 ): {html: string; orientation: Orientation} {
   const orientation = report.isLandscape ? 'landscape' : 'portrait';
   const banner = report.banner
@@ -110,7 +112,7 @@ export function renderReportHtml(
       <head>
         <meta charset="utf-8">
         <title>${escapeHtml(`${title.reportName} ${title.periodLabel}`)}</title>
-        <style>${renderStyles(orientation)}</style>
+        <style>${renderStyles(orientation, colors)}</style>
       </head>
       <body>${sheetTags.join('')}</body>
     </html>`;
