@@ -71,6 +71,18 @@ test('two backends on one database allow 10 wrong passwords between them', async
     assert.deepEqual(await listLoginErrorCodes(clients, email), expectedCodes);
 });
 
+test('an IP address is refused after 100 failures', async context => {
+  const separateBackend = await startTestBackend();
+  context.after(() => separateBackend.close());
+  const submitCode = () =>
+    createClient(separateBackend).call(mfaEndpoint, {challengeToken: 'unknown', code: '000000'});
+
+  for (let attempt = 0; attempt < 100; attempt++)
+    await assert.rejects(submitCode(), {code: 'code_expired'});
+
+  await assert.rejects(submitCode(), {code: 'rate_limited'});
+});
+
 test('successful sign-ins do not count towards the limit', async () => {
   const {email, password} = await createUser();
 
