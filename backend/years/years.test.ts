@@ -6,16 +6,16 @@ import {getYearState} from '@aotoji/books/years';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {seedBooks} from '../../dev/backend/seedBooks';
-import {addYearEndRecords} from '../../dev/inspect/books/yearEnd';
 import {requestClose, requestReopen} from '../../src/features/yearEnd/data/yearRequests';
 import {createTestUser, queryPostedLines, startTestBackend} from '../../test/support/backend';
 import {buildBooks} from '../../test/support/books';
 import {buildExpenseWrite, openSyncedDevice} from '../../test/support/device';
+import {buildAsset, saveAssets} from '../../test/support/yearEnd';
 
 const backend = await startTestBackend();
 after(() => backend.close());
 
-const BOOKS = addYearEndRecords(
+const BOOKS = saveAssets(
   buildBooks(
     [
       '2026-03-01 売上 | 現金 500,000 / 売上高 500,000',
@@ -24,19 +24,7 @@ const BOOKS = addYearEndRecords(
     ],
     {businessUse: {通信費: 60}},
   ),
-  2026,
-  {
-    assets: [
-      {
-        name: 'パソコン',
-        account: '工具器具備品',
-        acquiredOn: '2026-07-01',
-        costYen: 300_000,
-        usefulLifeYears: 4,
-        method: 'straightLine',
-      },
-    ],
-  },
+  buildAsset(),
 );
 
 async function createUser() {

@@ -148,6 +148,37 @@ test('registering an asset that was expensed converts that entry instead of addi
   ]);
 });
 
+test('an expense becomes an asset from its entry', async ({page, backend, openHome}) => {
+  const user = await openHome({
+    books: buildBooks(['2026-07-01 液晶タブレット | 消耗品費 168,300 / 未払金 168,300']),
+  });
+  await tapButton(page, /^液晶タブレット/);
+  await tapButton(page, /^固定資産にする/);
+  await page.getByRole('radio', {name: /^少額特例/}).click();
+
+  await tapButton(page, '登録する');
+
+  await expectPostedLines(page, backend, user, [
+    '2026-07-01 debit equipment 168300',
+    '2026-07-01 credit otherPayables 168300',
+  ]);
+});
+
+test('the statement step is done once opened, and out of date after a posting', async ({
+  page,
+  openHome,
+}) => {
+  await openHome({books: buildBooks([PHONE_BILL], {businessUse: {通信費: 60}})});
+  await openStep(page, /^青色申告決算書/);
+  await tapButton(page, '戻る');
+  await expect(getButton(page, /^青色申告決算書.* 完了$/)).toBeVisible();
+
+  await tapButton(page, '次へ：家事按分');
+  await tapButton(page, '記帳する');
+
+  await expect(getButton(page, /^青色申告決算書.*要更新$/)).toBeVisible();
+});
+
 test('the schedule says where the filing site shows ¥1 more', async ({page, openHome}) => {
   await openHome({
     books: saveAssets(

@@ -1,9 +1,9 @@
 import {applyWrites, type Books, type RecordWrite} from '@aotoji/books/books';
-import {createFixedAsset} from '@aotoji/books/closing/assets';
+import {createFixedAsset, usesUsefulLife} from '@aotoji/books/closing/assets';
 import type {Stock} from '@aotoji/books/closing/inventory';
 import {POSTING_STEPS} from '@aotoji/books/closing/plannedEntry';
 import {postStep} from '@aotoji/books/closing/steps';
-import type {FixedAsset} from '@aotoji/books/records/fixedAsset';
+import {type FixedAsset, MIN_USEFUL_LIFE_YEARS} from '@aotoji/books/records/fixedAsset';
 import {parseWrite} from '@aotoji/books/revisions/validation';
 import {findAccountIdByName, type YearFile} from '../../books/yearFile';
 
@@ -32,6 +32,8 @@ export function addYearEndRecords(
       id: `asset${index + 1}`,
       accountId: findAccountIdByName(books, account),
       ...fields,
+      // These methods ignore the life, so a file may give none.
+      ...(!usesUsefulLife(fields) && {usefulLifeYears: MIN_USEFUL_LIFE_YEARS}),
     }),
   }));
   if (inventory) {

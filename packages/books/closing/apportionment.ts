@@ -52,7 +52,7 @@ export function sumTransactionsYen(books: Books, year: number, accountId: string
   return sumYen(Object.values(getCategoryTotals(books, year, accountId)), totalYen => totalYen);
 }
 
-export function computePrivateYen(totalYen: number, ratio: number): number {
+function computePrivateYen(totalYen: number, ratio: number): number {
   return prorateYen(Math.max(totalYen, 0), 100 - ratio, 100);
 }
 

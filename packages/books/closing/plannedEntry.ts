@@ -20,7 +20,7 @@ const STEP_DESCRIPTIONS: Record<PostingStep, string> = {
 };
 
 /** Every device derives the same id, so posting a step twice revises one entry. */
-export function getStepEntryId(step: PostingStep, year: number): string {
+function getStepEntryId(step: PostingStep, year: number): string {
   return `${step}:${year}`;
 }
 

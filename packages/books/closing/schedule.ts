@@ -11,10 +11,7 @@ type Fraction = readonly [numerator: number, denominator: number];
 type Basis = Pick<ScheduleRow, 'baseYen' | 'ratePerMille' | 'isRevisedRate' | 'guaranteeYen'>;
 
 /** The memo value (備忘価額) that remains at the end of the asset's life. */
-export function getFinalValueYen(
-  books: Books,
-  asset: Pick<FixedAsset, 'method' | 'accountId'>,
-): number {
+function getFinalValueYen(books: Books, asset: Pick<FixedAsset, 'method' | 'accountId'>): number {
   return usesUsefulLife(asset) && !isIntangibleAccount(getAccount(books, asset.accountId)) ? 1 : 0;
 }
 
@@ -160,31 +157,27 @@ export function listClosedRows(books: Books, assetId: string): ScheduleRow[] {
     .sort((left, right) => left.year - right.year);
 }
 
-/** One row a year from the acquisition until nothing changes any more, and at least to `minLastYear`. */
-function computeRows(books: Books, asset: FixedAsset, minLastYear: number): ScheduleRow[] {
+/** One row a year from the acquisition to `lastYear`, or by default until nothing changes any more. */
+function computeRows(books: Books, asset: FixedAsset, lastYear?: number): ScheduleRow[] {
   const closedRows = new Map(listClosedRows(books, asset.id).map(row => [row.year, row]));
   const finalValueYen = getFinalValueYen(books, asset);
-  const lastEventYear = getYear(asset.disposedOn ?? asset.inServiceOn);
-  const lastYear = Math.max(
-    minLastYear,
-    lastEventYear,
+  const lastEventYear = Math.max(
+    getYear(asset.disposedOn ?? asset.inServiceOn),
     asset.filedBookValue?.year ?? 0,
     ...closedRows.keys(),
   );
   const rows: ScheduleRow[] = [];
-  let year = Math.min(getYear(asset.acquiredOn), ...closedRows.keys());
-  let row: ScheduleRow | undefined;
-  do {
-    row = closedRows.get(year) ?? computeRow(asset, year, row, finalValueYen);
+  for (let year = Math.min(getYear(asset.acquiredOn), ...closedRows.keys()); ; year++) {
+    const row = closedRows.get(year) ?? computeRow(asset, year, rows.at(-1), finalValueYen);
     rows.push(row);
-    year++;
-  } while (year <= lastYear || row.closingYen > finalValueYen);
-  return rows;
+    const isFinished = year >= lastEventYear && row.closingYen <= finalValueYen;
+    if (lastYear === undefined ? isFinished : year >= lastYear) return rows;
+  }
 }
 
 /** The asset's whole life: every year with depreciation or the disposal. */
 export function computeAssetSchedule(books: Books, asset: FixedAsset): ScheduleRow[] {
-  return computeRows(books, asset, 0).filter(row => row.depreciationYen > 0 || row.disposal);
+  return computeRows(books, asset).filter(row => row.depreciationYen > 0 || row.disposal);
 }
 
 /** Undefined if the asset is not yet, or no longer, on the books in `year`. */

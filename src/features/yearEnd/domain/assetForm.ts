@@ -1,7 +1,7 @@
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import type {Books} from '@aotoji/books/books';
 import {findConvertibleExpense, isAcquisitionClosed} from '@aotoji/books/closing/acquisition';
-import {getBusinessUseRatio} from '@aotoji/books/closing/assets';
+import {getBusinessUseRatio, usesUsefulLife} from '@aotoji/books/closing/assets';
 import {listClosedRows} from '@aotoji/books/closing/schedule';
 import {
   type AssetKind,
@@ -86,7 +86,8 @@ export function readAssetForm(asset: FixedAsset, ratioYear: number): AssetFormVa
     acquiredOn: asset.acquiredOn,
     inServiceOn: asset.inServiceOn === asset.acquiredOn ? null : asset.inServiceOn,
     accountId: asset.accountId,
-    lifeText: String(asset.usefulLifeYears),
+    // The other methods store a placeholder, which must not pass for a chosen life.
+    lifeText: usesUsefulLife(asset) ? String(asset.usefulLifeYears) : '',
     method: asset.method,
     ratioText: String(getBusinessUseRatio(asset, ratioYear)),
     filedBookValueText: filedBookValue ? formatNumber(filedBookValue.amountYen) : '',

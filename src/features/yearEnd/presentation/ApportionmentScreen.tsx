@@ -8,6 +8,7 @@ import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks, useSaveChange, useSelectedYear} from '@/store/hooks';
+import type {BuildWrites} from '@/sync/localBooks';
 import {applyWrites} from '@aotoji/books/books';
 import {listApportionmentRows, setBusinessUse} from '@aotoji/books/closing/apportionment';
 import {planStep, postStep} from '@aotoji/books/closing/steps';
@@ -25,6 +26,7 @@ import {
   type RatioEdits,
   readRatioForm,
 } from '../domain/apportionmentForm';
+import {getGuidedStatus} from '../domain/guidedStatus';
 import {PostStepButton} from './PostStepButton';
 import {RatioCard} from './RatioCard';
 import {StepBadge} from './StepBadge';
@@ -64,10 +66,22 @@ export function ApportionmentScreen() {
     showToast({message: t('common.saved')});
   });
 
+  const buildPostingWrites: BuildWrites = (currentBooks, {now}) => {
+    // Storing an untouched 100% records that the user has reviewed the account.
+    const reviewedRatios = shownRows.map(({account, ratio, basis}) => [account.id, {ratio, basis}]);
+    const settingsWrite = setBusinessUse(currentBooks, year, Object.fromEntries(reviewedRatios));
+    return [
+      settingsWrite,
+      ...postStep(applyWrites(currentBooks, [settingsWrite]), year, 'apportion', now),
+    ];
+  };
+
   return (
     <Screen
       title={t('yearEnd.steps.apportion.title')}
-      headerRight={<StepBadge status={plan.status} />}
+      headerRight={
+        <StepBadge status={getGuidedStatus(previewBooks, year, 'apportion', plan.status)} />
+      }
       footer={
         isOpen && (
           <>
@@ -82,13 +96,7 @@ export function ApportionmentScreen() {
             <PostStepButton
               status={plan.status}
               isDisabled={!isValid}
-              buildWrites={(currentBooks, {now}) => {
-                const settingsWrite = setBusinessUse(currentBooks, year, changes);
-                return [
-                  settingsWrite,
-                  ...postStep(applyWrites(currentBooks, [settingsWrite]), year, 'apportion', now),
-                ];
-              }}
+              buildWrites={buildPostingWrites}
               onSaved={allowLeaving}
             />
           </>

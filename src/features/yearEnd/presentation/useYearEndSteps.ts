@@ -11,6 +11,7 @@ import {sumYen} from '@aotoji/books/yen';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {getGuidedStatus} from '../domain/guidedStatus';
 import {formatSignedYen} from '../domain/numberText';
 
 export interface YearEndStep {
@@ -35,7 +36,10 @@ function summarizeYear(books: Books, year: number) {
   const balances = computeClosingBalances(books, year);
   const balanceTexts = [...balances].filter(([, balanceYen]) => balanceYen !== 0).map(String);
   return {
-    plans: POSTING_STEPS.map(step => ({step, ...planStep(books, year, step)})),
+    plans: POSTING_STEPS.map(step => {
+      const plan = planStep(books, year, step);
+      return {...plan, step, status: getGuidedStatus(books, year, step, plan.status)};
+    }),
     profitYen: computeProfitYen(books, balances),
     balancesHash: deriveId('balances', ...balanceTexts.sort()),
   };

@@ -18,6 +18,7 @@ import {formatYen} from '@aotoji/books/yen';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
+import {getGuidedStatus} from '../../domain/guidedStatus';
 import {PostStepButton} from '../PostStepButton';
 import {StepBadge} from '../StepBadge';
 import {StepEntries} from '../StepEntries';
@@ -63,7 +64,7 @@ export function AssetLedgerScreen({navigation}: ScreenProps<'FixedAssets'>) {
   return (
     <Screen
       title={t('yearEnd.steps.depreciation.title')}
-      headerRight={<StepBadge status={plan.status} />}
+      headerRight={<StepBadge status={getGuidedStatus(books, year, 'depreciation', plan.status)} />}
       footer={
         isOpen && (
           <PostStepButton
