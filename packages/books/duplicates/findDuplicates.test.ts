@@ -88,6 +88,11 @@ test.each([
     '2026-05-10 北山書房 | 売掛金 55,000 / 売上高 55,000',
     '2026-05-12 北山書房 | 普通預金 55,000 / 売掛金 55,000',
   ],
+  [
+    'a bill and its payment with one file attached',
+    ['2026-05-10 外注 | 外注工賃 55,000 / 買掛金 55,000', {evidence: 'bill'}],
+    ['2026-06-30 支払 | 買掛金 55,000 / 普通預金 55,000', {evidence: 'bill'}],
+  ],
 ])('not duplicates: %s', (_, first, second) => {
   expect(listDuplicatesOfLast([first, second])).toEqual([]);
 });

@@ -109,17 +109,21 @@ function isDuplicate(index: DuplicateIndex, candidate: IndexedEntry, saved: Inde
 export function findDuplicates(
   books: Books,
   candidate: Entry,
-  isEligible: (entry: Entry) => boolean = () => true,
+  isEligible?: (entry: Entry, candidate: Entry) => boolean,
 ): Entry[] {
   if (!isTransactionEntry(candidate)) return [];
   const index = getIndex(books);
   const item = index.getItem(candidate);
+  const sameOriginItems = index.listSameOriginItems(item);
   const duplicates: Entry[] = [];
-  const isUnlisted = ({entry}: IndexedEntry) =>
-    entry.id !== candidate.id && isEligible(entry) && !duplicates.includes(entry);
-  for (const saved of index.listSameOriginItems(item))
-    if (isUnlisted(saved)) duplicates.push(saved.entry);
-  for (const saved of index.listNeighbors(item))
-    if (isUnlisted(saved) && isDuplicate(index, item, saved)) duplicates.push(saved.entry);
+  for (const saved of sameOriginItems.concat(index.listNeighbors(item))) {
+    const {entry} = saved;
+    if (entry.id === candidate.id || isEligible?.(entry, candidate) === false) continue;
+    if (duplicates.includes(entry)) continue;
+    const isMatch = sameOriginItems.includes(saved)
+      ? !isFollowUp(candidate, entry)
+      : isDuplicate(index, item, saved);
+    if (isMatch) duplicates.push(entry);
+  }
   return duplicates;
 }

@@ -14,11 +14,14 @@ function sharesDocument(books: Books, left: Entry, right: Entry): boolean {
   );
 }
 
+function isOlder(entry: Entry, copy: Entry): boolean {
+  return compareMergePriority(entry, copy) < 0;
+}
+
 /** Pairs each entry with its oldest duplicate, so n copies make n − 1 findings. */
 export function checkDuplicate(input: CheckInput): Finding[] {
   const findings: Finding[] = [];
   for (const copy of listDraftAndPostedEntries(input)) {
-    const isOlder = (entry: Entry) => compareMergePriority(entry, copy) < 0;
     const original = findDuplicates(input.books, copy, isOlder).sort(compareMergePriority)[0];
     if (!original) continue;
     const entries = [original, copy] as const;
