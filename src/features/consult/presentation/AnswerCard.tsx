@@ -79,6 +79,14 @@ export function AnswerCard({advice, onReply, onApply}: AnswerCardProps) {
           {paragraph}
         </Text>
       ))}
+      {followUp && <Text variant="bodyStrong">{followUp.question}</Text>}
+      {followUp && onReply && (
+        <ChipRow>
+          {followUp.replies.map(reply => (
+            <Chip key={reply} label={reply} onPress={() => onReply(reply)} />
+          ))}
+        </ChipRow>
+      )}
       {(account || proof !== null) && (
         <View className="gap-2.5 rounded-xl bg-page p-3">
           {account && (
@@ -100,14 +108,6 @@ export function AnswerCard({advice, onReply, onApply}: AnswerCardProps) {
           label={t('consult.apply')}
           onPress={onApply}
         />
-      )}
-      {followUp && <Text variant="bodyStrong">{followUp.question}</Text>}
-      {followUp && onReply && (
-        <ChipRow>
-          {followUp.replies.map(reply => (
-            <Chip key={reply} label={reply} onPress={() => onReply(reply)} />
-          ))}
-        </ChipRow>
       )}
       <Text variant="caption" color="muted">
         {advice.disclaimer}
