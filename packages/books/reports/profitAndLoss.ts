@@ -72,8 +72,13 @@ export function computeProfitAndLoss(books: Books, range: DateRange): ProfitAndL
 }
 
 /** Twelve statements, January first. */
-export function computeMonthlyProfitAndLoss(books: Books, year: number): ProfitAndLoss[] {
-  return splitEntriesByMonth(listMovementEntries(books, getYearRange(year))).map(entries =>
-    summarizeProfitAndLoss(books, entries),
+export function computeMonthlyProfitAndLoss(
+  books: Books,
+  year: number,
+  isIncluded: (entry: PostedEntry) => boolean = () => true,
+): ProfitAndLoss[] {
+  const entries = listMovementEntries(books, getYearRange(year)).filter(isIncluded);
+  return splitEntriesByMonth(entries).map(monthEntries =>
+    summarizeProfitAndLoss(books, monthEntries),
   );
 }

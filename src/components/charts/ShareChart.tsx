@@ -28,7 +28,7 @@ export function ShareChart({title, shares}: ShareChartProps) {
             className="min-h-11 justify-center gap-1 py-2 active:opacity-60"
           >
             <View className="flex-row items-center gap-2">
-              <Text variant="secondary" className="flex-1">
+              <Text variant="secondary" numberOfLines={2} className="flex-1">
                 {label}
               </Text>
               <Text variant="label">{formatYen(amountYen)}</Text>

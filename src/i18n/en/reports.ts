@@ -53,6 +53,7 @@ export const reports: typeof ja = {
   noCounterparty: 'No counterparty',
   closedYearSettings: '{{year}} is closed. To change this setting, reopen the year under Year-end.',
   profitBeforeDeduction: 'Profit before the blue-return deduction',
+  yearEndNote: 'The whole year’s depreciation, apportionment and inventory fall in December.',
   monthlyChart: 'By month',
   copy: 'Copy {{row}}, {{column}}: {{amount}}',
   copied: 'Copied {{amount}}',
@@ -129,6 +130,7 @@ export const reports: typeof ja = {
   profitAndLoss: {
     statement: 'How the profit adds up',
     breakdown: 'Largest expenses',
+    chartBeforeYearEnd: 'By month, before year-end',
     revenueTotal: 'Total sales and income',
     openingStock: 'Opening stock',
     closingStock: 'Closing stock',
@@ -147,7 +149,6 @@ export const reports: typeof ja = {
     chart: 'Profit by month',
     byMonth: 'Summary by month',
     byAccount: 'Trend by account',
-    yearEndNote: 'The whole year’s depreciation, apportionment and inventory fall in December.',
   },
   capitalMovement: {
     statement: 'How the capital (元入金) adds up',
@@ -210,6 +211,7 @@ export const reports: typeof ja = {
     },
   },
   counterpartyLedger: {
+    entryCount: 'Entries: {{count}}',
     index: 'Summary by counterparty',
     breakdown: 'Largest customers',
     receivable: 'Not yet received (売掛金)',
@@ -223,7 +225,7 @@ export const reports: typeof ja = {
     openSettings: 'Consumption tax settings',
     payable: 'Consumption tax due ({{method}})',
     refundable: 'Consumption tax refund ({{method}})',
-    bySpecialRule: 'With the {{method}}',
+    bySpecialRule: 'Due if you choose the {{method}}',
     methods: {
       general: 'general method',
       simplified: 'simplified method',
@@ -383,6 +385,7 @@ export const reports: typeof ja = {
       note: 'Tax is counted in the year of the sale, not of the payment, so a payer’s statement may differ.',
       earlierNote:
         '{{amount}} withheld this year belongs to an earlier year’s sales and is left out.',
+      unpaid: 'Not yet including tax on {{amount}} unpaid',
       unpaidNote:
         'Tax on unpaid invoices is not included yet; it is added when you post the payment.',
     },

@@ -52,6 +52,7 @@ export const reports = {
   closedYearSettings:
     '{{year}}年は締め済みです。設定を変えるには、決算の画面で締めを解除してください。',
   profitBeforeDeduction: '利益（青色申告特別控除前）',
+  yearEndNote: '減価償却、家事按分、棚卸の1年分は12月に入ります。',
   monthlyChart: '月別の推移',
   copy: '{{row}}の{{column}} {{amount}} をコピー',
   copied: '{{amount}} をコピーしました',
@@ -128,6 +129,7 @@ export const reports = {
   profitAndLoss: {
     statement: '利益の計算',
     breakdown: '経費の内訳',
+    chartBeforeYearEnd: '月別の推移（決算整理前）',
     revenueTotal: '売上（収入）合計',
     openingStock: '期首商品棚卸高',
     closingStock: '期末商品棚卸高',
@@ -147,7 +149,6 @@ export const reports = {
     chart: '月別の利益',
     byMonth: '月ごとのまとめ',
     byAccount: '科目ごとの推移',
-    yearEndNote: '減価償却、家事按分、棚卸の1年分は12月に入ります。',
   },
   capitalMovement: {
     statement: '元入金の計算',
@@ -210,6 +211,7 @@ export const reports = {
     },
   },
   counterpartyLedger: {
+    entryCount: '{{count}}件',
     index: '取引先ごとのまとめ',
     breakdown: '売上の多い取引先',
     receivable: 'まだ入金されていないお金（売掛金）',
@@ -223,7 +225,7 @@ export const reports = {
     openSettings: '消費税の設定',
     payable: '納める消費税（{{method}}）',
     refundable: '還付される消費税（{{method}}）',
-    bySpecialRule: '{{method}}を選ぶと',
+    bySpecialRule: '{{method}}を選んだ場合に納める額',
     methods: {
       general: '一般課税',
       simplified: '簡易課税',
@@ -377,6 +379,7 @@ export const reports = {
       title: '支払者ごとの源泉徴収税額',
       note: '入金日ではなく、売上の年で集計しています。支払調書とは違うことがあります。',
       earlierNote: '今年の入金から引かれた{{amount}}は前年の売上の分なので、含めていません。',
+      unpaid: '未入金の{{amount}}の分は、まだ含みません',
       unpaidNote:
         '未入金の請求の源泉徴収税額は、まだ含まれていません。入金を記帳すると加わります。',
     },

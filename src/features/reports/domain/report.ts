@@ -36,7 +36,10 @@ export type ReportLink =
 /** A number is always yen. */
 export type Cell = string | number | null;
 
-/** Exports draw every column side by side. A phone is too narrow, so it draws each in a slot. */
+/**
+ * Exports draw every column side by side. A phone is too narrow, so it draws each in a slot of the
+ * row. 'totalDetail' is a 'detail' that only total rows show.
+ */
 export type ColumnSlot =
   | 'lineNumber'
   | 'title'

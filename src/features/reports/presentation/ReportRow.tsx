@@ -93,10 +93,12 @@ export function ReportRow({continuationRows, ...props}: RowProps & {continuation
   const details = listFields(columns, row, row.isTotal ? ['detail', 'totalDetail'] : ['detail']);
   return (
     <LinkArea link={row.link} className="min-h-11 justify-center gap-1 py-2.5">
-      {!row.isContinuation && (
-        <View className="flex-row items-center gap-2">
-          <RowLabel {...props} />
-          <View className="ml-auto items-end">
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <View className="grow basis-[45%]">
+            <RowLabel {...props} />
+          </View>
+          <View className="ml-auto max-w-full items-end">
             {listFields(columns, row, ['amount', 'increase', 'decrease']).map(({label, text}) => (
               <Text key={label} variant="label">
                 {text}
@@ -108,11 +110,11 @@ export function ReportRow({continuationRows, ...props}: RowProps & {continuation
               </Text>
             ))}
           </View>
-          <View className="-mx-1 w-4">
-            {row.link && <Icon icon={ChevronRight} color="muted" size={16} />}
-          </View>
         </View>
-      )}
+        <View className="-mr-1 w-4">
+          {row.link && <Icon icon={ChevronRight} color="muted" size={16} />}
+        </View>
+      </View>
       {details.length > 0 && (
         <View className="flex-row flex-wrap gap-y-1">
           {details.map(field => (
@@ -149,8 +151,11 @@ export function CopyableReportRow(props: RowProps) {
   const details = listFields(columns, row, ['detail']);
   return (
     <View className="py-0.5">
-      <View className="flex-row items-center gap-3">
-        <LinkArea link={row.link} className="min-h-11 flex-1 flex-row items-center gap-1 py-1.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+        <LinkArea
+          link={row.link}
+          className="min-h-11 grow basis-1/2 flex-row items-center gap-1 py-1.5"
+        >
           {lineNumber && (
             <Text variant="heading" color="label">
               {lineNumber.text}

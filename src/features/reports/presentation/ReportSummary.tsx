@@ -46,7 +46,9 @@ export function ReportSummary({report}: {report: Report}) {
         />
       ))}
       {headline && <HeadlineCard {...headline} />}
-      {monthlyChart && <BarChart categories={MONTHS.map(String)} {...monthlyChart} />}
+      {monthlyChart?.series.some(({valuesYen}) => valuesYen.some(valueYen => valueYen !== 0)) && (
+        <BarChart categories={MONTHS.map(String)} {...monthlyChart} />
+      )}
       {breakdown && (
         <ShareChart
           title={breakdown.title}

@@ -103,7 +103,7 @@ function buildIndexSection(context: ReportContext, ledgers: CounterpartyLedger[]
     rows: ledgers.map(({counterpartyId, entries, receivableYen, payableYen, ...turnover}) => ({
       cells: [
         getCounterpartyLabel(counterpartyId),
-        t('common.itemCount', {count: entries.length}),
+        t('reports.counterpartyLedger.entryCount', {count: entries.length}),
         ...listTurnoverCells(turnover),
         receivableYen || null,
         payableYen || null,

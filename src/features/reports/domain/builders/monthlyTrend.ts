@@ -30,7 +30,7 @@ function buildMonthSection(
     title: t('reports.monthlyTrend.byMonth'),
     columns: createColumns({month: 'title', revenue: 'detail', costs: 'detail', profit: 'amount'}),
     rows: [...monthRows, {cells: [t('reports.total'), ...listAmounts(total)], isTotal: true}],
-    notes: [t('reports.monthlyTrend.yearEndNote')],
+    notes: [t('reports.yearEndNote')],
   };
 }
 

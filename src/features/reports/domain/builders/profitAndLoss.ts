@@ -1,12 +1,13 @@
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {getAccount} from '@aotoji/books/books';
+import {isTransactionEntry, isYearEndEntry, listPostedEntries} from '@aotoji/books/entries/entries';
 import {type AccountAmount, listAccountIds} from '@aotoji/books/reports/accountAmounts';
 import {
   computeMonthlyProfitAndLoss,
   computeProfitAndLoss,
   type ProfitAndLoss,
 } from '@aotoji/books/reports/profitAndLoss';
-import type {Headline, Report, Row} from '../report';
+import type {Headline, MonthlyChart, Report, Row} from '../report';
 import type {ReportContext} from '../reportContext';
 import {
   createAccountBreakdown,
@@ -96,14 +97,34 @@ function listRows(context: ReportContext, statement: ProfitAndLoss): Row[] {
   ];
 }
 
+/** Without year-end entries: a whole year's apportionment can turn December's expenses negative. */
+function createChart({books, year, t}: ReportContext, title: string): MonthlyChart {
+  const months = computeMonthlyProfitAndLoss(books, year, isTransactionEntry);
+  return {
+    title,
+    series: [
+      {
+        label: t('reports.columns.revenue'),
+        color: 'primary',
+        valuesYen: months.map(month => month.revenueYen),
+      },
+      {
+        label: t('reports.columns.costs'),
+        color: 'outline',
+        valuesYen: months.map(month => month.totalCostYen),
+      },
+    ],
+  };
+}
+
 export function buildProfitAndLoss(context: ReportContext): Report {
-  const {books, year, range, t, createColumns} = context;
+  const {books, year, range, request, t, createColumns} = context;
   const statement = computeProfitAndLoss(books, range);
   const headline = createProfitHeadline(context, statement);
   const accountCount = statement.revenues.length + statement.expenses.length;
   if (accountCount === 0 && !hasCostOfSales(statement)) return {headline, pages: []};
 
-  const months = computeMonthlyProfitAndLoss(books, year);
+  const hasYearEndEntries = listPostedEntries(books, year).some(isYearEndEntry);
   const section = {
     title: t('reports.profitAndLoss.statement'),
     columns: createColumns({account: 'title', amount: 'amount'}),
@@ -111,21 +132,14 @@ export function buildProfitAndLoss(context: ReportContext): Report {
   };
   return {
     headline,
-    monthlyChart: {
-      title: t('reports.monthlyChart'),
-      series: [
-        {
-          label: t('reports.columns.revenue'),
-          color: 'primary',
-          valuesYen: months.map(month => month.revenueYen),
-        },
-        {
-          label: t('reports.columns.costs'),
-          color: 'outline',
-          valuesYen: months.map(month => month.totalCostYen),
-        },
-      ],
-    },
+    notices:
+      request.month === 12 && hasYearEndEntries
+        ? [{tone: 'accent', message: t('reports.yearEndNote')}]
+        : [],
+    monthlyChart: createChart(
+      context,
+      t(`reports.${hasYearEndEntries ? 'profitAndLoss.chartBeforeYearEnd' : 'monthlyChart'}`),
+    ),
     breakdown: createAccountBreakdown(context, t('reports.profitAndLoss.breakdown'), [
       {account: getAccount(books, ACCOUNT_ID.purchases), amountYen: statement.purchasesYen},
       ...statement.expenses,

@@ -79,7 +79,7 @@ export function computeTableLayout(section: Section, pageWidthPt: number): Table
         : (preferredEm * pageWidthEm) / preferredTotalEm,
     ),
     areAmountColumns: columns.map((_, index) =>
-      section.rows.some(({cells}) => typeof cells[index] === 'number'),
+      section.rows.every(({cells}) => typeof cells[index] !== 'string'),
     ),
   };
 }

@@ -24,8 +24,8 @@ export function buildWithholdingSection({
     columns: createColumns({
       payer: 'title',
       income: 'detail',
-      withheldTax: 'amount',
-      unpaidInvoices: 'detail',
+      withheldTax: 'detail',
+      unpaidInvoices: 'subtitle',
     }),
     rows: [
       ...payers.map(payer => ({
@@ -33,7 +33,9 @@ export function buildWithholdingSection({
           getCounterpartyLabel(payer.counterpartyId),
           payer.revenueYen,
           payer.amountYen,
-          payer.unpaidYen || null,
+          payer.unpaidYen > 0
+            ? t('reports.blueReturn.withholding.unpaid', {amount: formatYen(payer.unpaidYen)})
+            : null,
         ],
         link: linkToEntries(payer.entryIds),
       })),
