@@ -2,7 +2,6 @@ import {applyWrites} from '@aotoji/books/books';
 import {createYearSettings} from '@aotoji/books/years';
 import {createInstance} from 'i18next';
 import {buildReport} from '../../src/features/reports/domain/buildReport';
-import {listExportedPages} from '../../src/features/reports/domain/report';
 import {createReportContext} from '../../src/features/reports/domain/reportContext';
 import {ja} from '../../src/i18n/ja';
 
@@ -22,7 +21,7 @@ export function buildTestReport(books, reportId, {year = 2026, ...request} = {})
 }
 
 export function listSections(report) {
-  return listExportedPages(report).flatMap(page => page.sections);
+  return report.pages.flatMap(page => page.buildSections());
 }
 
 /** The cells of every row in the section with this title. */

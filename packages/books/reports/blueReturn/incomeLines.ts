@@ -5,7 +5,7 @@ import {type AccountAmount, listAccountIds, sortLargestFirst, sumAmounts} from '
 import type {ProfitAndLoss} from '../profitAndLoss';
 
 // The line numbers of page 1 of 青色申告決算書(一般用), as printed through 令和7年分.
-export const ITEM_LINE_NUMBERS = {
+const ITEM_LINE_NUMBERS = {
   sales: 1,
   openingStock: 2,
   purchases: 3,

@@ -59,32 +59,22 @@ function listPayeeTotals(
   );
 }
 
-/** The breakdowns by payee on pages 2 and 3. */
-export function computePayeeBreakdowns(
-  books: Books,
-  range: DateRange,
-): Record<PayeeBlock, PayeeTotal[]> {
+/** One of the breakdowns by payee on pages 2 and 3. */
+export function listBlockPayees(books: Books, range: DateRange, block: PayeeBlock): PayeeTotal[] {
   const entries = listMovementEntries(books, range);
-  const matchAccounts =
-    (...accountIds: string[]): LineFilter =>
-    line =>
-      accountIds.includes(line.accountId);
-  const professionalEntries = entries.filter(entry =>
-    PROFESSIONAL_NAME.test(getCounterpartyName(books, entry) || entry.description),
-  );
-  return {
-    wages: listPayeeTotals(entries, matchAccounts(ACCOUNT_ID.wages)),
-    familyWages: listPayeeTotals(entries, matchAccounts(ACCOUNT_ID.familyWages)),
-    // Rent is often split when paid, with the private share debited to owner's drawings.
-    rent: listPayeeTotals(
-      entries,
-      matchAccounts(ACCOUNT_ID.rent),
-      matchAccounts(ACCOUNT_ID.rent, ACCOUNT_ID.ownerDrawings),
-    ),
-    interest: listPayeeTotals(entries, matchAccounts(ACCOUNT_ID.interest)),
-    professionalFees: listPayeeTotals(
-      professionalEntries,
+  if (block === 'professionalFees') {
+    return listPayeeTotals(
+      entries.filter(entry => PROFESSIONAL_NAME.test(getCounterpartyName(books, entry))),
       line => getAccount(books, line.accountId).type === 'expense',
-    ),
-  };
+    );
+  }
+  const isExpenseLine: LineFilter = line => line.accountId === ACCOUNT_ID[block];
+  // Rent is often split when paid, with the private share debited to owner's drawings.
+  const isPrivateRent: LineFilter = line =>
+    block === 'rent' && line.accountId === ACCOUNT_ID.ownerDrawings;
+  return listPayeeTotals(
+    entries,
+    isExpenseLine,
+    line => isExpenseLine(line) || isPrivateRent(line),
+  );
 }

@@ -78,9 +78,12 @@ export interface Section {
 }
 
 export interface ReportPage {
-  /** Set where a report has several pages. */
+  /** Set where the screen has a tab for each page. */
   heading?: {tab: string; title: string};
-  sections: Section[];
+  /** Set on the ledgers behind an index, which the screen opens one at a time instead. */
+  isExportOnly?: boolean;
+  /** Called when the page is drawn, so that opening a report costs only its first page. */
+  buildSections: () => Section[];
 }
 
 export interface Figure {
@@ -125,8 +128,6 @@ export interface Report {
   breakdown?: Breakdown;
   /** Empty where the period holds nothing to report. */
   pages: ReportPage[];
-  /** The ledgers that exports print after an index. The screen opens them one at a time instead. */
-  buildAppendix?: () => ReportPage;
   /** Says why `pages` is empty, where the report does not apply to this business. */
   notApplicable?: {title: string; message: string; action: ReportAction};
   /** Its figures get typed into a tax return, so a tap on one copies it. */
@@ -140,8 +141,4 @@ export interface ReportTitle {
   reportName: string;
   businessName: string;
   periodLabel: string;
-}
-
-export function listExportedPages({pages, buildAppendix}: Report): ReportPage[] {
-  return buildAppendix ? [...pages, buildAppendix()] : pages;
 }

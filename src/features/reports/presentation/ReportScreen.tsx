@@ -35,8 +35,9 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
   );
   const report = useMemo(() => buildReport(context), [context]);
   const {reportId, month = null} = request;
-  const page = report.pages[pageIndex];
-  const nextHeading = report.pages[pageIndex + 1]?.heading;
+  const pages = report.pages.filter(({isExportOnly}) => !isExportOnly);
+  const page = pages[pageIndex];
+  const nextHeading = pages[pageIndex + 1]?.heading;
 
   if (report.notApplicable) {
     const {action, ...explanation} = report.notApplicable;
@@ -78,7 +79,7 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
       {page?.heading && (
         <>
           <SegmentedControl
-            options={report.pages.map(({heading}, index) => ({
+            options={pages.map(({heading}, index) => ({
               value: index,
               label: heading?.tab ?? '',
             }))}
@@ -105,7 +106,7 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
         </View>
       )}
       <ReportTables
-        sections={page?.sections ?? []}
+        page={page}
         isCopyable={report.isCopyable ?? false}
         header={header}
         nextPage={

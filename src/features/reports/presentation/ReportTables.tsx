@@ -3,7 +3,7 @@ import {Text} from '@/components/ui/Text';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useMemo, useRef} from 'react';
 import {View} from 'react-native';
-import type {Column, Row, Section} from '../domain/report';
+import type {Column, ReportPage, Row, Section} from '../domain/report';
 import {CopyableReportRow, ReportRow} from './ReportRow';
 
 /** The page tabs and the page's title, which end the header. */
@@ -63,7 +63,7 @@ function TableItem({item, isCopyable}: {item: ListItem; isCopyable: boolean}) {
 }
 
 interface ReportTablesProps {
-  sections: readonly Section[];
+  page: ReportPage | undefined;
   isCopyable: boolean;
   /** Scrolls with the tables. */
   header: ReactElement;
@@ -71,9 +71,9 @@ interface ReportTablesProps {
   nextPage?: ButtonAction;
 }
 
-export function ReportTables({sections, isCopyable, header, nextPage}: ReportTablesProps) {
+export function ReportTables({page, isCopyable, header, nextPage}: ReportTablesProps) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const items = useMemo(() => sections.flatMap(listSectionItems), [sections]);
+  const items = useMemo(() => page?.buildSections().flatMap(listSectionItems) ?? [], [page]);
 
   function showNextPage(): void {
     const headerHeight = listRef.current?.getFirstItemOffset() ?? 0;

@@ -55,6 +55,6 @@ export function buildBalanceSheet(context: ReportContext): Report {
         .filter(({account}) => account.type === 'asset')
         .map(({account, closingYen}) => ({account, amountYen: closingYen})),
     ),
-    pages: [{sections: [debitSection, creditSection]}],
+    pages: [{buildSections: () => [debitSection, creditSection]}],
   };
 }

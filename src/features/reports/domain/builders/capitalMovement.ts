@@ -87,6 +87,6 @@ export function buildCapitalMovement(context: ReportContext): Report {
         },
       ],
     },
-    pages: [{sections: [section]}],
+    pages: [{buildSections: () => [section]}],
   };
 }

@@ -51,6 +51,6 @@ export function buildCashFlow(context: ReportContext): Report {
   return {
     headline,
     monthlyChart: createBalanceChart(context, isCashOrBankAccount),
-    pages: [{sections: [...activitySections, balanceSection]}],
+    pages: [{buildSections: () => [...activitySections, balanceSection]}],
   };
 }

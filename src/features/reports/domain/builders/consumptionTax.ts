@@ -192,7 +192,9 @@ export function buildConsumptionTax(context: ReportContext): Report {
     notices: listNotices(context, summary),
     headline: createHeadline(context, summary),
     pages:
-      summary.totals.length > 0 ? [{sections: sections.filter(({rows}) => rows.length > 0)}] : [],
+      summary.totals.length > 0
+        ? [{buildSections: () => sections.filter(({rows}) => rows.length > 0)}]
+        : [],
     isCopyable: true,
   };
 }

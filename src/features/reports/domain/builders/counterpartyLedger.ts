@@ -150,10 +150,9 @@ export function buildCounterpartyLedger(context: ReportContext): Report {
   );
   if (ledgers.length === 0) return {pages: []};
   const headline = createHeadline(context, ledgers);
-  const buildLedgerPage = () => ({
-    sections: ledgers.map(ledger => buildLedgerSection(context, ledger)),
-  });
-  if (isNarrowed) return {headline, pages: [buildLedgerPage()], isLandscape: true};
+  const buildLedgerSections = () => ledgers.map(ledger => buildLedgerSection(context, ledger));
+  if (isNarrowed)
+    return {headline, pages: [{buildSections: buildLedgerSections}], isLandscape: true};
   const customerShares = ledgers
     .filter(({counterpartyId}) => counterpartyId !== null)
     .map(({counterpartyId, revenueYen}) => ({
@@ -164,8 +163,10 @@ export function buildCounterpartyLedger(context: ReportContext): Report {
   return {
     headline,
     breakdown: createBreakdown(t('reports.counterpartyLedger.breakdown'), customerShares),
-    pages: [{sections: [buildIndexSection(context, ledgers)]}],
-    buildAppendix: buildLedgerPage,
+    pages: [
+      {buildSections: () => [buildIndexSection(context, ledgers)]},
+      {buildSections: buildLedgerSections, isExportOnly: true},
+    ],
     isLandscape: true,
   };
 }

@@ -99,7 +99,7 @@ export function buildJournal(context: ReportContext): Report {
       amountYen: debitYen,
       tiles: [],
     },
-    pages: [{sections: [section]}],
+    pages: [{buildSections: () => [section]}],
     isLandscape: true,
   };
 }

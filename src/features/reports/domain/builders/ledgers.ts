@@ -8,7 +8,7 @@ import {
 } from '@aotoji/books/reports/accountLedgers';
 import {listTrialBalanceRows, type TrialBalanceRow} from '@aotoji/books/reports/trialBalance';
 import {sumYen} from '@aotoji/books/yen';
-import type {Headline, MonthlyChart, Report, Row, Section} from '../report';
+import type {Headline, MonthlyChart, Report, ReportPage, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
 import {
   createSideFormatter,
@@ -84,15 +84,14 @@ function buildPages(
   context: ReportContext,
   accountRows: TrialBalanceRow[],
   sideKeys: SideKeys,
-): Pick<Report, 'pages' | 'buildAppendix'> {
+): ReportPage[] {
   const {books, range, request, t, createColumns, getAccountName} = context;
-  const buildLedgerPage = () => ({
-    sections: listAccountLedgers(books, range, accountRows).map(ledger =>
+  const buildLedgerSections = () =>
+    listAccountLedgers(books, range, accountRows).map(ledger =>
       buildLedgerSection(context, ledger, sideKeys),
-    ),
-  });
-  if (accountRows.length === 0) return {pages: []};
-  if (accountRows.length === 1) return {pages: [buildLedgerPage()]};
+    );
+  if (accountRows.length === 0) return [];
+  if (accountRows.length === 1) return [{buildSections: buildLedgerSections}];
   const indexSection: Section = {
     title: t('reports.ledger.index'),
     columns: createColumns({account: 'title', balance: 'amount'}),
@@ -102,7 +101,10 @@ function buildPages(
     })),
     notes: [t('reports.ledger.indexNote')],
   };
-  return {pages: [{sections: [indexSection]}], buildAppendix: buildLedgerPage};
+  return [
+    {buildSections: () => [indexSection]},
+    {buildSections: buildLedgerSections, isExportOnly: true},
+  ];
 }
 
 function createHeadline(
@@ -143,7 +145,7 @@ export function buildGeneralLedger(context: ReportContext): Report {
     headline:
       onlyRow &&
       createHeadline(context, getAccountName(onlyRow.account.id), accountRows, LEDGER_SIDE_KEYS),
-    ...buildPages(context, accountRows, LEDGER_SIDE_KEYS),
+    pages: buildPages(context, accountRows, LEDGER_SIDE_KEYS),
   };
 }
 
@@ -174,6 +176,6 @@ export function buildMoneyBook(context: ReportContext, paymentKind: 'cash' | 'ba
   return {
     headline,
     monthlyChart: createBalanceChart(context, isSelected),
-    ...buildPages(context, accountRows, MONEY_SIDE_KEYS),
+    pages: buildPages(context, accountRows, MONEY_SIDE_KEYS),
   };
 }

@@ -114,7 +114,7 @@ export function buildMonthlyTrend(context: ReportContext): Report {
     },
     pages: [
       {
-        sections: [
+        buildSections: () => [
           buildMonthSection(context, months, total),
           buildAccountSection(context, months, total),
         ],

@@ -144,6 +144,6 @@ export function buildProfitAndLoss(context: ReportContext): Report {
       {account: getAccount(books, ACCOUNT_ID.purchases), amountYen: statement.purchasesYen},
       ...statement.expenses,
     ]),
-    pages: [{sections: [section]}],
+    pages: [{buildSections: () => [section]}],
   };
 }

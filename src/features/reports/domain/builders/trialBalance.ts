@@ -85,7 +85,7 @@ export function buildTrialBalance(context: ReportContext): Report {
     return {
       notices: [{tone: 'success', message: t('reports.trialBalance.balanced')}],
       headline,
-      pages: [{sections: [accountSection]}],
+      pages: [{buildSections: () => [accountSection]}],
     };
   }
   return {
@@ -96,6 +96,8 @@ export function buildTrialBalance(context: ReportContext): Report {
       },
     ],
     headline,
-    pages: [{sections: [buildUnbalancedSection(context, unbalancedEntries), accountSection]}],
+    pages: [
+      {buildSections: () => [buildUnbalancedSection(context, unbalancedEntries), accountSection]},
+    ],
   };
 }

@@ -1,4 +1,4 @@
-import {listExportedPages, type Report, type Row, type Section} from '../report';
+import type {Report, Row, Section} from '../report';
 import {
   computeTableLayout,
   estimateLineCount,
@@ -101,12 +101,11 @@ class SheetWriter {
  * Splits a report into sheets that each repeat the table's title and column headings. The WebView
  * cannot be left to do it: WebKit, which prints on iOS, does not repeat a <thead>.
  */
-export function paginateReport(report: Report, size: SheetSize): Sheet[] {
-  const {notices = []} = report;
-  return listExportedPages(report).flatMap(({heading, sections}, pageIndex) => {
+export function paginateReport({notices = [], pages}: Report, size: SheetSize): Sheet[] {
+  return pages.flatMap(({heading, buildSections}, pageIndex) => {
     const writer = new SheetWriter(size, heading?.title);
     if (pageIndex === 0) for (const {message} of notices) writer.addText('paragraph', message);
-    const printedSections = sections.flatMap(section =>
+    const printedSections = buildSections().flatMap(section =>
       splitWideSection(section, size.maxColumnCount),
     );
     for (const section of printedSections) writer.addSection(section);

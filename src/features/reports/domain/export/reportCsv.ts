@@ -1,11 +1,5 @@
 import {type CsvCell, formatCsv} from '@aotoji/books/csv';
-import {
-  listExportedPages,
-  type Report,
-  type ReportPage,
-  type ReportTitle,
-  type Section,
-} from '../report';
+import type {Report, ReportPage, ReportTitle, Section} from '../report';
 
 function toTextRows(texts: readonly (string | undefined)[]): CsvCell[][] {
   return texts.filter(text => text !== undefined).map(text => [text]);
@@ -21,16 +15,15 @@ function listSectionRows({title, columns, rows, notes = []}: Section): CsvCell[]
   ];
 }
 
-function listPageRows({heading, sections}: ReportPage): CsvCell[][] {
-  return [...(heading ? [[], [heading.title]] : []), ...sections.flatMap(listSectionRows)];
+function listPageRows({heading, buildSections}: ReportPage): CsvCell[][] {
+  return [...(heading ? [[], [heading.title]] : []), ...buildSections().flatMap(listSectionRows)];
 }
 
 /** A title row, any banner and notices, then each table after an empty row. */
-export function formatReportCsv(title: ReportTitle, report: Report): string {
-  const {banner, notices = []} = report;
+export function formatReportCsv(title: ReportTitle, {banner, notices = [], pages}: Report): string {
   return formatCsv([
     [title.reportName, title.businessName, title.periodLabel],
     ...toTextRows([banner, ...notices.map(notice => notice.message)]),
-    ...listExportedPages(report).flatMap(listPageRows),
+    ...pages.flatMap(listPageRows),
   ]);
 }

@@ -32,7 +32,7 @@ function getCharacterWidthEm(character: string): number {
 }
 
 /** An upper estimate: the WebView that prints the page chooses the font. */
-export function estimateTextWidthEm(text: string): number {
+function estimateTextWidthEm(text: string): number {
   let widthEm = 0;
   for (const character of text) widthEm += getCharacterWidthEm(character);
   return widthEm;

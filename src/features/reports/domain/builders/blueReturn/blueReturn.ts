@@ -2,8 +2,6 @@ import {POSTING_STEPS} from '@aotoji/books/closing/plannedEntry';
 import {planStep} from '@aotoji/books/closing/steps';
 import {getYearRange} from '@aotoji/books/dates';
 import {listIncomeLines} from '@aotoji/books/reports/blueReturn/incomeLines';
-import {computePayeeBreakdowns} from '@aotoji/books/reports/blueReturn/payees';
-import {computeTradeBreakdowns} from '@aotoji/books/reports/blueReturn/trade';
 import {computeProfitAndLoss} from '@aotoji/books/reports/profitAndLoss';
 import {getYearSettings, getYearState} from '@aotoji/books/years';
 import type {Report, ReportNotice, ReportPage, Section} from '../../report';
@@ -12,7 +10,7 @@ import {listBalanceSections} from './balanceSections';
 import {listAllowanceSections, buildDeductionSection, buildIncomeSection} from './incomeSections';
 import {listPayeeSections} from './payeeSections';
 import {listScheduleSections} from './scheduleSection';
-import {buildCounterpartySection, buildMonthlySection} from './tradeSections';
+import {buildMonthlySection, listCounterpartySections} from './tradeSections';
 import {buildWithholdingSection} from './withholdingSection';
 
 function listStepNotices({books, year, t}: ReportContext): ReportNotice[] {
@@ -38,11 +36,13 @@ export function buildBlueReturn(context: ReportContext): Report {
   const isWholeYear = range.to === getYearRange(year).to;
   const statement = computeProfitAndLoss(books, range);
   const income = listIncomeLines(statement, getYearSettings(books, year));
-  const trade = computeTradeBreakdowns(books, range);
-  const payees = computePayeeBreakdowns(books, range);
-  const createFormPage = (number: number, title: string, sections: Section[]): ReportPage => ({
+  const createFormPage = (
+    number: number,
+    title: string,
+    buildSections: () => Section[],
+  ): ReportPage => ({
     heading: {tab: t('reports.blueReturn.pageTab', {number}), title},
-    sections,
+    buildSections,
   });
   return {
     banner: t('reports.blueReturn.banner'),
@@ -56,30 +56,27 @@ export function buildBlueReturn(context: ReportContext): Report {
       ],
     },
     pages: [
-      createFormPage(1, t('reports.blueReturn.pages.income'), [
+      createFormPage(1, t('reports.blueReturn.pages.income'), () => [
         buildIncomeSection(context, income),
       ]),
-      createFormPage(2, t('reports.blueReturn.pages.monthly'), [
-        buildMonthlySection(context, trade),
-        ...listPayeeSections(context, payees, ['wages', 'familyWages', 'rent']),
+      createFormPage(2, t('reports.blueReturn.pages.monthly'), () => [
+        buildMonthlySection(context),
+        ...listPayeeSections(context, ['wages', 'familyWages', 'rent']),
         ...listAllowanceSections(context),
         buildDeductionSection(context, statement.profitYen, income.deductionYen),
       ]),
-      createFormPage(3, t('reports.blueReturn.pages.details'), [
-        buildCounterpartySection(context, trade, 'sales'),
-        ...(trade.purchases.total.amountYen === 0
-          ? []
-          : [buildCounterpartySection(context, trade, 'purchases')]),
+      createFormPage(3, t('reports.blueReturn.pages.details'), () => [
+        ...listCounterpartySections(context),
         ...(isWholeYear ? listScheduleSections(context) : []),
-        ...listPayeeSections(context, payees, ['interest', 'professionalFees']),
+        ...listPayeeSections(context, ['interest', 'professionalFees']),
       ]),
-      createFormPage(4, t('reports.blueReturn.pages.balance'), listBalanceSections(context)),
+      createFormPage(4, t('reports.blueReturn.pages.balance'), () => listBalanceSections(context)),
       {
         heading: {
           tab: t('reports.blueReturn.withholdingTab'),
           title: t('reports.blueReturn.pages.withholding'),
         },
-        sections: [buildWithholdingSection(context)],
+        buildSections: () => [buildWithholdingSection(context)],
       },
     ],
     isCopyable: true,

@@ -1,4 +1,8 @@
-import type {PayeeBlock, PayeeTotal} from '@aotoji/books/reports/blueReturn/payees';
+import {
+  listBlockPayees,
+  type PayeeBlock,
+  type PayeeTotal,
+} from '@aotoji/books/reports/blueReturn/payees';
 import {sumYen} from '@aotoji/books/yen';
 import type {Cell, Column, Section} from '../../report';
 import {linkToEntries, type ReportContext} from '../../reportContext';
@@ -74,12 +78,9 @@ function buildPayeeSection(
 }
 
 /** Omits the blocks without a payee. */
-export function listPayeeSections(
-  context: ReportContext,
-  breakdowns: Record<PayeeBlock, PayeeTotal[]>,
-  blocks: PayeeBlock[],
-): Section[] {
-  return blocks
-    .filter(block => breakdowns[block].length > 0)
-    .map(block => buildPayeeSection(context, block, breakdowns[block]));
+export function listPayeeSections(context: ReportContext, blocks: PayeeBlock[]): Section[] {
+  return blocks.flatMap(block => {
+    const payees = listBlockPayees(context.books, context.range, block);
+    return payees.length > 0 ? [buildPayeeSection(context, block, payees)] : [];
+  });
 }

@@ -1,13 +1,16 @@
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {getMonth} from '@aotoji/books/dates';
-import type {TradeBreakdown, TradeTotal} from '@aotoji/books/reports/blueReturn/trade';
+import {
+  computeTradeBreakdowns,
+  type TradeBreakdown,
+  type TradeTotal,
+} from '@aotoji/books/reports/blueReturn/trade';
 import type {Row, Section} from '../../report';
 import {linkToEntries, type ReportContext} from '../../reportContext';
 
-type Trade = Record<'sales' | 'purchases', TradeBreakdown>;
-
-export function buildMonthlySection(context: ReportContext, {sales, purchases}: Trade): Section {
-  const {range, t, createColumns, getAccountName, getMonthName} = context;
+export function buildMonthlySection(context: ReportContext): Section {
+  const {books, range, t, createColumns, getAccountName, getMonthName} = context;
+  const {sales, purchases} = computeTradeBreakdowns(books, range);
   const hasPurchases = purchases.total.entryIds.length > 0;
   const createRow = (label: string, salesTotal: TradeTotal, purchasesTotal?: TradeTotal): Row => ({
     cells: [
@@ -36,13 +39,12 @@ export function buildMonthlySection(context: ReportContext, {sales, purchases}: 
   };
 }
 
-export function buildCounterpartySection(
+function buildCounterpartySection(
   context: ReportContext,
-  trade: Trade,
-  side: keyof Trade,
+  side: 'sales' | 'purchases',
+  {mainCounterparties, otherCounterparties, total}: TradeBreakdown,
 ): Section {
   const {books, t, createColumns, getCounterpartyLabel} = context;
-  const {mainCounterparties, otherCounterparties, total} = trade[side];
   const createRow = (
     label: string,
     {amountYen, entryIds}: TradeTotal,
@@ -74,4 +76,12 @@ export function buildCounterpartySection(
       {...createRow(t('reports.total'), total), isTotal: true},
     ],
   };
+}
+
+/** Customers, then suppliers if there were purchases. */
+export function listCounterpartySections(context: ReportContext): Section[] {
+  const {sales, purchases} = computeTradeBreakdowns(context.books, context.range);
+  const salesSection = buildCounterpartySection(context, 'sales', sales);
+  if (purchases.total.amountYen === 0) return [salesSection];
+  return [salesSection, buildCounterpartySection(context, 'purchases', purchases)];
 }
