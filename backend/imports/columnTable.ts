@@ -73,7 +73,7 @@ function findHeaderLine(pageLines: readonly TextLine[]): TextLine | undefined {
 function createTitleRow(lines: readonly TextLine[], tableRows: readonly TableRow[]): TableRow {
   const tableLines = new Set(tableRows.map(row => row.line));
   const otherLines = lines.filter(({line}) => !tableLines.has(line));
-  return {line: 1, cells: [otherLines.map(formatRowText).join(' / ')]};
+  return {line: 1, cells: [otherLines.map(formatRowText).join(' | ')]};
 }
 
 /** Reads a table under a row of column names. Each word goes to the heading above it. */

@@ -2,6 +2,7 @@ import {importEndpoint, readDocumentEndpoint} from '@aotoji/books/api/imports';
 import {planEndpoint} from '@aotoji/books/api/plan';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {SLOW_REQUEST_TIMEOUT_MS} from '../../src/api/client';
 import {createTestUser, startTestBackend} from '../../test/support/backend';
 import {ENCRYPTED_PDF} from '../../test/support/pdf';
 import {readFixture} from '../../test/support/statements';
@@ -42,6 +43,10 @@ async function createImporter() {
     getUsedQuota: async () => (await user.api.call(planEndpoint, undefined)).used,
     loadUserBooks: () => loadBooks(backend.context.pool, user.id),
   };
+}
+
+function readDocument(user, fileKey) {
+  return user.api.call(readDocumentEndpoint, {fileKey}, {timeoutMs: SLOW_REQUEST_TIMEOUT_MS});
 }
 
 function listDrafts(books) {
@@ -119,13 +124,13 @@ test('another user’s file can be neither read nor imported', async () => {
   const {fileKey} = await createImporter();
   const {user, importRows} = await createImporter();
   await assert.rejects(importRows([ROW], {fileKey}), {code: 'not_found'});
-  await assert.rejects(user.api.call(readDocumentEndpoint, {fileKey}), {code: 'not_found'});
+  await assert.rejects(readDocument(user, fileKey), {code: 'not_found'});
 });
 
 test('reading a PDF statement uses no quota', async () => {
   const {user, getUsedQuota} = await createImporter();
   const fileKey = await user.uploadEvidence(readFixture('pasmo.pdf'), 'application/pdf');
-  assert.equal((await user.api.call(readDocumentEndpoint, {fileKey})).kind, 'statement');
+  assert.equal((await readDocument(user, fileKey)).kind, 'statement');
   assert.equal(await getUsedQuota(), 0);
 });
 
@@ -136,7 +141,7 @@ for (const [name, content, code] of [
   test(`${name} PDF is refused with ${code} at no cost`, async () => {
     const {user, getUsedQuota} = await createImporter();
     const fileKey = await user.uploadEvidence(content, 'application/pdf');
-    await assert.rejects(user.api.call(readDocumentEndpoint, {fileKey}), {code});
+    await assert.rejects(readDocument(user, fileKey), {code});
     assert.equal(await getUsedQuota(), 0);
   });
 }

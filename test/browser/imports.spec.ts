@@ -179,6 +179,21 @@ test('a PDF invoice gives one draft', async ({page, openHome}) => {
   await expect(getVisibleText(page, '2026年11月30日')).toBeVisible();
 });
 
+test('offline, a CSV file is previewed and saving waits for the connection', async ({
+  page,
+  openHome,
+  context,
+}) => {
+  await openHome();
+  await tapButton(page, '明細の取込');
+  await context.setOffline(true);
+  await chooseCsv(page, [BANK_HEADER, '2026/2/27,500,,文具,']);
+  await expect(getButton(page, '下書きを1件作る')).toBeDisabled();
+  await context.setOffline(false);
+  await tapButton(page, '下書きを1件作る');
+  await expect(getVisibleText(page, '下書きを1件作りました')).toBeVisible();
+});
+
 test('reading a PDF shows progress and can be cancelled', async ({page, openHome}) => {
   await openHome();
   await page.route('**/api/imports/read', () => undefined);

@@ -64,7 +64,7 @@ function findTransferKind(
 
 const indexLatestImports = memoizeByIdentity((entries: Books['entries']) => {
   const importedEntries = [...entries.values()].filter(
-    entry => entry.source === 'import' && isPosted(entry),
+    entry => entry.source === 'import' && entry.description !== '' && isPosted(entry),
   );
   return new Map(importedEntries.sort(compareEntries).map(entry => [entry.description, entry]));
 });

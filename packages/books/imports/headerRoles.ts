@@ -39,7 +39,7 @@ const ROLE_PATTERNS = [
     'description',
     /摘要|適用|内容|詳細|明細$|品名|品目|件名|用途|項目|内訳|商品|場所|区間|駅|^処理$/,
   ],
-  ['description', /先$|目的|経路|出発|到着|名称|名前|名目|使途|事項|もの$|品$/],
+  ['description', /先$|目的|経路|出発|到着|^名称|^名前|名目|使途|事項|もの$|品$/],
   ['description', /description|detail|particular|narrative|item|^name$/],
   ['note', /メモ|備考|種別|科目|費目|カテゴリ|memo|note|remark|category/],
 ] as const;

@@ -136,6 +136,12 @@ test('an amount in another currency is listed and not taken for yen', () => {
   });
 });
 
+test('a ditto mark repeats the cell above in any column', () => {
+  expect(formatRows(readCsv([HEADER, '2026/1/5,バス,210', '〃,〃,同上']))).toEqual(
+    Array(2).fill('2026-01-05 -210 バス'),
+  );
+});
+
 function listLines(rowCount) {
   return [HEADER, ...Array(rowCount).fill('2026/1/5,文具,500')];
 }

@@ -4,7 +4,7 @@ import {getBalanceYen, readRowAmounts, REFUND_WORDS} from './rowAmounts';
 import {fillAmountsFromBalances, findOpeningRow, listBalanceChecks} from './rowBalances';
 import {type DateQuestions, readRowDates} from './rowDates';
 import {describeRow, type RowDescription} from './rowDescription';
-import {joinSplitDescription, type SkipReason} from './rowFilters';
+import {expandDittoMarks, joinSplitDescription, type SkipReason} from './rowFilters';
 import {getRowOutcome, type ParsedRow, type RowOutcome, type UnreadReason} from './rowOutcome';
 import {formatRowText, getCell, type Table} from './table';
 
@@ -36,7 +36,9 @@ export interface Statement extends DateQuestions {
 export function readStatement(table: Table, layout: StatementLayout, today: string): Statement {
   const bodyIndex = (layout.headerIndex ?? -1) + 1;
   const headerRow = table.rows[bodyIndex - 1];
-  const bodyRows = table.rows.slice(bodyIndex).map(row => joinSplitDescription(row, layout));
+  const bodyRows = expandDittoMarks(table.rows.slice(bodyIndex), layout).map(row =>
+    joinSplitDescription(row, layout),
+  );
   const {dates, ...questions} = readRowDates(
     bodyRows,
     table.rows.slice(0, bodyIndex),

@@ -3,9 +3,7 @@ import {type DateOrderQuestion, detectDateOrder} from './dateOrder';
 import {type DateParts, parseDateText, replaceEraYears} from './dateText';
 import type {StatementLayout} from './layout';
 import {resolveYears} from './missingYears';
-import {formatRowText, getCell, type TableRow} from './table';
-
-const DITTO_MARK = /^(〃|同上|同日|同|々|"|''|′′|↑)$/;
+import {DITTO_MARK, formatRowText, getCell, type TableRow} from './table';
 
 export interface RowDate {
   /** How the date cell is filled. */

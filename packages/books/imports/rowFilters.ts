@@ -1,6 +1,6 @@
 import {memoizeByIdentity} from '../collections';
 import type {StatementLayout} from './layout';
-import {getCell, type TableRow} from './table';
+import {DITTO_MARK, getCell, type TableRow} from './table';
 
 /** Why a row that was understood is no transaction. */
 export type SkipReason =
@@ -72,4 +72,21 @@ export function isForeignAmount(row: TableRow, headerRow: TableRow | undefined):
     headerRow !== undefined &&
     /^(?!JPY)[A-Z]{3}$/i.test(getCell(row, findCurrencyColumn(headerRow)))
   );
+}
+
+/** Replaces 〃 with the cell above. A date's ditto mark is resolved later, to the last valid date. */
+export function expandDittoMarks(
+  rows: readonly TableRow[],
+  {mapping}: StatementLayout,
+): TableRow[] {
+  let cellsAbove: readonly string[] = [];
+  return rows.map(row => {
+    const cells = row.cells.map((cell, column) =>
+      DITTO_MARK.test(cell) && !mapping.dateColumns.includes(column)
+        ? cellsAbove[column] || cell
+        : cell,
+    );
+    cellsAbove = cells;
+    return {...row, cells};
+  });
 }

@@ -21,6 +21,7 @@ export type Table = z.infer<typeof tableSchema>;
 
 /** A header is expected within this many non-blank rows. */
 export const MAX_PREAMBLE_ROWS = 50;
+export const DITTO_MARK = /^(〃|同上|同日|同|々|"|''|′′|↑)$/;
 
 // eslint-disable-next-line no-control-regex -- Control characters are what it removes.
 const BLANK_CHARACTERS = /[\s\u0000-\u001f\u007f\u200b]+/g;
