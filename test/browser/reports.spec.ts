@@ -99,6 +99,21 @@ test('a cash flow is tapped down to just its entries', async ({page, openHome}) 
   await expect(getButton(page, /\d+月\d+日/)).toHaveText([/旅費交通費/, /コピー用紙/]);
 });
 
+test('a trial balance that does not balance lists the damaged entry', async ({page, openHome}) => {
+  // Neither the app nor the backend accepts an unbalanced entry, so one is damaged in transit.
+  await page.route('**/api/sync/pull*', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/"amountYen": ?1100\b/, '"amountYen":1000');
+    await route.fulfill({body, contentType: 'application/json'});
+  });
+  await openHome({books: BOOKS});
+
+  await openReport(page, 'trialBalance');
+
+  await expect(page.getByRole('alert')).toContainText('合わない仕訳が1件あります');
+  await expect(getButton(page, /^コピー用紙/)).toContainText('¥100');
+});
+
 test('a tap on a blue-return figure copies its bare digits', async ({page, context, openHome}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openHome({books: BOOKS});

@@ -32,16 +32,23 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
     hasReceivables ? receivableYen : null,
     hasPayables ? payableYen : null,
   ];
+  const columns = createColumns({
+    ...ENTRY_COLUMN_SLOTS,
+    counterparty: 'exportOnly',
+    debitAccount: 'subtitle',
+    creditAccount: 'subtitle',
+    amount: 'amount',
+    revenue: 'totalDetail',
+    purchasesAndCosts: 'totalDetail',
+    receivable: 'belowAmount',
+    payable: 'belowAmount',
+  });
   const openingRow = {
-    cells: [
-      ...listLabelCells(t('reports.ledger.broughtForward')),
-      null,
-      null,
-      null,
-      null,
-      null,
-      ...listBalanceCells(ledger.opening),
-    ],
+    cells: listLabelCells(
+      columns,
+      t('reports.ledger.broughtForward'),
+      listBalanceCells(ledger.opening),
+    ),
   };
   const postingRows = postings.map((posting): Row => {
     const {entry} = posting;
@@ -57,29 +64,15 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
     };
   });
   const totalRow = {
-    cells: [
-      ...listLabelCells(t('reports.total')),
-      null,
-      null,
-      null,
+    cells: listLabelCells(columns, t('reports.total'), [
       ...listTurnoverCells(ledger),
       ...listBalanceCells(ledger),
-    ],
+    ]),
     isTotal: true,
   };
   return {
     title: getCounterpartyLabel(ledger.counterpartyId),
-    columns: createColumns({
-      ...ENTRY_COLUMN_SLOTS,
-      counterparty: 'exportOnly',
-      debitAccount: 'subtitle',
-      creditAccount: 'subtitle',
-      amount: 'amount',
-      revenue: 'totalDetail',
-      purchasesAndCosts: 'totalDetail',
-      receivable: 'belowAmount',
-      payable: 'belowAmount',
-    }),
+    columns,
     rows: [...(hasReceivables || hasPayables ? [openingRow] : []), ...postingRows, totalRow],
   };
 }

@@ -2,7 +2,7 @@ import type {Books} from '@aotoji/books/books';
 import {getCounterpartyName} from '@aotoji/books/counterparties';
 import type {EntryLine, PostedEntry, Side} from '@aotoji/books/records/entry';
 import {TAX_CATEGORIES} from '@aotoji/books/records/fields';
-import type {Cell} from '../report';
+import type {Cell, Column} from '../report';
 import type {ReportContext} from '../reportContext';
 
 /** Every book starts with these columns, so that an entry can be traced from one to another. */
@@ -24,9 +24,14 @@ export function listEntryCells(books: Books, entry: PostedEntry, trailingCells: 
   ];
 }
 
-/** For a row without an entry, such as a total, in a table that starts with ENTRY_COLUMN_SLOTS. */
-export function listLabelCells(label: string): Cell[] {
-  return [null, null, label, null];
+/** A row without an entry, such as a total: `label` as its description, and `lastCells` at its end. */
+export function listLabelCells(
+  columns: readonly Column[],
+  label: string,
+  lastCells: Cell[],
+): Cell[] {
+  const leadingColumns = columns.slice(0, -lastCells.length);
+  return [...leadingColumns.map(({slot}) => (slot === 'title' ? label : null)), ...lastCells];
 }
 
 /** Translates each category once, since a ledger has tens of thousands of lines. */

@@ -66,31 +66,30 @@ export function buildJournal(context: ReportContext): Report {
 
   const debitYen = sumYen(entries, getEntryAmountYen);
   const creditYen = debitYen - sumYen(entries, entry => computeImbalanceYen(entry.lines));
+  const columns = createColumns({
+    ...ENTRY_COLUMN_SLOTS,
+    debitAccount: 'debit',
+    debitAmount: 'debit',
+    debitTaxCategory: 'exportOnly',
+    creditAccount: 'credit',
+    creditAmount: 'credit',
+    creditTaxCategory: 'exportOnly',
+    inputDate: 'exportOnly',
+  });
   const totalRow = {
-    cells: [
-      ...listLabelCells(t('reports.total')),
-      null,
+    cells: listLabelCells(columns, t('reports.total'), [
       debitYen,
       null,
       null,
       creditYen,
       null,
       null,
-    ],
+    ]),
     isTotal: true,
   };
   const section = {
     title: t('reports.journal.entries'),
-    columns: createColumns({
-      ...ENTRY_COLUMN_SLOTS,
-      debitAccount: 'debit',
-      debitAmount: 'debit',
-      debitTaxCategory: 'exportOnly',
-      creditAccount: 'credit',
-      creditAmount: 'credit',
-      creditTaxCategory: 'exportOnly',
-      inputDate: 'exportOnly',
-    }),
+    columns,
     rows: [...listEntryRows(context, entries), totalRow],
   };
   return {

@@ -32,6 +32,14 @@ function buildLedgerSection(
   const formatTaxCategory = createTaxCategoryFormatter(context);
   const formatSide = createSideFormatter(context);
   const isDebitAccount = getNormalSide(ledger.account) === 'debit';
+  const columns = createColumns({
+    ...ENTRY_COLUMN_SLOTS,
+    contraAccount: 'subtitle',
+    taxCategory: 'exportOnly',
+    [debitKey]: isDebitAccount ? 'increase' : 'decrease',
+    [creditKey]: isDebitAccount ? 'decrease' : 'increase',
+    balance: 'belowAmount',
+  });
   const postingRows = ledger.postings.map(({entry, line, balanceYen}): Row => ({
     cells: listEntryCells(books, entry, [
       formatSide(entry, getOppositeSide(line.side)),
@@ -44,35 +52,16 @@ function buildLedgerSection(
   }));
   return {
     title: getAccountName(ledger.account.id),
-    columns: createColumns({
-      ...ENTRY_COLUMN_SLOTS,
-      contraAccount: 'subtitle',
-      taxCategory: 'exportOnly',
-      [debitKey]: isDebitAccount ? 'increase' : 'decrease',
-      [creditKey]: isDebitAccount ? 'decrease' : 'increase',
-      balance: 'belowAmount',
-    }),
+    columns,
     rows: [
-      {
-        cells: [
-          ...listLabelCells(t('reports.ledger.broughtForward')),
-          null,
-          null,
-          null,
-          null,
-          ledger.openingYen,
-        ],
-      },
+      {cells: listLabelCells(columns, t('reports.ledger.broughtForward'), [ledger.openingYen])},
       ...postingRows,
       {
-        cells: [
-          ...listLabelCells(t('reports.total')),
-          null,
-          null,
+        cells: listLabelCells(columns, t('reports.total'), [
           ledger.debitYen,
           ledger.creditYen,
           ledger.closingYen,
-        ],
+        ]),
         isTotal: true,
       },
     ],
