@@ -1,13 +1,14 @@
 import {LIMITS} from '@aotoji/books/limits';
 import {isReviewNeeded} from '@aotoji/books/records/receiptReading';
 import {sumYen} from '@aotoji/books/yen';
-import {loadImage, PDFDocument} from '@napi-rs/canvas';
+import {loadImage} from '@napi-rs/canvas';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {FONT_FAMILY} from '../../dev/receipts/renderPhoto';
 import {renderReceipt} from '../../dev/receipts/renderReceipt';
 import {listSampleReceipts} from '../../dev/receipts/sampleReceipts';
+import {createPdf, ENCRYPTED_PDF} from '../../test/support/pdf';
 import {createDocumentReader, MAX_QUEUED_DOCUMENT_COUNT} from './createDocumentReader';
 
 const SAMPLES = listSampleReceipts('2027-01-08');
@@ -29,15 +30,6 @@ after(() => reader.close());
 async function readFields(content, mime = 'image/jpeg') {
   const {shop, date, amountYen} = await reader.readReceipt({content, mime});
   return {shop, date, amountYen};
-}
-
-function createPdf(drawPage, pageCount = 1) {
-  const document = new PDFDocument();
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    drawPage(document.beginPage(595, 842));
-    document.endPage();
-  }
-  return document.close();
 }
 
 function drawInvoice(context) {
@@ -153,15 +145,10 @@ test('returns the text of a sideways photo in reading order', async () => {
   assert.deepEqual([spans[0].text, spans.at(-1).text], ['みなと文具店', 'ありがとうございました']);
 });
 
-const ENCRYPTED_PDF = `%PDF-1.4
-1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
-2 0 obj <</Type/Pages/Kids[]/Count 0>> endobj
-3 0 obj <</Filter/Standard/V 1/R 2/P -4/O<${'11'.repeat(32)}>/U<${'22'.repeat(32)}>>> endobj
-trailer <</Root 1 0 R/Encrypt 3 0 R/ID[<00><00>]>>`;
 const REJECTED_FILES = {
   'a truncated JPEG': [PHOTO.subarray(0, 300), 'image/jpeg', 'file_corrupt'],
   'a corrupt PDF': [Buffer.from('%PDF-1.7 no objects'), 'application/pdf', 'file_corrupt'],
-  'an encrypted PDF': [Buffer.from(ENCRYPTED_PDF), 'application/pdf', 'pdf_encrypted'],
+  'an encrypted PDF': [ENCRYPTED_PDF, 'application/pdf', 'pdf_encrypted'],
   'a PDF over the page limit': [
     createPdf(() => {}, LIMITS.pdfPages + 1),
     'application/pdf',

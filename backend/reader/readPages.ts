@@ -1,6 +1,7 @@
 import {fitBox, listCorners, rotatePoint} from './geometry';
-import {decodeImage, type GrayImage} from './ocr/image';
-import {readImage} from './ocr/readImage';
+import {decodeImage} from './ocr/decodeImage';
+import type {GrayImage} from './ocr/image';
+import {DETECTION_AREAS, readImage} from './ocr/readImage';
 import {rereadBox} from './ocr/reread';
 import {hasTextLayer, readPdfText, renderPdfPage} from './pdf/tasks';
 import {getMeanConfidence, type PageText} from './rows';
@@ -29,7 +30,7 @@ function toUprightPage({width, height, angle, textBoxes}: PageText): TextPage {
 
 /** Any number on a statement may be an amount, so each is read twice. */
 async function readPageImage(runTask: RunTask, image: GrayImage): Promise<PageText> {
-  const page = await readImage(runTask, image);
+  const page = await readImage(runTask, image, DETECTION_AREAS.thorough);
   const textBoxes = await Promise.all(
     page.textBoxes.map(textBox =>
       /\d/.test(textBox.text) ? rereadBox(runTask, image, textBox) : textBox,

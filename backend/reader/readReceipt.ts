@@ -3,8 +3,9 @@ import {
   READING_FIELDS,
   type ReceiptReading,
 } from '@aotoji/books/records/receiptReading';
-import {decodeImage, type GrayImage} from './ocr/image';
-import {readImage} from './ocr/readImage';
+import {decodeImage} from './ocr/decodeImage';
+import type {GrayImage} from './ocr/image';
+import {DETECTION_AREAS, readImage} from './ocr/readImage';
 import {rereadBox} from './ocr/reread';
 import {hasTextLayer, readPdfText, renderPdfPage, runWithTimeout} from './pdf/tasks';
 import {listDoubtfulBoxes} from './receipt/doubtfulBoxes';
@@ -23,8 +24,9 @@ function isRegistrationNumberLost(pages: readonly PageText[], reading: ReceiptRe
 async function recognizeReceipt(
   runTask: RunTask,
   image: GrayImage,
+  detectionArea: number,
 ): Promise<{page: PageText; reading: ReceiptReading}> {
-  const page = await readImage(runTask, image);
+  const page = await readImage(runTask, image, detectionArea);
   const firstReading = await runTask('parseReceipt', [page]);
   const doubtfulBoxes = listDoubtfulBoxes(page, firstReading);
   if (doubtfulBoxes.length === 0) return {page, reading: firstReading};
@@ -37,14 +39,15 @@ async function recognizeReceipt(
 }
 
 async function readReceiptImage(runTask: RunTask, image: GrayImage): Promise<ReceiptReading> {
-  const {page, reading} = await recognizeReceipt(runTask, image);
+  const {page, reading} = await recognizeReceipt(runTask, image, DETECTION_AREAS.quick);
   const isComplete =
     isFieldTrusted(reading, 'amountYen') &&
     isFieldTrusted(reading, 'date') &&
     !isRegistrationNumberLost([page], reading);
   if (isComplete) return reading;
   // Whitening can erase faded print, so it is only the second attempt.
-  const secondAttempt = await recognizeReceipt(runTask, await runTask('whitenPaper', image));
+  const whitenedImage = await runTask('whitenPaper', image);
+  const secondAttempt = await recognizeReceipt(runTask, whitenedImage, DETECTION_AREAS.thorough);
   return mergeReadings(reading, secondAttempt.reading);
 }
 

@@ -9,3 +9,10 @@ test('serves tasks after its workers have crashed', async context => {
     await assert.rejects(pool.runTask('crash'), /exited with code: 1/);
   assert.equal(await pool.runTask('echo', 'input'), 'input');
 });
+
+test('rejects tasks when its workers cannot load', async context => {
+  context.mock.method(process, 'emitWarning', () => {});
+  const pool = createWorkerPool(new URL('./missing.cjs', import.meta.url));
+  context.after(() => pool.close());
+  for (let taskCount = 0; taskCount < 2; taskCount++) await assert.rejects(pool.runTask('echo'));
+});

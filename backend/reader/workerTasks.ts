@@ -2,11 +2,8 @@ import {ApiError, type ApiErrorCode} from '@aotoji/books/api/errors';
 import {detectText} from './ocr/detection';
 import {recognizeText} from './ocr/recognition';
 import {whitenPaper} from './ocr/whitening';
-import type {PdfPageRequest} from './pdf/pages';
+import {readPdfText, renderPdfPage} from './pdf/pages';
 import {parseReceipt} from './receipt/parseReceipt';
-
-// pdf.js is large, so a worker loads it with its first PDF.
-const importPdfPages = () => import('./pdf/pages');
 
 /** The CPU-bound steps. Inputs and results must survive structured cloning. */
 const WORKER_TASKS = {
@@ -14,8 +11,8 @@ const WORKER_TASKS = {
   recognizeText,
   whitenPaper,
   parseReceipt,
-  readPdfText: async (content: Uint8Array) => (await importPdfPages()).readPdfText(content),
-  renderPdfPage: async (request: PdfPageRequest) => (await importPdfPages()).renderPdfPage(request),
+  readPdfText,
+  renderPdfPage,
 };
 
 export type WorkerTasks = typeof WORKER_TASKS;

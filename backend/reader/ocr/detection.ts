@@ -19,6 +19,8 @@ export interface Detection {
 }
 
 const INPUT_SIZE_STEP = 32;
+const MAX_STRIP_AREA = 190_000;
+const MIN_STRIP_STEP_COUNT = 4;
 /** The detector was trained on inputs with ImageNet's mean and deviation. */
 const INPUT_MEAN = 114;
 const INPUT_DEVIATION = 58;
@@ -72,6 +74,24 @@ function fitTextBoxes(outlines: readonly Point[][]): Detection {
   return {boxes, angle};
 }
 
+/** Runs on overlapping strips, since the model needs about 150 bytes of memory per input pixel. */
+async function runDetector(input: Float32Array, width: number): Promise<Float32Array> {
+  const stepArea = INPUT_SIZE_STEP * width;
+  const stripArea =
+    Math.max(MIN_STRIP_STEP_COUNT, Math.floor(MAX_STRIP_AREA / stepArea)) * stepArea;
+  const output = new Float32Array(input.length);
+  for (let start = 0; ; start += stripArea - 2 * stepArea) {
+    const {probabilities} = await runModel(
+      'detector',
+      input.slice(start, start + stripArea),
+      width,
+    );
+    const overlap = start === 0 ? 0 : stepArea;
+    output.set((probabilities?.data as Float32Array).subarray(overlap), start + overlap);
+    if (start + stripArea >= input.length) return output;
+  }
+}
+
 export async function detectText({image, region, scale}: DetectionRequest): Promise<Detection> {
   const getInputSize = (size: number) =>
     Math.ceil((size * scale) / INPUT_SIZE_STEP) * INPUT_SIZE_STEP;
@@ -84,8 +104,7 @@ export async function detectText({image, region, scale}: DetectionRequest): Prom
   );
   for (let index = 0; index < crop.length; index++)
     crop[index] = ((crop[index] ?? 0) - INPUT_MEAN) / INPUT_DEVIATION;
-  const {probabilities} = await runModel('detector', crop, width);
-  const {boxes, angle} = fitTextBoxes(findOutlines(probabilities?.data as Float32Array, width));
+  const {boxes, angle} = fitTextBoxes(findOutlines(await runDetector(crop, width), width));
   return {
     angle: angle + region.angle,
     boxes: boxes.map(box => {

@@ -1,7 +1,3 @@
-import {ApiError} from '@aotoji/books/api/errors';
-import {LIMITS} from '@aotoji/books/limits';
-import sharp from 'sharp';
-
 /** One byte per pixel, in shared memory so that worker threads receive it without a copy. */
 export interface GrayImage {
   pixels: Uint8Array;
@@ -9,30 +5,6 @@ export interface GrayImage {
   height: number;
 }
 
-const MAX_IMAGE_SIDE = 3200;
-
-// Each upload is decoded once, so libvips's operation cache would only hold memory.
-sharp.cache(false);
-
 export function allocateImage(width: number, height: number): GrayImage {
   return {pixels: new Uint8Array(new SharedArrayBuffer(width * height)), width, height};
-}
-
-/** Applies the EXIF orientation. */
-export async function decodeImage(content: Uint8Array): Promise<GrayImage> {
-  const {data, info} = await sharp(content, {limitInputPixels: LIMITS.imagePixels, failOn: 'error'})
-    .autoOrient()
-    .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, {fit: 'inside', withoutEnlargement: true})
-    .flatten({background: 'white'})
-    .greyscale()
-    .raw({depth: 'uchar'})
-    .toBuffer({resolveWithObject: true})
-    .catch(({message}: Error) => {
-      throw message.includes('pixel limit')
-        ? new ApiError('image_too_large', `Image exceeds ${LIMITS.imagePixels} pixels`)
-        : new ApiError('file_corrupt', `Image cannot be decoded: ${message}`);
-    });
-  const image = allocateImage(info.width, info.height);
-  image.pixels.set(data);
-  return image;
 }

@@ -3,12 +3,17 @@ import {InferenceSession, Tensor} from 'onnxruntime-node';
 
 type ModelName = 'detector' | 'recognizer';
 
-const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+// Input shapes rarely repeat, so planned allocations would not be reused.
+const COMMON_OPTIONS = {enableMemPattern: false, logSeverityLevel: 3} as const;
+const SESSION_OPTIONS: Record<ModelName, InferenceSession.SessionOptions> = {
+  detector: {
+    ...COMMON_OPTIONS,
+    // The other worker is idle until the lines are found.
+    intraOpNumThreads: 2,
+    extra: {session: {intra_op: {allow_spinning: '0'}}},
+  },
   // A text line is too small to divide among threads, so workers take whole lines instead.
-  intraOpNumThreads: 1,
-  // Input shapes rarely repeat, so planned allocations would not be reused.
-  enableMemPattern: false,
-  logSeverityLevel: 3,
+  recognizer: {...COMMON_OPTIONS, intraOpNumThreads: 1},
 };
 
 const sessions: Partial<Record<ModelName, Promise<InferenceSession>>> = {};
@@ -20,7 +25,7 @@ export async function runModel(
 ): Promise<InferenceSession.ReturnType> {
   const session = await (sessions[name] ??= InferenceSession.create(
     fileURLToPath(new URL(`../models/${name}.onnx`, import.meta.url)),
-    SESSION_OPTIONS,
+    SESSION_OPTIONS[name],
   ));
   return session.run({x: new Tensor('float32', pixels, [1, 1, pixels.length / width, width])});
 }

@@ -1,16 +1,27 @@
 import {fitBox, getMedian, listCorners, type OrientedBox} from '../geometry';
 import {getMeanConfidence, type PageText, type TextBox} from '../rows';
 import type {RunTask} from '../workerPool';
-import type {Detection} from './detection';
+import type {DetectionRequest} from './detection';
 import type {GrayImage} from './image';
 import type {LineFormat} from './recognition';
 
-const FIRST_DETECTION_PIXELS = 300_000;
-const MAX_DETECTION_PIXELS = 1_000_000;
+/** Detected lines, turned the right way up by reading a sample of them. */
+interface Survey {
+  angle: number;
+  scale: number;
+  samples: TextBox[];
+  unreadBoxes: OrientedBox[];
+  /** The samples' mean. */
+  confidence: number;
+}
+
+/** Detector input sizes in pixels. Time and memory are proportional to them. */
+export const DETECTION_AREAS = {quick: 300_000, thorough: 700_000};
+const MAX_DETECTION_AREA = 1_000_000;
 const MAX_DETECTION_SCALE = 2;
 /** Line heights in detector pixels. Below the minimum, lines merge and short words are missed. */
 const MIN_LINE_HEIGHT = 17;
-const TARGET_LINE_HEIGHT = 22;
+const TARGET_LINE_HEIGHT = 23;
 const MAX_SKEW_RADIANS = 0.15;
 const REGION_MARGIN_LINES = 6;
 
@@ -19,67 +30,101 @@ const SHORT_BOX_FORMAT: LineFormat = {height: 32, stretch: 1.35};
 const LONG_BOX_FORMAT: LineFormat = {height: 32, stretch: 1.1};
 const MAX_SHORT_BOX_ASPECT = 4.5;
 
-const ORIENTATION_SAMPLE_COUNT = 6;
-const ORIENTATION_SAMPLE_ASPECT = 7;
+const SAMPLE_COUNT = 6;
+const SAMPLE_ASPECT = 7;
 const UPRIGHT_CONFIDENCE = 0.9;
+const LEGIBLE_CONFIDENCE = 0.8;
 
-function getScaleForArea({width, height}: OrientedBox, pixelCount: number): number {
-  return Math.min(MAX_DETECTION_SCALE, Math.sqrt(pixelCount / (width * height)));
+function getScaleForArea({width, height}: OrientedBox, area: number): number {
+  return Math.min(MAX_DETECTION_SCALE, Math.sqrt(area / (width * height)));
 }
 
-/** Detects on a small copy first, and again on the text alone if it is small, skewed or sideways. */
-async function detectLines(runTask: RunTask, image: GrayImage): Promise<Detection> {
-  const {width, height} = image;
-  const frame = {x: width / 2, y: height / 2, width, height, angle: 0};
-  const firstScale = getScaleForArea(frame, FIRST_DETECTION_PIXELS);
-  const detection = await runTask('detectText', {image, region: frame, scale: firstScale});
-  const {boxes, angle} = detection;
-  const lineHeight = getMedian(boxes.map(box => box.height));
-  if (lineHeight * firstScale >= MIN_LINE_HEIGHT && Math.abs(angle) <= MAX_SKEW_RADIANS)
-    return detection;
+function recognizeBoxes(
+  runTask: RunTask,
+  image: GrayImage,
+  boxes: readonly OrientedBox[],
+): Promise<TextBox[]> {
+  return Promise.all(
+    boxes.map(box => {
+      const isShort = box.width <= MAX_SHORT_BOX_ASPECT * box.height;
+      const format = isShort ? SHORT_BOX_FORMAT : LONG_BOX_FORMAT;
+      return runTask('recognizeText', {image, box, format});
+    }),
+  );
+}
 
-  const textArea = boxes.length > 0 ? fitBox(boxes.flatMap(listCorners), angle) : frame;
+function pickMoreLegible(first: Survey, second: Survey): Survey {
+  return second.confidence > first.confidence ? second : first;
+}
+
+async function surveyRegion(runTask: RunTask, request: DetectionRequest): Promise<Survey> {
+  const {boxes, angle} = await runTask('detectText', request);
+  const getAspectError = (box: OrientedBox) => Math.abs(box.width / box.height - SAMPLE_ASPECT);
+  boxes.sort((left, right) => getAspectError(left) - getAspectError(right));
+
+  async function sampleRotation(rotation: number): Promise<Survey> {
+    const rotatedBoxes = boxes.map(box => ({...box, angle: box.angle + rotation}));
+    const samples = await recognizeBoxes(
+      runTask,
+      request.image,
+      rotatedBoxes.slice(0, SAMPLE_COUNT),
+    );
+    return {
+      angle: angle + rotation,
+      scale: request.scale,
+      samples,
+      unreadBoxes: rotatedBoxes.slice(SAMPLE_COUNT),
+      confidence: samples.reduce(
+        (sum, sample) => sum + getMeanConfidence(sample) / samples.length,
+        0,
+      ),
+    };
+  }
+
+  const survey = await sampleRotation(0);
+  if (survey.confidence >= UPRIGHT_CONFIDENCE) return survey;
+  return pickMoreLegible(survey, await sampleRotation(Math.PI));
+}
+
+/** Detects again on the upright text alone, if it is small, skewed, sideways or upside down. */
+async function refineSurvey(runTask: RunTask, image: GrayImage, survey: Survey): Promise<Survey> {
+  const boxes = [...survey.samples.map(({box}) => box), ...survey.unreadBoxes];
+  const lineHeight = getMedian(boxes.map(box => box.height));
+  const isAdequate =
+    lineHeight * survey.scale >= MIN_LINE_HEIGHT && Math.abs(survey.angle) <= MAX_SKEW_RADIANS;
+  if (isAdequate || boxes.length === 0) return survey;
+
+  const textArea = fitBox(boxes.flatMap(listCorners), survey.angle);
   const margin = REGION_MARGIN_LINES * lineHeight;
   const region = {...textArea, width: textArea.width + margin, height: textArea.height + margin};
   const scale = Math.min(
-    TARGET_LINE_HEIGHT / lineHeight,
-    getScaleForArea(region, MAX_DETECTION_PIXELS),
+    Math.max(TARGET_LINE_HEIGHT / lineHeight, getScaleForArea(region, DETECTION_AREAS.quick)),
+    getScaleForArea(region, MAX_DETECTION_AREA),
   );
-  return runTask('detectText', {image, region, scale});
-}
-
-function chooseFormat({width, height}: OrientedBox): LineFormat {
-  return width <= MAX_SHORT_BOX_ASPECT * height ? SHORT_BOX_FORMAT : LONG_BOX_FORMAT;
-}
-
-function flipBox(box: OrientedBox): OrientedBox {
-  return {...box, angle: box.angle + Math.PI};
-}
-
-function getOverallConfidence(textBoxes: readonly TextBox[]): number {
-  return textBoxes.reduce((sum, textBox) => sum + getMeanConfidence(textBox), 0) / textBoxes.length;
+  return surveyRegion(runTask, {image, region, scale});
 }
 
 /** Finds and reads the text at any rotation. */
-export async function readImage(runTask: RunTask, image: GrayImage): Promise<PageText> {
-  const recognizeAll = (boxes: readonly OrientedBox[]) =>
-    Promise.all(
-      boxes.map(box => runTask('recognizeText', {image, box, format: chooseFormat(box)})),
+export async function readImage(
+  runTask: RunTask,
+  image: GrayImage,
+  detectionArea: number,
+): Promise<PageText> {
+  const {width, height} = image;
+  const surveyImage = (angle: number, area: number) => {
+    const region = fitBox(
+      listCorners({x: width / 2, y: height / 2, width, height, angle: 0}),
+      angle,
     );
-  const {boxes, angle} = await detectLines(runTask, image);
-  const size = {width: image.width, height: image.height};
+    return surveyRegion(runTask, {image, region, scale: getScaleForArea(region, area)});
+  };
 
-  const getAspectError = (box: OrientedBox) =>
-    Math.abs(box.width / box.height - ORIENTATION_SAMPLE_ASPECT);
-  const otherBoxes = boxes.toSorted((left, right) => getAspectError(left) - getAspectError(right));
-  const sampleBoxes = otherBoxes.splice(0, ORIENTATION_SAMPLE_COUNT);
-  const samples = await recognizeAll(sampleBoxes);
-  if (getOverallConfidence(samples) < UPRIGHT_CONFIDENCE) {
-    const flippedSamples = await recognizeAll(sampleBoxes.map(flipBox));
-    if (getOverallConfidence(flippedSamples) > getOverallConfidence(samples)) {
-      const textBoxes = [...flippedSamples, ...(await recognizeAll(otherBoxes.map(flipBox)))];
-      return {...size, angle: angle + Math.PI, textBoxes};
-    }
+  let survey = await surveyImage(0, detectionArea);
+  if (survey.confidence < LEGIBLE_CONFIDENCE) {
+    // The detector can mistake the columns of sideways monospaced print for lines.
+    survey = pickMoreLegible(survey, await surveyImage(Math.PI / 2, DETECTION_AREAS.thorough));
   }
-  return {...size, angle, textBoxes: [...samples, ...(await recognizeAll(otherBoxes))]};
+  const {angle, samples, unreadBoxes} = await refineSurvey(runTask, image, survey);
+  const textBoxes = [...samples, ...(await recognizeBoxes(runTask, image, unreadBoxes))];
+  return {width, height, angle, textBoxes};
 }

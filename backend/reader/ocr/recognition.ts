@@ -24,7 +24,7 @@ const BLANK_CLASS = 0;
 const CHARACTERS = readFileSync(new URL('../models/characters.txt', import.meta.url), 'utf8');
 const PIXELS_PER_FRAME = 8;
 const MIN_FRAME_COUNT = 3;
-const MAX_FRAME_COUNT = 300;
+const MAX_FRAME_COUNT = 200;
 
 export async function recognizeText({image, box, format}: RecognitionRequest): Promise<TextBox> {
   const idealWidth = (box.width / box.height) * format.height * format.stretch;

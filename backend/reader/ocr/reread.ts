@@ -11,7 +11,9 @@ const MIN_STRETCH = 0.5;
 const MAX_STRETCH = 1.8;
 /** The larger format is the more accurate, so it wins unless it is clearly less confident. */
 const SECOND_READING_BONUS = 0.03;
-const DISPUTED_CONFIDENCE = 0.85;
+const DOUBTFUL_DIGIT_CONFIDENCE = 0.85;
+/** In image pixels. In a lower box, 0, 6 and 8 are confused with full confidence. */
+const MIN_RELIABLE_HEIGHT = 14;
 
 function chooseStretch({box, text}: TextBox): number {
   if (text.trim() === '') return 1;
@@ -29,6 +31,18 @@ function getDigits({text}: TextBox): string {
   return text.replace(/\D/g, '');
 }
 
+/** The range of `digits` that the other reading gives differently. Digits that it dropped do not count. */
+function findDisputedRange(digits: string, otherDigits: string): [start: number, end: number] {
+  if (digits === otherDigits || digits.length > otherDigits.length) return [0, 0];
+  const start = [...digits].findIndex((digit, index) => digit !== otherDigits[index]);
+  const last = [...digits].findLastIndex(
+    (digit, index) => digit !== otherDigits.at(index - digits.length),
+  );
+  // An insertion has no extent in `digits`, so the digit next to it is marked.
+  const first = start < 0 ? digits.length - 1 : start;
+  return [Math.min(first, last + 1), Math.max(first, last) + 1];
+}
+
 /** Reads a box again, larger and at the proportions that suit its text, and keeps the better reading. */
 export async function rereadBox(
   runTask: RunTask,
@@ -41,11 +55,16 @@ export async function rereadBox(
     getMeanConfidence(second) + SECOND_READING_BONUS >= getMeanConfidence(first)
       ? [second, first]
       : [first, second];
-  const isDisputed =
-    getDigits(better) !== getDigits(worse) && getDigits(better).length <= getDigits(worse).length;
-  if (!isDisputed) return better;
-  const confidences = better.confidences.map((confidence, index) =>
-    /\d/.test(better.text.charAt(index)) ? Math.min(confidence, DISPUTED_CONFIDENCE) : confidence,
+  const [start, end] =
+    first.box.height < MIN_RELIABLE_HEIGHT
+      ? [0, Infinity]
+      : findDisputedRange(getDigits(better), getDigits(worse));
+  const doubtfulOffsets = Array.from(better.text.matchAll(/\d/g), match => match.index).slice(
+    start,
+    end,
+  );
+  const confidences = better.confidences.map((confidence, offset) =>
+    doubtfulOffsets.includes(offset) ? Math.min(confidence, DOUBTFUL_DIGIT_CONFIDENCE) : confidence,
   );
   return {...better, confidences};
 }

@@ -1,17 +1,16 @@
 import {ApiError} from '@aotoji/books/api/errors';
 import {LIMITS} from '@aotoji/books/limits';
-import {GlobalFonts} from '@napi-rs/canvas';
-import {fileURLToPath} from 'node:url';
-import {getDocument, type PDFDocumentProxy, VerbosityLevel} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {createRequire} from 'node:module';
+import {join} from 'node:path';
+import type {PDFDocumentProxy} from 'pdfjs-dist';
 
-const FALLBACK_FONT_URL = new URL('../../../assets/fonts/NotoSansJP-Regular.ttf', import.meta.url);
-
-// pdf.js draws a font that is not embedded with a generic family, which may lack Japanese.
-for (const family of ['sans-serif', 'serif', 'monospace'])
-  GlobalFonts.registerFromPath(fileURLToPath(FALLBACK_FONT_URL), family);
+/** pdf.js is large, so a worker loads it with its first PDF. */
+export function importPdfjs() {
+  return import('pdfjs-dist/legacy/build/pdf.mjs');
+}
 
 function getAssetDirectory(name: string): string {
-  return `${fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')))}/`;
+  return `${join(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'), '..', name)}/`;
 }
 
 function toApiError(error: unknown): ApiError {
@@ -26,6 +25,7 @@ export async function readPdfDocument<Result>(
   content: Uint8Array,
   read: (document: PDFDocumentProxy) => Promise<Result>,
 ): Promise<Result> {
+  const {getDocument, VerbosityLevel} = await importPdfjs();
   const loadingTask = getDocument({
     data: content,
     // Without the CMaps, text in a Japanese font that is not embedded is empty.

@@ -1,15 +1,16 @@
-import {createCanvas} from '@napi-rs/canvas';
-import {type PDFPageProxy, Util} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {fileURLToPath} from 'node:url';
+import type {PDFPageProxy} from 'pdfjs-dist';
 import {getMedian, rotatePoint} from '../geometry';
 import {allocateImage, type GrayImage} from '../ocr/image';
 import type {PageText, TextBox} from '../rows';
-import {readPdfDocument} from './document';
+import {importPdfjs, readPdfDocument} from './document';
 
 export interface PdfPageRequest {
   content: Uint8Array;
   pageIndex: number;
 }
 
+const FALLBACK_FONT_URL = new URL('../../../assets/fonts/NotoSansJP-Regular.ttf', import.meta.url);
 const RENDERED_LONG_SIDE = 2400;
 /** CJK radicals that fonts map in place of the kanji, and that NFKC leaves unchanged. */
 const RADICALS = '⻄⻑⻘⻝⻤⻨⻩⻫⻭⻯⻲⺠';
@@ -23,6 +24,7 @@ function normalizeText(text: string): string {
 }
 
 async function readPageText(page: PDFPageProxy): Promise<PageText> {
+  const {Util} = await importPdfjs();
   const viewport = page.getViewport({scale: 1});
   const {items} = await page.getTextContent();
   const textBoxes = items.flatMap((item): TextBox[] => {
@@ -53,6 +55,16 @@ export function readPdfText(content: Uint8Array): Promise<PageText[]> {
   });
 }
 
+async function createPageCanvas({width, height}: GrayImage) {
+  const {createCanvas, GlobalFonts} = await import('@napi-rs/canvas');
+  // pdf.js draws a font that is not embedded with a generic family, which may lack Japanese.
+  for (const family of ['sans-serif', 'serif', 'monospace']) {
+    if (!GlobalFonts.has(family))
+      GlobalFonts.registerFromPath(fileURLToPath(FALLBACK_FONT_URL), family);
+  }
+  return createCanvas(width, height);
+}
+
 export function renderPdfPage({content, pageIndex}: PdfPageRequest): Promise<GrayImage> {
   return readPdfDocument(content, async document => {
     const page = await document.getPage(pageIndex + 1);
@@ -61,7 +73,7 @@ export function renderPdfPage({content, pageIndex}: PdfPageRequest): Promise<Gra
       scale: RENDERED_LONG_SIDE / Math.max(size.width, size.height),
     });
     const image = allocateImage(Math.ceil(viewport.width), Math.ceil(viewport.height));
-    const canvas = createCanvas(image.width, image.height);
+    const canvas = await createPageCanvas(image);
     await page.render({canvas: canvas as unknown as HTMLCanvasElement, viewport}).promise;
     const rgba = canvas.data();
     // The green channel approximates luminance.

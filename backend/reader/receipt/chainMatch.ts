@@ -14,11 +14,13 @@ export interface ChainMatch {
 /** These occur by chance inside other words, so they must match the whole text. */
 const SHORT_KEY = /^(?:[a-z\d]{1,6}|[ァ-ヶ]{1,4}|.{1,3})$/;
 const MIN_KEY_LENGTH = 3;
+/** A dropped character leaves no trace in the confidences. */
+const CHARACTERS_PER_SILENT_ERROR = 7;
 const KANJI_WEIGHT = 1.5;
 const LATIN_WEIGHT = 0.7;
 const TRADE_WORD = compileKeywords(
   /タクシー|ドラッグ(?:ストア)?|ホテル|コーヒー|珈琲店?|ストア|スーパー|ホームセンター|レンタカー|パーキング|パーク|ラーメン/,
-  /書店|百貨店|交通局?|水道局|(?:旅客|電気)?鉄道|電鉄|高速道路|電力|石油|薬局|hotel|coffee|com$/,
+  /書店|百貨店|交通局?|水道局|(?:旅客|電気)?鉄道|電鉄|地下鉄|北海道|高速道路|電力|石油|薬局|hotel|coffee|com$/,
 );
 const CLEAR_CHARACTER_CONFIDENCE = 0.9;
 
@@ -52,7 +54,7 @@ function measureSubstringDistance(pattern: string, text: string): number {
 
 /** A key's length in kana, counting only what distinguishes it from other shops of its trade. */
 function measureDistinctiveness(key: string): number {
-  const weights = Array.from(key.replace(TRADE_WORD, ''), character =>
+  const weights = Array.from(key.split(TRADE_WORD).join(''), character =>
     /\p{sc=Han}/u.test(character) ? KANJI_WEIGHT : /\w/.test(character) ? LATIN_WEIGHT : 1,
   );
   return weights.reduce((sum, weight) => sum + weight, 0);
@@ -62,8 +64,8 @@ function getAllowedErrorCount(key: string, text: string, isHeader: boolean): num
   const isWholeText = text.length <= key.length + 2;
   const errorRate = sumWeights([
     [true, 0.15],
-    [isWholeText, 0.14],
-    [isHeader, 0.07],
+    [isWholeText, 0.17],
+    [isHeader, 0.04],
   ]);
   return Math.min(
     Math.floor(measureDistinctiveness(key) * errorRate),
@@ -77,8 +79,7 @@ function countPlausibleErrors({text, confidences}: RecognizedText): number {
   const unclearCount = confidences.filter(
     (confidence, index) => confidence < CLEAR_CHARACTER_CONFIDENCE && text[index] !== ' ',
   ).length;
-  // A dropped character leaves no trace in the confidences.
-  return 2 * unclearCount + Number(/[A-Za-zァ-ー ]{7}/.test(text));
+  return 2 * unclearCount;
 }
 
 /** Finds a chain in OCR text. A header is matched more tolerantly, since logos read poorly. */
@@ -87,14 +88,14 @@ export function matchChain(phrase: RecognizedText, isHeader: boolean): ChainMatc
   const matches: ChainMatch[] = exact
     ? [{chain: exact.chain, length: exact.key.length, errorCount: 0}]
     : [];
-  const foldedText = foldGlyphs(phrase.text).replace(/株式会社|^株|株$/, '');
+  const foldedText = foldGlyphs(phrase.text).replace(/株式会社|^株|株?t?\d{9,}$|株$/g, '');
   const entries = listBigrams(foldedText).flatMap(bigram => SPELLINGS_BY_BIGRAM.get(bigram) ?? []);
   const plausibleErrorCount = countPlausibleErrors(phrase);
   for (const {chain, key} of new Set(entries.map(({spelling}) => spelling))) {
     if (SHORT_KEY.test(key) && foldedText.length !== key.length) continue;
     const errorCount = measureSubstringDistance(key, foldedText);
     const maxErrorCount = Math.min(
-      plausibleErrorCount,
+      plausibleErrorCount + Math.floor(key.length / CHARACTERS_PER_SILENT_ERROR),
       getAllowedErrorCount(key, foldedText, isHeader),
     );
     if (errorCount <= maxErrorCount)

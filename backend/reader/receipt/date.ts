@@ -35,25 +35,25 @@ const DATE_PATTERNS = [
   String.raw`(?<!\d)${DAY} ${MONTH_NAME},? (?<year>20\d\d)`,
   // Misread separators.
   String.raw`(?<!\d)(?<year>20[1-3]\d)\d(?=\d\d月)${MONTH}月(?<day>[0-3]\d)`,
-  String.raw`(?<!\d)(?<year>20[1-3]\d)\D{1,2}${MONTH}\D{1,2}${DAY}日?`,
+  String.raw`(?<!\d)(?<year>20[1-3]\d)\D{1,2}${MONTH}\D{1,3}${DAY}日?`,
 ].map(source => new RegExp(source, 'gi'));
 const MONTH_AND_DAY = new RegExp(String.raw`(?<![\d/])${MONTH}[月/]${DAY}日?`);
 const WEEKDAY = new RegExp(`^[ 日]*[(\\[] ?([${WEEKDAYS}])|^ *([${WEEKDAYS}]) ?[曜)]`);
 const TIME = /\d ?[:時] ?[0-5]\d/;
 
 const SETTLEMENT = compileKeywords(/[精清]算|出[庫場]/);
-const PRINT_DATE = compileKeywords(/表示|印刷|出力/);
+const PRINT_DATE = compileKeywords(/示日|印刷|出力/);
 const LABEL_SCORES: readonly [RegExp, number][] = [
   [compileKeywords(/期限|期日|期間|有効|失効|次回|予定|締|due|expir/), -10],
   [SETTLEMENT, 4],
   [compileKeywords(/入[庫場]|乗車日|搭乗|チェックイン|到着|発送/), -3],
   [PRINT_DATE, -3],
-  [compileKeywords(/(?:購入|領収|支払|入金|決済|取引)(?:年月)?日|paid|purchase/), 5],
+  [compileKeywords(/(?:購入|領収|支払|入金|決済|取引)(?:年月)?日|paid|urchase/), 5],
   [compileKeywords(/発行|利用|取扱|請求日|注文日|日[付時]|date/), 1],
 ];
 /** A deadline or one end of a period, as on a coupon. */
 const PERIOD_SUFFIX = compileKeywords(
-  /^(?:\(.{1,3}\))?(?:[ap]m)?[\d:]*(?:まで|迄|から|より|以降|[~〜]|-.{0,6}月)/,
+  /^(?:\(.{1,3}\))?(?:[ap]m)?[\d:]*(?:まで|迄|から|より|以降|[~〜]|.{1,9}\d月\d+日)/,
 );
 const PERIOD_PREFIX = /[~〜]$|月\d+日.*-$/;
 const BASE_SCORE = 4;

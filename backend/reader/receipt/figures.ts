@@ -18,6 +18,9 @@ export interface Figure extends Field<number> {
   isLarge: boolean;
 }
 
+/** A smaller number without a currency sign is usually a count. */
+export const MIN_BARE_AMOUNT_YEN = 50;
+
 const GROUPED_DIGITS = String.raw`\d{1,3}(?: ?[,.]{1,2} ?\d ?\d ?\d){1,2}`;
 const SPACED_DIGITS = String.raw`(?<=¥ ?)\d{1,3}(?: \d{3}){1,2}|(?<=¥ ?)\d{1,2}(?: \d{1,2}){1,4}(?= ?[-)円]|$)|\d(?: \d){2,7}`;
 const AMOUNT = new RegExp(
@@ -31,7 +34,7 @@ const NON_AMOUNT_PREFIX = /(?:[@$€£#単]|USD|EUR) ?$|\d[:/-]?$|[A-Za-z]$/;
 /** An amount without a currency sign ends its line, or precedes a tax note. */
 const BARE_AMOUNT_SUFFIX = /^[^\dA-Za-z]{0,3}$|^[ (]*(?:内|うち|消|税)/;
 /** Formal receipts close the amount so that digits cannot be added: ¥5,000- or 金5,000円也. */
-const CLOSING_MARK = /^ ?(?:\.?[-ー―—~]|也)/;
+const CLOSING_MARK = /^ ?(?:\.?[-ー―—~]|也|\((?:消費)?税等?込)/;
 const LARGE_HEIGHT_RATIO = 1.3;
 
 export function findTaxRate(keywordText: string): TaxRate | undefined {

@@ -6,7 +6,7 @@ const HOMOGLYPH = new RegExp(`[${HOMOGLYPHS}]`, 'g');
 
 /** A kanji printed at double width is sometimes read as its two halves. */
 const SPLIT_KANJI: readonly [RegExp, string][] = [
-  [/言[計十ナtf+]|計[計十]/g, '計'],
+  [/言[計十ナtf+]|計[計十]|(?<=[合小現信掛])十/g, '計'],
   [/令[領頁真]/g, '領'],
   [/客[額頁真]/g, '額'],
   [/言[証正]/g, '証'],

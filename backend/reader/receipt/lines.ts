@@ -22,6 +22,8 @@ export const DOUBTFUL_CONFIDENCE = 0.5;
 /** The confidence of a field that other parts of the receipt confirm. */
 export const CONFIRMED_CONFIDENCE = 0.98;
 
+/** Does not apply to O, which many fonts print exactly like 0. */
+const RESTORED_DIGIT_CONFIDENCE = 0.9;
 const DIGIT_LOOKALIKES = 'DUロ口Il|!ZSらフB';
 const LOOKALIKE_DIGITS = '0000111125578';
 const DIGIT_LOOKALIKE = new RegExp(
@@ -36,13 +38,19 @@ function restoreDigits(text: string): string {
     .replace(/(?<=[\d¥][,.]?)[Oo]+(?![A-Za-z])|(?<![A-Za-z])[Oo]+(?=\d)/g, run =>
       '0'.repeat(run.length),
     )
+    .replace(/(?<=月 ?[0-2]?)\/(?=日)/g, '7')
     .replace(DIGIT_LOOKALIKE, glyph => LOOKALIKE_DIGITS.charAt(DIGIT_LOOKALIKES.indexOf(glyph)));
 }
 
 export function createLines(rows: readonly Row[]): Line[] {
   return rows.map((row, index) => {
     const numericText = restoreDigits(row.text);
-    return {...row, index, numericText, keywordText: toKeywordText(numericText)};
+    const confidences = row.confidences.map((confidence, offset) =>
+      numericText[offset] === row.text[offset] || row.text[offset] === 'O'
+        ? confidence
+        : Math.min(confidence, RESTORED_DIGIT_CONFIDENCE),
+    );
+    return {...row, index, confidences, numericText, keywordText: toKeywordText(numericText)};
   });
 }
 

@@ -4,7 +4,17 @@ import {
   type ReadingField,
   type ReceiptReading,
 } from '@aotoji/books/records/receiptReading';
-import {DOUBTFUL_CONFIDENCE} from './lines';
+import {CONFIRMED_CONFIDENCE, DOUBTFUL_CONFIDENCE} from './lines';
+
+/** A second reading overrules a different first one only if the receipt itself confirms it. */
+function isDisputed(first: ReceiptReading, second: ReceiptReading, field: ReadingField): boolean {
+  if (first[field] === null || first[field] === second[field] || !isFieldTrusted(second, field))
+    return false;
+  // A receipt has one total and one date, but often several names for its shop.
+  return isFieldTrusted(first, field)
+    ? field !== 'shop'
+    : second.fieldConfidence[field] < CONFIRMED_CONFIDENCE;
+}
 
 /** Takes each field from the more confident of two readings of one receipt. */
 export function mergeReadings(first: ReceiptReading, second: ReceiptReading): ReceiptReading {
@@ -17,12 +27,10 @@ export function mergeReadings(first: ReceiptReading, second: ReceiptReading): Re
   for (const field of READING_FIELDS) {
     const confidence = pickReading(field).fieldConfidence[field];
     const box = pickReading(field).fieldBoxes[field];
-    const isDisputed =
-      field !== 'shop' &&
-      first[field] !== second[field] &&
-      isFieldTrusted(first, field) &&
-      isFieldTrusted(second, field);
-    fieldConfidence[field] = isDisputed ? DOUBTFUL_CONFIDENCE : confidence;
+    fieldConfidence[field] = Math.min(
+      confidence,
+      isDisputed(first, second, field) ? DOUBTFUL_CONFIDENCE : 1,
+    );
     if (box) fieldBoxes[field] = box;
   }
 

@@ -1,4 +1,4 @@
-import {type Figure, listValues} from './figures';
+import {type Figure, listValues, MIN_BARE_AMOUNT_YEN} from './figures';
 import {compileKeywords} from './keywords';
 import type {Line} from './lines';
 import {findPayment, type Payment} from './roles';
@@ -14,9 +14,10 @@ const CARD_SLIP = compileKeywords(/承認番号|カード会社|括払/);
 const MAX_MENTION_LENGTH = 20;
 
 function findLargestTender(figures: readonly Figure[], changeYen: number): Payment | undefined {
-  const tenders = figures.flatMap(({role, label, value, line}) => {
+  const tenders = figures.flatMap(({role, label, value, line, hasCurrency}) => {
     const payment = role === 'payment' || role === 'total' ? findPayment(label) : undefined;
-    if (!payment || value === 0 || NOT_A_PAYMENT.test(line.keywordText)) return [];
+    const isAmount = hasCurrency ? value > 0 : value >= MIN_BARE_AMOUNT_YEN;
+    if (!payment || !isAmount || NOT_A_PAYMENT.test(line.keywordText)) return [];
     return [{payment, paidYen: payment === 'cash' ? value - changeYen : value}];
   });
   // Some tills print お預り for a card too, but only cash produces change.

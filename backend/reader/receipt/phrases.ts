@@ -31,7 +31,7 @@ function isSameColumn(left: TextBox, right: TextBox): boolean {
   );
 }
 
-function splitColumns({cells}: Line): TextBox[][] {
+function splitColumns(cells: readonly TextBox[]): TextBox[][] {
   const columns: TextBox[][] = [];
   cells.forEach((cell, index) => {
     const previousCell = cells[index - 1];
@@ -43,6 +43,17 @@ function splitColumns({cells}: Line): TextBox[][] {
   return columns;
 }
 
+/** Latin words stacked at the very top, one per line. */
+function listLogoCells(lines: readonly Line[]): TextBox[] {
+  const logoCells = [];
+  for (const line of lines.slice(0, MAX_LOGO_LINE_COUNT)) {
+    const [word, otherWord] = line.cells.filter(cell => LOGO_WORD.test(cell.text));
+    if (!word || otherWord) break;
+    logoCells.push(word);
+  }
+  return logoCells.length > 1 ? logoCells : [];
+}
+
 export function listPhrases(lines: readonly Line[]): Phrase[] {
   const usualHeight = getMedian(lines.flatMap(line => line.cells.map(cell => cell.box.height)));
   const createPhrase = (line: Line, cells: TextBox[]): Phrase => {
@@ -50,21 +61,13 @@ export function listPhrases(lines: readonly Line[]): Phrase[] {
     const heightRatio = Math.max(...cells.map(cell => cell.box.height)) / usualHeight;
     return {...row, line, keywordText: toKeywordText(row.text), heightRatio};
   };
-  const logoLineCount = lines.findIndex(
-    line => line.index === MAX_LOGO_LINE_COUNT || !LOGO_WORD.test(line.text),
+  const logoCells = listLogoCells(lines);
+  const otherPhrases = lines.flatMap(line =>
+    splitColumns(line.cells.filter(cell => !logoCells.includes(cell))).map(cells =>
+      createPhrase(line, cells),
+    ),
   );
-  const logoLines = lines.slice(0, Math.max(0, logoLineCount));
-  return [
-    ...(logoLines[0]
-      ? [
-          createPhrase(
-            logoLines[0],
-            logoLines.flatMap(line => line.cells),
-          ),
-        ]
-      : []),
-    ...lines
-      .slice(logoLines.length)
-      .flatMap(line => splitColumns(line).map(cells => createPhrase(line, cells))),
-  ];
+  return lines[0] && logoCells.length > 0
+    ? [createPhrase(lines[0], logoCells), ...otherPhrases]
+    : otherPhrases;
 }

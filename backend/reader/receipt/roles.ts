@@ -64,7 +64,7 @@ const ROLE_KEYWORDS: readonly [Role, Pick<RegExp, 'test'>][] = [
   [
     'taxBase',
     compileKeywords(
-      /対象|タイショウ|%.?[対象]|課税|税.{0,3}売|%.*(?:税込|商品|[小合]計)|(?:税[込抜]|小計).*%(?<!合計.*)|^\P{L}*(?:軽減|標準)?税率[\d.]+%\P{L}*$/u,
+      /対象|タイショウ|%.?[対象]|課税|税.{0,3}売|%.*(?:税込|商品|[小合]計)|(?:税[込抜]|小計|^計).*%(?<!合計.*)|^\P{L}*(?:軽減|標準)?税率[\d.]+%\P{L}*$/u,
     ),
   ],
   ['total', compileKeywords(/(?:合計|金額|料金|請求額).*税.*込/u)],
@@ -85,7 +85,10 @@ const ROLE_KEYWORDS: readonly [Role, Pick<RegExp, 'test'>][] = [
       /合計|総[計額]|[領受][収領]金?額|請求金?額|買い?上げ?(?:計|金?額)|会計(?!券)|料金計|total|amount(?:due|paid)|^\P{L}*(?:合.?|.?計)\P{L}*$/u,
     ),
   ],
-  ['charge', compileKeywords(/金額|料金|運賃|支払|利用額|決済額|売上額?\P{L}*$|amount|金\P{L}*$/u)],
+  [
+    'charge',
+    compileKeywords(/金.?額|料金|運賃|支払|利用額|決済額|売上額?\P{L}*$|amount|金\P{L}*$/u),
+  ],
   ['taxBase', compileKeywords(/^\P{L}*(?:10|8)%|\((?:10|8)%\)$/u)],
 ];
 

@@ -56,6 +56,19 @@ test('corrects a poorly read chain name', () => {
   assert.equal(parseLines(['マツモトキヨツ', ...CONTACT, ...BODY], 0.8).shop, 'マツモトキヨシ');
 });
 
+const MISREAD_NAMES = {
+  スーバーひばり: 'スーパーひばり',
+  かもめタクシ: 'かもめタクシー',
+  ひばりエ房: 'ひばり工房',
+  ビスト口ヒバリ: 'ビストロヒバリ',
+};
+
+for (const [text, expectedShop] of Object.entries(MISREAD_NAMES)) {
+  test(`corrects ${text} to ${expectedShop}`, () => {
+    assert.equal(parseLines([text, ...CONTACT, ...BODY]).shop, expectedShop);
+  });
+}
+
 test('doubts a branch name whose logo is unread', () => {
   assert.equal(isFieldTrusted(parseLines(['海辺駅前店', ...CONTACT, ...BODY]), 'shop'), false);
 });

@@ -30,6 +30,9 @@ interface Layout {
 const MAX_HEADER_LINE_COUNT = 8;
 const MAX_USUAL_NAME_LENGTH = 24;
 const CLEAR_CONFIDENCE = 0.95;
+const CLEAR_LOGO_CONFIDENCE = 0.98;
+const LOGO_HEIGHT_RATIO = 1.5;
+const STEM_LENGTH = 4;
 const MIN_SCORE = 0.5;
 const MIN_TRUSTED_SCORE = 3;
 
@@ -40,12 +43,12 @@ const TRADE = compileKeywords(
 const BRANCH = compileKeywords(/(?<![書商茶酒具肉飯務貨物菓琲の本])店$|営業所$|SS$/);
 /** What the shop is or where it is, as printed beside a name. */
 const DESCRIPTION = compileKeywords(
-  /(?:のお店|専門店|料理|[東西南北本新]館|ビル|駅|駅前)$|^(?:ドラッグストア|.{0,2}レストラン|居酒屋|スーパー|ホームセンター|selectshop)$/,
+  /(?:のお店|専門店|料理|[東西南北本新]館|ビル|駅|駅前)$|^(?:.?ラッグ.{2,3}|.{0,2}レストラン|居酒屋|スーパー|ホームセンター|selectshop)$/,
 );
 /** A mall, department store or station in the name of a tenant's branch or operator. */
 const LANDLORD = compileKeywords(
   /(?:イオン|ヨーカドー|アピタ|ゆめタウン|西友|ダイエー|高島屋|三越|伊勢丹|大丸|松坂屋|そごう|百貨店|ヨドバシ|JR).*店$/,
-  /イオン(?:モール|タウン)|aeonmall|JR.{7}|グループ/,
+  /イオン(?:モール|タウン)|aeonmall|R(?:[東西]日本|東海|北海道|九州|四国).{4}|グループ/,
 );
 
 function isContactLine({numericText, keywordText}: Line): boolean {
@@ -83,7 +86,7 @@ function analyzeLayout(lines: readonly Line[], figures: readonly Figure[]): Layo
 /** An issuer's name heads the receipt, or heads the issuer's contact details. */
 function scorePosition(
   {line: {index}, heightRatio}: Phrase,
-  {headerLineCount, contactLineIndexes}: Layout,
+  {lines, headerLineCount, contactLineIndexes}: Layout,
 ): number {
   const hasContactAt = (...offsets: number[]) =>
     offsets.some(offset => contactLineIndexes.includes(index + offset));
@@ -92,6 +95,7 @@ function scorePosition(
     sumWeights([
       [index < headerLineCount, 3 - 0.3 * index],
       [hasContactAt(-2, -1, 0, 1, 2, 3), 1.5],
+      [contactLineIndexes.length === 0 && index >= lines.length - 2, 1.5],
       [index >= headerLineCount && hasContactAt(1, 2) && !hasContactAt(-1), 1.5],
     ])
   );
@@ -100,7 +104,8 @@ function scorePosition(
 function listChainCandidates(layout: Layout): ShopCandidate[] {
   const mentions = layout.phrases.flatMap(phrase => {
     const match = matchChain(phrase, phrase.line.index < layout.headerLineCount);
-    return match ? [{...match, phrase}] : [];
+    const isSpurious = !match || (match.errorCount > 0 && DESCRIPTION.test(phrase.keywordText));
+    return isSpurious ? [] : [{...match, phrase}];
   });
   return mentions.map(({chain, length, errorCount, phrase}) => {
     const positionScore = scorePosition(phrase, layout);
@@ -113,6 +118,7 @@ function listChainCandidates(layout: Layout): ShopCandidate[] {
         [SENTENCE.test(phrase.keywordText), -2],
         [LANDLORD.test(phrase.keywordText), -4],
         [length <= 3 && getMeanConfidence(phrase) < 0.85, -4],
+        [length <= 2 && !phrase.text.startsWith(chain.name), -5],
         [positionScore < 1 && !LEGAL_FORM.test(phrase.keywordText), -1.5],
       ]);
     return {
@@ -124,8 +130,20 @@ function listChainCandidates(layout: Layout): ShopCandidate[] {
   });
 }
 
+/** Whether the name starts as another name does, as a branch's full name repeats the logo. */
+function isRepeatedName(key: string, phrase: Phrase, {phrases}: Layout): boolean {
+  const stem = key.replace(LEGAL_FORM, '').slice(0, STEM_LENGTH);
+  return (
+    stem.length > 1 &&
+    phrases.some(other => {
+      const otherKey = other === phrase ? '' : foldGlyphs(other.text);
+      const areBothBranches = BRANCH.test(key) && BRANCH.test(otherKey);
+      return otherKey.includes(stem) && !areBothBranches && !ADDRESS.test(other.keywordText);
+    })
+  );
+}
+
 function listNameCandidates(layout: Layout): ShopCandidate[] {
-  const foldedText = layout.lines.map(line => foldGlyphs(line.text)).join('\n');
   return layout.phrases.flatMap(phrase => {
     const name = extractName(phrase.text);
     if (name === undefined || name.length > LIMITS.nameLength / 2) return [];
@@ -136,14 +154,17 @@ function listNameCandidates(layout: Layout): ShopCandidate[] {
     });
     const keywordText = toKeywordText(name);
     const key = foldGlyphs(name);
-    const isBranchOnly = BRANCH.test(keywordText) && !/\S{2} \S{2}/.test(name);
+    const isRepeated = isRepeatedName(key, phrase, layout);
+    const isBranchOnly = BRANCH.test(keywordText) && !/\S{2} \S{2}/.test(name) && !isRepeated;
     const score =
       scorePosition(phrase, layout) +
       10 * (clarity - CLEAR_CONFIDENCE) +
       sumWeights([
         [LEGAL_FORM.test(keywordText), 2],
         [TRADE.test(keywordText) && !isBranchOnly, 2],
-        [foldedText.indexOf(key) !== foldedText.lastIndexOf(key) && !isBranchOnly, 1],
+        [isRepeated, 2],
+        // Plain print is read more reliably than a logo.
+        [phrase.heightRatio > LOGO_HEIGHT_RATIO && clarity < CLEAR_LOGO_CONFIDENCE, -1.5],
         [isBranchOnly, -2],
         [DESCRIPTION.test(keywordText), -4],
         // An address continues with its building's name.

@@ -1,7 +1,7 @@
 import {compileKeywords, foldGlyphs, toKeywordText} from './keywords';
 
 export const ADDRESS = compileKeywords(
-  /〒|[都道府県].+[市区郡]|[市区町郡].*\d+(?:-+\d|丁目|番|条)|丁目\d|\d-+\d+-+\d|^.{2,3}[県府](?:.{1,4}市)?$|\d[F階]/,
+  /〒|^東京都.{0,3}$|市.{1,3}区(?!.*[所店局])|[都道府県].+[市区郡]|[市区町郡].*\d+(?:-+\d|丁目|番|条)|丁目\d|\d-+\d+-+\d|^.{2,3}[県府](?:.{1,4}市)?$|\d[F階]|(?:tokyo|osaka),?japan$/,
 );
 export const ADDRESSEE = compileKeywords(/(?:様|御中|殿)\P{L}*$/u);
 export const SENTENCE = compileKeywords(
@@ -14,8 +14,8 @@ export const LEGAL_FORM = compileKeywords(
 const FORM_WORD = compileKeywords(
   /領.?収|収.?[書証]|領.?[書証]|^.?[領収書証].?$|レシート|[納内]品書|請求|明細|[計精]算|売上|伝票|控|receipt|invoice/,
   /登録|番号|担当|責|レジ(?:\P{L}|no|$)|営業時間|定休|無休|印紙|税|承認|申告|付につき|但|として|内訳|上記|[合小]計/u,
-  /点数|預|お釣|事業者|給油$|金額|料金|単価|数量|品名|現金|クレジット|ポイント|クーポン|アプリ|キャンペーン|テーブル|人数|イートイン|テイクアウト/,
-  /持ち?帰|発行|日付|時刻|[入出]庫|車室|号機|件名|取引|http|www|\.(?:com|jp)|[@:¥]|\d[年月/]\d|no\.|\d円|^.el$|^fax$/,
+  /点数|^[入出]金$|預|お釣|事業者|給油$|金額|料金|単価|数量|品名|現金|クレジット|ポイント|クーポン|アプリ|キャンペーン|テーブル|人数|イートイン|テイクアウト/,
+  /持ち?帰|発行|日付|時刻|[入出]庫|駅名|車室|号機|件名|取引|ホームページ|http|www|\.(?:com|jp)|[@:¥]|\d[年月/]\d|no\.|\d円|^.el$|^fax$/,
   /^\P{L}*(?:株式|有限|合同)会社\P{L}*$/u,
 );
 /** Labels and contact details that share a line with the name. */
@@ -65,6 +65,7 @@ export function correctName(name: string): string {
   const text = name
     // Letter-spaced names are read with a space after each character.
     .replace(/ +/g, /^(?:\S +)+\S$/.test(name) ? '' : ' ')
+    .replace(/(?<=[あ-ん]{2})(?<![のと])一(?=[あ-ん]{2})/g, 'ー')
     .replace(/(?<=[ァ-ヶ])[口力夕卜工二八才一](?=[ァ-ー])/g, kanji =>
       LOOKALIKE_KATAKANA.charAt(KATAKANA_LOOKALIKES.indexOf(kanji)),
     )

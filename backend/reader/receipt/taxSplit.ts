@@ -14,6 +14,8 @@ const TAX_RATES = [10, 8] as const;
 const MAX_UNTAXED_PART_COUNT = 4;
 /** Each rate's tax is rounded separately. */
 const MAX_ROUNDING_YEN = 2;
+/** A closing parenthesis that was read as a digit. */
+const MISREAD_PARENTHESIS = /\([^)]*[1357]$/;
 const TAX_WORD = compileKeywords(/税|対象|tax/);
 /** "※印は軽減税率(8%)対象" is printed whether or not any item has the mark. */
 const LEGEND = compileKeywords(/印|マーク|は軽|です|適用商品|対象(?:商品|品目)/);
@@ -62,7 +64,10 @@ function listRateCandidates(figures: readonly Figure[], rate: TaxRate): number[]
   });
   const printed = bases.filter(base => base.rate === rate).map(base => base.value);
   const withTax = printed.map(value => prorateYen(value, 100 + rate, 100));
-  return [...new Set([...confirmed, ...printed, ...withTax])];
+  const withoutParenthesis = bases
+    .filter(base => base.rate === rate && MISREAD_PARENTHESIS.test(base.line.text))
+    .map(base => Math.floor(base.value / 10));
+  return [...new Set([...confirmed, ...printed, ...withTax, ...withoutParenthesis])];
 }
 
 function listUntaxedParts(figures: readonly Figure[]): ReceiptPart[] {
@@ -102,7 +107,10 @@ export function findExactSplit(figures: readonly Figure[], totalYen: number): Ta
   const reducedTotals = new Set([...listRateCandidates(figures, 8), 0]);
   for (const untaxedParts of listSubsets(listUntaxedParts(figures))) {
     const taxedYen = totalYen - sumYen(untaxedParts, part => part.amountYen);
-    const standardYen = standardTotals.find(amountYen => reducedTotals.has(taxedYen - amountYen));
+    const solutions = standardTotals.filter(amountYen => reducedTotals.has(taxedYen - amountYen));
+    const standardYen =
+      solutions.find(amountYen => isIncludedTaxPrinted(figures, taxedYen - amountYen, 8)) ??
+      solutions[0];
     if (standardYen !== undefined)
       return createSplit({10: standardYen, 8: taxedYen - standardYen}, untaxedParts);
   }
@@ -148,6 +156,7 @@ function findApproximateSplit(figures: readonly Figure[], totalYen: number): Tax
     return isStandardConfirmed && isShort ? {...printedSplit, parts: []} : undefined;
   if (isStandardConfirmed && !isReducedConfirmed && standardYen < totalYen)
     return splitAt(totalYen - standardYen);
+  if (!isStandardConfirmed && Math.abs(printedYen - totalYen) > MAX_ROUNDING_YEN) return undefined;
   return {
     ...printedSplit,
     parts: isShort ? [] : splitAt(prorateYen(totalYen, reducedYen, printedYen)).parts,

@@ -1,8 +1,14 @@
-import {type Figure, listValues} from './figures';
+import {type Figure, listValues, MIN_BARE_AMOUNT_YEN} from './figures';
 import {CONFIRMED_CONFIDENCE, discountUnconfirmed, DOUBTFUL_CONFIDENCE, type Field} from './lines';
 import type {Role} from './roles';
 import {findIncludedTaxRate} from './taxSplit';
-import {isSettledBy, listCashPaid, listPartialPayments, listSatisfiedChecks} from './totalEvidence';
+import {
+  isFollowedByTenderAndChange,
+  isSettledBy,
+  listCashPaid,
+  listPartialPayments,
+  listSatisfiedChecks,
+} from './totalEvidence';
 
 export interface Total extends Field<number> {
   isVerified: boolean;
@@ -29,8 +35,8 @@ const ROLE_WEIGHTS: Partial<Record<Role, number>> = {
 const REPEAT_WEIGHT = 0.25;
 const LARGE_PRINT_WEIGHT = 1;
 const NO_CURRENCY_PENALTY = 1;
-/** Bare numbers below this are usually counts. */
-const MIN_BARE_AMOUNT_YEN = 50;
+/** A handwritten amount often loses its ¥ and its label. */
+const LONE_NUMBER = /^[\d,. ]{3,7}-?$/;
 const MIN_SCORE_MARGIN = 1;
 /** Bounds the time spent on a long invoice. */
 const MAX_CANDIDATE_COUNT = 60;
@@ -91,7 +97,9 @@ function rankCandidates(figures: readonly Figure[]): Candidate[] {
     .filter(value => value > 0 && !partialValues.includes(value))
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(value => evaluateCandidate(figures, statedFigures, value))
-    .filter(({score}) => score > 0)
+    .filter(
+      ({score, printings}) => score > 0 || printings.some(({line}) => LONE_NUMBER.test(line.text)),
+    )
     .sort((left, right) => right.score - left.score || right.value - left.value);
 }
 
@@ -110,7 +118,12 @@ function isContradictedByCash(
   best: Candidate,
   rivals: readonly Candidate[],
 ): boolean {
-  const cashPaid = listCashPaid(figures);
+  const cashPaid = [
+    ...listCashPaid(figures),
+    ...[best, ...rivals]
+      .map(({value}) => value)
+      .filter(value => isFollowedByTenderAndChange(figures, value)),
+  ];
   if (cashPaid.length === 0 || isSettledBy(cashPaid, figures, best.value)) return false;
   return (
     best.sourceCount < 3 ||
@@ -135,8 +148,18 @@ function lacksSupport(
   );
   return (
     printings.every(mayStartWithYenSign) ||
+    (sourceCount === 1 && !printing.hasCurrency) ||
     (sourceCount === 1 && otherValues.some(other => other > 0 && other !== value))
   );
+}
+
+/** ¥3,400 is a far more common receipt than 43,400 without a currency sign. */
+function guessDoubtfulValue({value, printings, hasSatisfiedCheck}: Candidate): number {
+  const hasYenSignAsDigit =
+    !hasSatisfiedCheck &&
+    printings.every(mayStartWithYenSign) &&
+    /^4[1-9]\d{3}/.test(String(value));
+  return hasYenSignAsDigit ? Number(String(value).slice(1)) : value;
 }
 
 /** Chooses the amount that most of the receipt's figures agree on. */
@@ -150,7 +173,11 @@ export function findTotal(figures: readonly Figure[]): Total | undefined {
     isContradictedByCash(figures, best, rivals) ||
     lacksSupport(figures, best)
   )
-    return {...total, confidence: Math.min(confidence, DOUBTFUL_CONFIDENCE)};
+    return {
+      ...total,
+      value: guessDoubtfulValue(best),
+      confidence: Math.min(confidence, DOUBTFUL_CONFIDENCE),
+    };
   if (best.sourceCount > 1) return {...total, confidence: CONFIRMED_CONFIDENCE, isVerified: true};
   return {...total, confidence: discountUnconfirmed(confidence)};
 }

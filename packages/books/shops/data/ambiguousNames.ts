@@ -7,4 +7,5 @@ export const AMBIGUOUS_NAMES = [
   'ノジマ Nojima コジマ ツクモ シモジマ ミスミ MISUMI モリサワ しまむら はるやま AOKI 大丸 そごう',
   'Apple Zoom HANDS ハンズ LOFT ロフト Watts ウォンツ グッデイ タイムズ ジェームス ジョナサン',
   'ジョイフル 松屋 梅の花 木曽路 赤福 ロイズ 不二家 日本通信 GU ジーユー',
+  'サガミ ツルヤ TSURUYA マルハチ ユニバース エブリイ エコス サンディ ルミエール フレスコ ANDERSEN',
 ].flatMap(names => names.split(' '));
