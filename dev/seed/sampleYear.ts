@@ -1,4 +1,10 @@
+import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
+import type {Books, RecordWrite} from '@aotoji/books/books';
+import {createFixedAsset} from '@aotoji/books/closing/assets';
+import {saveAsset} from '@aotoji/books/closing/saveAsset';
+import {createLine} from '@aotoji/books/entries/lines';
 import {computeWithholdingYen} from '@aotoji/books/tax/withholding';
+import {createYearSettings, getYearSettings} from '@aotoji/books/years';
 import {type EntryNotation, parseEntryNotation} from '../books/notation';
 import type {YearFile} from '../books/yearFile';
 
@@ -122,4 +128,43 @@ export function buildSampleYear(year: number): YearFile {
       .map(parseEntryNotation)
       .sort((left, right) => left.date.localeCompare(right.date)),
   };
+}
+
+/** What the designer has besides entries: the next year, a fare route and a fixed asset. */
+export function listSampleRecords(books: Books, year: number): RecordWrite[] {
+  const routeName = '三鷹 ⇔ 渋谷';
+  const laptop = createFixedAsset({
+    id: 'laptop',
+    name: 'ノートパソコン',
+    accountId: ACCOUNT_ID.equipment,
+    acquiredOn: `${year}-08-06`,
+    costYen: 448_800,
+    usefulLifeYears: 4,
+    method: 'straightLine',
+    businessUseRatio: 85,
+    origin: {kind: 'purchase', paymentAccountId: ACCOUNT_ID.ordinaryDeposit},
+  });
+  return [
+    {
+      collection: 'yearSettings',
+      record: createYearSettings(year + 1, getYearSettings(books, year)),
+    },
+    {
+      collection: 'templates',
+      record: {
+        id: 'route',
+        name: routeName,
+        kind: 'expense',
+        description: routeName,
+        payee: '',
+        lines: [
+          createLine('debit', ACCOUNT_ID.travel, 420, 'taxable10'),
+          createLine('credit', ACCOUNT_ID.ownerContributions, 420),
+        ],
+        isTransportRoute: true,
+        archived: false,
+      },
+    },
+    ...saveAsset(books, laptop, `${year}-08-06T03:00:00.000Z`),
+  ];
 }

@@ -1,12 +1,14 @@
 import {useFormatters} from '@/i18n/useFormatters';
 import {useMainNavigation} from '@/navigation/routes';
-import {useBooks} from '@/store/hooks';
+import {useLocalBooksState} from '@/store/hooks';
 import {getCounterpartyName} from '@aotoji/books/counterparties';
 import {summarizeEntry} from '@aotoji/books/entries/summary';
 import type {Entry} from '@aotoji/books/records/entry';
 import {formatYen} from '@aotoji/books/yen';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import {Badge} from '../ui/Badge';
 import {ListRow} from '../ui/ListRow';
 import {Text} from '../ui/Text';
@@ -21,12 +23,17 @@ export function useOpenEntry(): (entry: Pick<Entry, 'id' | 'status'>) => void {
     navigation.push(status === 'draft' ? 'DraftDetail' : 'EntryDetail', {entryId: id});
 }
 
-export function EntryRow({entry}: {entry: Entry}) {
+/** Memoized and subscribed to its own summary, so that a save does not render every row again. */
+export const EntryRow = memo(function EntryRow({entry}: {entry: Entry}) {
   const {t} = useTranslation();
   const {formatMonthDay, formatAccount, joinParts} = useFormatters();
-  const books = useBooks();
   const openEntry = useOpenEntry();
-  const {mainAccount, amountYen, effect} = summarizeEntry(books, entry);
+  const {mainAccount, amountYen, effect, counterpartyName} = useLocalBooksState(
+    useShallow(({books}) => ({
+      ...summarizeEntry(books, entry),
+      counterpartyName: getCounterpartyName(books, entry),
+    })),
+  );
   const accountName = mainAccount ? formatAccount(mainAccount) : '';
   const isGain = effect === 'gain' && entry.status === 'posted';
   const [flag] = entry.flags;
@@ -34,12 +41,7 @@ export function EntryRow({entry}: {entry: Entry}) {
     <ListRow
       icon={getAccountIcon(mainAccount)}
       tone={isGain ? 'success' : 'neutral'}
-      title={
-        entry.description ||
-        getCounterpartyName(books, entry) ||
-        accountName ||
-        t('receipts.list.untitled')
-      }
+      title={entry.description || counterpartyName || accountName || t('receipts.list.untitled')}
       subtitle={joinParts(
         entry.date ? formatMonthDay(entry.date) : t('common.noDate'),
         accountName,
@@ -66,4 +68,4 @@ export function EntryRow({entry}: {entry: Entry}) {
       }
     />
   );
-}
+});
