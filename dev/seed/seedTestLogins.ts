@@ -1,6 +1,5 @@
 import {applyWrites, type RecordWrite} from '@aotoji/books/books';
 import {getJapanDate, getYear} from '@aotoji/books/dates';
-import {createYearSettings} from '@aotoji/books/years';
 import {findUserByEmail, insertUser} from '../../backend/auth/users';
 import type {BackendContext} from '../../backend/context';
 import {saveFile} from '../../backend/evidence/fileStore';
@@ -8,7 +7,7 @@ import {changePlan, setWebPlan} from '../../backend/plans/changePlan';
 import {seedBooks} from '../backend/seedBooks';
 import {buildBooksFromYearFile, type YearFileEntry} from '../books/yearFile';
 import {renderReceipt} from '../receipts/renderReceipt';
-import {buildSampleYear} from './sampleYear';
+import {buildSampleYear, listSampleRecords} from './sampleYear';
 import {TEST_LOGIN_PASSWORD, TEST_LOGINS} from './testLogins';
 
 async function renderEvidence(entries: YearFileEntry[]): Promise<Buffer> {
@@ -52,10 +51,7 @@ async function seedSampleYear(
   await seedBooks(
     context,
     userId,
-    applyWrites(books, [
-      ...evidenceWrites,
-      {collection: 'yearSettings', record: createYearSettings(year + 1)},
-    ]),
+    applyWrites(books, [...evidenceWrites, ...listSampleRecords(books, year)]),
   );
 }
 
