@@ -8,7 +8,7 @@ const NEGATIVE_FORMS = [/^[-ー△▲Δ](.+)$/, /^\((.+)\)$/, /^(.+)-$/];
  * for other text, and for a fraction or "1.200", which is no whole number of yen for certain.
  */
 export function parseAmountText(cell: string): number | null {
-  if (cell.length > MAX_AMOUNT_TEXT_LENGTH) return null;
+  if (cell.length > MAX_AMOUNT_TEXT_LENGTH || !/\d/.test(cell)) return null;
   const text = cell
     // In "¥1,200-" and "金1,200円也" the ending closes the figure; it is no minus sign.
     .replace(/^([¥\\].*\d)\.?[-ー]$/, '$1')

@@ -109,7 +109,7 @@ export const ISSUER_PRESETS: readonly IssuerPreset[] = [
     accountKind: 'prepaid',
     headerNames: ['取引日', '出金金額(円)', '入金金額(円)', '取引内容', '取引先', '取引方法'],
     pointsPattern:
-      /ポイント、残高の(獲得|取消)|ポイントの期限切れ|\t投資\t.*\tPayPayポイント(\t|$)/,
+      /ポイント、残高の(獲得|取消)|ポイントの期限切れ|^(?=.*\t投資\t).*\tPayPayポイント(\t|$)/,
     cardPaymentPattern: /(^|\t)(クレジット |PayPayカード|PayPayクレジット)[^\t,]*(\t|$)/,
   },
   {

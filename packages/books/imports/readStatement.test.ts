@@ -142,6 +142,14 @@ test('a ditto mark repeats the cell above in any column', () => {
   );
 });
 
+test('an issuer’s row rules hold in any order of columns', () => {
+  const content = readFixture('paypay.csv');
+  const reversedText = Papa.unparse(
+    Papa.parse(content.toString()).data.map(cells => cells.reverse()),
+  );
+  expect(readCsv([reversedText]).rows).toEqual(readCsv(content).rows);
+});
+
 function listLines(rowCount) {
   return [HEADER, ...Array(rowCount).fill('2026/1/5,文具,500')];
 }
