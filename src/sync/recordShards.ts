@@ -130,14 +130,11 @@ export class RecordShards {
       getShardKey({partition, index}),
     );
     const storedShards = await readJsonValues<StoredShard>(this.storage, keys);
-    const shards = storedShards.map(({rows, segmentIndexes}, index) => ({
-      partition,
-      index,
-      segmentIndexes: segmentIndexes.indexes.map((_, rowIndex) =>
-        getColumnValue(segmentIndexes, rowIndex),
-      ),
-      records: decodeRows(collection, rows),
-    }));
+    const shards = storedShards.map((storedShard, index) => {
+      const records = decodeRows(collection, storedShard.rows);
+      const segmentIndexes = records.map((_, rowIndex) => getColumnValue(storedShard.segmentIndexes, rowIndex));
+      return {partition, index, records, segmentIndexes};
+    });
     const recordsById = this.getWorkingCopy(collection);
     for (const shard of shards) {
       for (const record of shard.records) recordsById.set(record.id, record);
