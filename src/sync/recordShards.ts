@@ -132,7 +132,9 @@ export class RecordShards {
     const storedShards = await readJsonValues<StoredShard>(this.storage, keys);
     const shards = storedShards.map((storedShard, index) => {
       const records = decodeRows(collection, storedShard.rows);
-      const segmentIndexes = records.map((_, rowIndex) => getColumnValue(storedShard.segmentIndexes, rowIndex));
+      const segmentIndexes = records.map((_, rowIndex) =>
+        getColumnValue(storedShard.segmentIndexes, rowIndex),
+      );
       return {partition, index, records, segmentIndexes};
     });
     const recordsById = this.getWorkingCopy(collection);
