@@ -97,5 +97,6 @@ export function renderPhoto(lines: readonly PrintedLine[]): Promise<Buffer> {
     drawLine(context, line, y + getLineHeight(line) / 2);
     y += getLineHeight(line);
   }
-  return canvas.encode('jpeg', JPEG_QUALITY);
+  // encode() crashes the process if the canvas is garbage-collected before it finishes.
+  return Promise.resolve(canvas.encodeSync('jpeg', JPEG_QUALITY));
 }
