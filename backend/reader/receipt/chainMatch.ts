@@ -90,10 +90,15 @@ export function matchChain(phrase: RecognizedText, isHeader: boolean): ChainMatc
     : [];
   const foldedText = foldGlyphs(phrase.text).replace(/株式会社|^株|株?t?\d{9,}$|株$/g, '');
   const entries = listBigrams(foldedText).flatMap(bigram => SPELLINGS_BY_BIGRAM.get(bigram) ?? []);
+  // A correctly read パーキング is not a misread バーガーキング.
+  const [tradeWord = ''] = TRADE_WORD.exec(foldedText) ?? [];
   const plausibleErrorCount = countPlausibleErrors(phrase);
   for (const {chain, key} of new Set(entries.map(({spelling}) => spelling))) {
     if (SHORT_KEY.test(key) && foldedText.length !== key.length) continue;
-    const errorCount = measureSubstringDistance(key, foldedText);
+    const errorCount = measureSubstringDistance(
+      key,
+      key.includes(tradeWord) ? foldedText : foldedText.replace(tradeWord, ' '),
+    );
     const maxErrorCount = Math.min(
       plausibleErrorCount + Math.floor(key.length / CHARACTERS_PER_SILENT_ERROR),
       getAllowedErrorCount(key, foldedText, isHeader),

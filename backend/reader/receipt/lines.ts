@@ -27,7 +27,7 @@ const RESTORED_DIGIT_CONFIDENCE = 0.9;
 const DIGIT_LOOKALIKES = 'DUロ口Il|!ZSらフB';
 const LOOKALIKE_DIGITS = '0000111125578';
 const DIGIT_LOOKALIKE = new RegExp(
-  String.raw`(?<=[\d¥])[${DIGIT_LOOKALIKES}](?=[,.]?\d|[年月日円])|(?<=¥[\d,]*)[${DIGIT_LOOKALIKES}](?=\)?$)(?<![Il|!])`,
+  String.raw`(?<=[\d¥])[${DIGIT_LOOKALIKES}](?=[,.]?\d|[年月日円%])|(?<=¥[\d,]*)[${DIGIT_LOOKALIKES}](?=\)?$)(?<![Il|!])`,
   'g',
 );
 

@@ -56,6 +56,7 @@ const DOUBTFUL_TOTALS = {
   '¥ is read as 4 on every line': ['小計|41,100', '合計|41,100'],
   'tendered minus change differs': ['合計|¥1,480', 'お預り|¥2,000', 'お釣り|¥570'],
   'it is a refund': ['小計|-¥1,430', '合計|-¥1,430'],
+  'a larger unlabeled sum follows it': ['切手|¥220', '計|¥220', '¥550', '¥550'],
   'the subtotal differs': ['小計|¥1,430', '合計|¥7,430'],
   'the included tax differs': ['合計|¥7,430', '(内消費税|¥130)'],
   'the card slip differs': ['合計|¥1,430', 'クレジット|¥1,480'],

@@ -105,11 +105,20 @@ function rankCandidates(figures: readonly Figure[]): Candidate[] {
 
 function hasRival(best: Candidate, rivals: readonly Candidate[]): boolean {
   const isConfirmedTotal = best.printings[0]?.role === 'total' && best.sourceCount > 1;
-  return rivals.some(
-    rival =>
-      best.score - rival.score < MIN_SCORE_MARGIN ||
-      (rival.printings[0]?.role === 'total' && !isConfirmedTotal),
-  );
+  const lastLineIndex = Math.max(...best.printings.map(({line}) => line.index));
+  return rivals.some(({value, score, printings}) => {
+    // A section's 計 can be followed by a grand total whose label is unread.
+    const laterPrintings = printings.filter(({line}) => line.index > lastLineIndex);
+    const mayBeGrandTotal =
+      value > best.value &&
+      laterPrintings.length > 1 &&
+      laterPrintings.some(({role}) => role === 'item');
+    return (
+      best.score - score < MIN_SCORE_MARGIN ||
+      (printings[0]?.role === 'total' && !isConfirmedTotal) ||
+      (mayBeGrandTotal && !best.printings.some(({label}) => label.includes('合')))
+    );
+  });
 }
 
 /** Three agreeing sources outweigh a misread tendered amount, unless as many agree with it. */
@@ -153,7 +162,7 @@ function lacksSupport(
   );
 }
 
-/** ¥3,400 is a far more common receipt than 43,400 without a currency sign. */
+/** ¥1,100 is a far more common total than 41,100 without a currency sign. */
 function guessDoubtfulValue({value, printings, hasSatisfiedCheck}: Candidate): number {
   const hasYenSignAsDigit =
     !hasSatisfiedCheck &&
