@@ -4,6 +4,7 @@ import type {FileService} from '../types';
 import {toAbsolutePath, toFileUri} from './paths';
 
 const UPLOAD_TIMEOUT_MS = 300_000;
+const CONNECTION_TIMEOUT_MS = 15_000;
 const READ_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_MS = 200;
 
@@ -20,6 +21,18 @@ export async function prepareDestination(absolutePath: string): Promise<string> 
   await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
   await removeIfPresent(absolutePath);
   return absolutePath;
+}
+
+/** react-native-fs rejects for a status of 400 or more, with the response in `error.result`. */
+function getErrorResponse(error: Error & {result?: fs.UploadResultT}): fs.UploadResultT {
+  if (!error.result) throw error;
+  return error.result;
+}
+
+function parseUploadResult({statusCode, body}: fs.UploadResultT) {
+  // On iOS a network failure resolves, without a status code.
+  if (!statusCode) throw new Error('Upload received no response');
+  return {status: statusCode, body};
 }
 
 export const phoneFiles: FileService = {
@@ -68,7 +81,9 @@ export const phoneFiles: FileService = {
         reject(new Error(`Upload exceeded ${UPLOAD_TIMEOUT_MS} ms`));
       }, UPLOAD_TIMEOUT_MS);
       promise
-        .then(({statusCode, body}) => resolve({status: statusCode, body}), reject)
+        .catch(getErrorResponse)
+        .then(parseUploadResult)
+        .then(resolve, reject)
         .finally(() => clearTimeout(timer));
     });
   },
@@ -76,17 +91,22 @@ export const phoneFiles: FileService = {
   async downloadFile({path, url, headers, onProgress}) {
     // An interrupted download must not be mistaken for the cached file.
     const partialPath = await prepareDestination(`${resolvePath(path)}.partial`);
-    const {statusCode} = await fs.downloadFile({
-      fromUrl: url,
-      toFile: partialPath,
-      headers,
-      cacheable: false,
-      readTimeout: READ_TIMEOUT_MS,
-      progressInterval: PROGRESS_INTERVAL_MS,
-      // iOS reports progress only when `begin` is set too.
-      begin: () => onProgress?.(0),
-      progress: ({bytesWritten}) => onProgress?.(bytesWritten),
-    }).promise;
+    const {statusCode} = await new Promise<fs.DownloadResultT>((resolve, reject) => {
+      fs.downloadFile({
+        fromUrl: url,
+        toFile: partialPath,
+        headers,
+        cacheable: false,
+        connectionTimeout: CONNECTION_TIMEOUT_MS,
+        readTimeout: READ_TIMEOUT_MS,
+        progressInterval: PROGRESS_INTERVAL_MS,
+        // iOS reports progress only when `begin` is set too.
+        begin: () => onProgress?.(0),
+        progress: ({bytesWritten}) => onProgress?.(bytesWritten),
+        // On iOS the promise never settles if an interrupted download could be resumed.
+        resumable: () => reject(new Error(`Download of ${url} was interrupted`)),
+      }).promise.then(resolve, reject);
+    });
     if (statusCode === 200)
       await fs.moveFile(partialPath, await prepareDestination(resolvePath(path)));
     return {status: statusCode};
