@@ -66,7 +66,7 @@ export interface FileService {
   removePath(path: string): Promise<void>;
   /** Removes the copies that the camera, pickers and share sheet leave in the cache. */
   removeTemporaryFiles(): Promise<void>;
-  /** POSTs multipart form data with the file in the field `file`. Rejects on network failure. */
+  /** POSTs multipart form data with the file in the field `file`. Rejects only without a response. */
   uploadFile(
     transfer: FileTransfer & {mime: string; fields: Record<string, string>},
   ): Promise<{status: number; body: string}>;
@@ -78,7 +78,10 @@ export interface FileService {
 
 export interface KeychainService {
   saveSecret(secret: string, options: {requiresBiometrics: boolean}): Promise<void>;
-  /** Resolves to null if none is stored. Rejects if a required biometric check fails. */
+  /**
+   * Resolves to null if none is stored. Rejects if a required biometric check fails.
+   * The texts of `prompt` may be empty for an item that needs no biometrics.
+   */
   readSecret(prompt: {title: string; cancel: string}): Promise<string | null>;
   clearSecret(): Promise<void>;
 }

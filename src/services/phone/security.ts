@@ -26,10 +26,11 @@ export function createPhoneKeychain(service: string): KeychainService {
       });
     },
 
-    async readSecret(authenticationPrompt) {
+    async readSecret(prompt) {
       const credentials = await Keychain.getGenericPassword({
         service,
-        authenticationPrompt,
+        // Android builds the prompt even if it shows none, and throws on an empty title.
+        authenticationPrompt: prompt.title === '' ? undefined : prompt,
         accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
       });
       return credentials ? credentials.password : null;
