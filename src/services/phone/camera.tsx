@@ -1,36 +1,45 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera, useCameraDevice, usePhotoOutput, VisionCamera} from 'react-native-vision-camera';
+import {Camera, type CameraRef, usePhotoOutput, VisionCamera} from 'react-native-vision-camera';
 import type {CameraService, LocalFile, ViewfinderProps} from '../types';
 import {toFileUri} from './paths';
 
 function Viewfinder({isActive, isTorchOn, onReady, onError}: ViewfinderProps) {
-  const device = useCameraDevice('back');
+  const cameraRef = useRef<CameraRef>(null);
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
   const [isStarted, setIsStarted] = useState(false);
-  const torchMode = isTorchOn ? 'on' : 'off';
-  if (!device) return null;
+
+  // Not the torchMode prop: it reports to onError when Android cancels a superseded request.
+  useEffect(() => {
+    const controller = cameraRef.current?.controller;
+    if (!isStarted || !controller?.device.hasTorch) return;
+    controller.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+  }, [isStarted, isTorchOn]);
 
   async function capturePhoto(): Promise<LocalFile> {
     const {filePath} = await photoOutput.capturePhotoToFile({flashMode: 'off'}, {});
     return {uri: toFileUri(filePath), name: 'receipt.jpg', mime: 'image/jpeg', byteCount: null};
   }
 
+  function handleStarted() {
+    setIsStarted(true);
+    onReady({hasTorch: cameraRef.current?.controller?.device.hasTorch ?? false, capturePhoto});
+  }
+
   return (
     <Camera
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
-      device={device}
+      // Given a position, a device without that camera calls onError.
+      device="back"
       outputs={[photoOutput]}
       isActive={isActive}
+      // Android's default SurfaceView supports neither layering nor the screen transition.
+      implementationMode="compatible"
       // Held flat over a receipt, the phone's orientation sensor is unreliable.
       orientationSource="interface"
       enableNativeTapToFocusGesture
-      // Setting a torch mode fails without a torch, and on Android before the session has started.
-      torchMode={device.hasTorch && isStarted ? torchMode : undefined}
-      onStarted={() => {
-        setIsStarted(true);
-        onReady({hasTorch: device.hasTorch, capturePhoto});
-      }}
+      onStarted={handleStarted}
       onStopped={() => setIsStarted(false)}
       onError={onError}
     />
