@@ -1,4 +1,5 @@
 import {type Books, COLLECTIONS, type RecordWrite} from '@aotoji/books/books';
+import {splitIntoChunks} from '@aotoji/books/collections';
 import {LIMITS} from '@aotoji/books/limits';
 
 /** Every record of the books as writes, in dependency order, in chunks that each fit one change. */
@@ -11,8 +12,5 @@ export function listWriteChunks(books: Books): RecordWrite[][] {
   const writes = collections.flatMap(collection =>
     [...books[collection].values()].map(record => ({collection, record}) as RecordWrite),
   );
-  const chunkSize = LIMITS.changeRevisions;
-  return Array.from({length: Math.ceil(writes.length / chunkSize)}, (_, index) =>
-    writes.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
+  return splitIntoChunks(writes, LIMITS.changeRevisions);
 }

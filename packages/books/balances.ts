@@ -4,6 +4,7 @@ import {type Books, getAccount} from './books';
 import {type DateRange, getYear, getYearRange, isInRange} from './dates';
 import {listPostedEntries} from './entries/entries';
 import {getSignedYen} from './entries/lines';
+import {OPENING_ENTRY_ID} from './entries/opening';
 import type {Entry} from './records/entry';
 import {getYearState} from './years';
 import {sumYen} from './yen';
@@ -40,7 +41,9 @@ export function rollOverBalances(books: Books, closingBalances: Balances): Balan
 /** The opening entry in the first year; the previous year's rolled-over balances afterwards. */
 export function computeOpeningBalances(books: Books, year: number): Balances {
   if (getYearState(books, year - 1) === 'notStarted') {
-    return sumEntries(listPostedEntries(books, year).filter(entry => entry.source === 'opening'));
+    // Found by id: an offline edit can leave it dated in what was the first year on that device.
+    const openingEntry = books.entries.get(OPENING_ENTRY_ID);
+    return sumEntries(openingEntry?.status === 'posted' ? [openingEntry] : []);
   }
   return rollOverBalances(books, computeClosingBalances(books, year - 1));
 }

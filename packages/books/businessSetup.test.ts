@@ -30,3 +30,10 @@ test('an earlier year takes over the opening entry, which is then not counted tw
     ownerCapital: -400,
   });
 });
+
+test('an opening entry that an offline edit left in the second year still counts once', () => {
+  const crossedBooks = applyWrites(startYear(2025), [
+    {collection: 'entries', record: books.entries.get('opening')},
+  ]);
+  expect(computeOpeningBalances(crossedBooks, 2026).get('cash')).toBe(1000);
+});

@@ -23,3 +23,9 @@ export function memoizeByIdentity<Input extends object, Output>(
     return cache.get(input) as Output;
   };
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

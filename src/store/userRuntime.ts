@@ -60,8 +60,8 @@ export async function openUserRuntime(
 
   const api = createApiClient({baseUrl: apiBaseUrl, files, token, onUnauthorized});
   const recordSync = createBackgroundTask(() => syncRecords(localBooks, api));
-  const evidenceSync = createBackgroundTask(() =>
-    processEvidenceJobs({localBooks, api, files, userId: user.id}),
+  const evidenceSync = createBackgroundTask(signal =>
+    processEvidenceJobs({localBooks, api, files, userId: user.id, signal}),
   );
 
   async function stopSync(): Promise<void> {

@@ -34,8 +34,14 @@ export async function applyLocalWrites(
   const parsedWrites = (JSON.parse(JSON.stringify(unparsedWrites)) as RecordWrite[]).map(
     parseWrite,
   );
-  if (parsedWrites.some(write => !stored.shards.isLoaded(getPartition(write))))
-    await stored.shards.loadFromYear(0);
+  // A conflict that is applied again may belong to an entry in a year that is not loaded.
+  const conflictRecordIds = new Set(
+    stored.log.getConflicts().map(({revision}) => revision.recordId),
+  );
+  const mayTouchUnloadedYear = parsedWrites.some(
+    write => !stored.shards.isLoaded(getPartition(write)) || conflictRecordIds.has(write.record.id),
+  );
+  if (mayTouchUnloadedYear) await stored.shards.loadFromYear(0);
   const books = stored.shards.getBooks();
   const writes = parsedWrites.filter(write => isModification(books, write));
   assertWritesAllowed(books, writes);
@@ -49,7 +55,9 @@ export async function applyLocalWrites(
     });
   }
   resolveAll();
-  const newJobs = createEvidenceJobs(books, writes);
+  const newJobs = createEvidenceJobs(books, writes).filter(
+    ({evidenceId}) => !stored.evidenceJobs.some(job => job.evidenceId === evidenceId),
+  );
   if (newJobs.length > 0) stored.evidenceJobs = [...stored.evidenceJobs, ...newJobs];
 }
 
@@ -113,8 +121,10 @@ export async function applyRejections(
 export async function requeueSegment({log}: StoredBooks, segmentIndex: number): Promise<void> {
   await log.loadSegments([segmentIndex]);
   for (const row of log.getRows(segmentIndex)) {
-    if (row.state === 'accepted')
-      log.updateRow(segmentIndex, row, {state: 'pending', entryNumber: null});
+    if (row.state !== 'accepted') continue;
+    // The backend rejects a pushed closing, which must not take the year that it started with it.
+    const changeId = row.revision.collection === 'yearClosings' ? row.revision.id : row.changeId;
+    log.updateRow(segmentIndex, row, {changeId, state: 'pending', entryNumber: null});
   }
 }
 

@@ -11,18 +11,18 @@ export interface BackgroundTaskState {
 }
 
 /** Runs `task` one call at a time, and retries a failure with exponential backoff. */
-export function createBackgroundTask(task: () => Promise<void>) {
+export function createBackgroundTask(task: (stopSignal: AbortSignal) => Promise<void>) {
   const store = createStore<BackgroundTaskState>(() => ({error: null, failureCount: 0}));
   const runExclusively = pLimit(1);
+  const stopController = new AbortController();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
 
   function run(): Promise<void> {
     return runExclusively(async () => {
       clearTimeout(retryTimer);
-      if (isStopped) return;
+      if (stopController.signal.aborted) return;
       try {
-        await task();
+        await task(stopController.signal);
         store.setState({error: null, failureCount: 0});
       } catch (error) {
         const {failureCount} = store.getState();
@@ -43,7 +43,7 @@ export function createBackgroundTask(task: () => Promise<void>) {
 
   /** Resolves once the run in progress has ended. */
   function stop(): Promise<void> {
-    isStopped = true;
+    stopController.abort();
     return run();
   }
 

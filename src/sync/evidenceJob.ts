@@ -24,20 +24,24 @@ export function getEvidencePath(userId: string, {id, mime}: Pick<Evidence, 'id' 
   return `${userId}/evidence/${id}.${FILE_EXTENSIONS[mime]}`;
 }
 
-/** One job for each evidence record that the writes create. */
+/** One job for each evidence record that the writes create, or whose draft they restore. */
 export function createEvidenceJobs(books: Books, writes: readonly RecordWrite[]): EvidenceJob[] {
   const receiptDrafts = writes
     .filter(write => write.collection === 'entries')
     .map(write => write.record)
     .filter(entry => entry.status === 'draft' && entry.source === 'ocr');
-  return writes
+  const newEvidenceIds = writes
     .filter(write => write.collection === 'evidence' && !books.evidence.has(write.record.id))
-    .map(({record}) => ({
-      evidenceId: record.id,
-      draftId: receiptDrafts.find(draft => draft.evidenceIds.includes(record.id))?.id ?? null,
-      isUploaded: false,
-      errorCode: null,
-    }));
+    .map(write => write.record.id);
+  const restoredEvidenceIds = receiptDrafts
+    .filter(draft => books.entries.get(draft.id)?.status === 'voided')
+    .flatMap(draft => draft.evidenceIds.slice(0, 1));
+  return [...newEvidenceIds, ...restoredEvidenceIds].map(evidenceId => ({
+    evidenceId,
+    draftId: receiptDrafts.find(draft => draft.evidenceIds.includes(evidenceId))?.id ?? null,
+    isUploaded: false,
+    errorCode: null,
+  }));
 }
 
 /** Confirming or discarding the draft cancels its reading. */

@@ -156,11 +156,17 @@ export class LocalBooks {
     return {now: getNow().toISOString(), deviceId: manifest.deviceId, deviceName, createId};
   }
 
+  private async reopenStorage(): Promise<StoredBooks> {
+    const stored = await StoredBooks.open(this.options.storage, this.options.createId);
+    await stored.shards.loadFromYear(this.getState().firstLoadedYear);
+    return stored;
+  }
+
   private runRead<Result>(
     read: (stored: StoredBooks) => Result | Promise<Result>,
   ): Promise<Result> {
     return this.runExclusively(async () => {
-      this.stored ??= await StoredBooks.open(this.options.storage, this.options.createId);
+      this.stored ??= await this.reopenStorage();
       return read(this.stored);
     });
   }

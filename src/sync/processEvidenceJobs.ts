@@ -11,6 +11,8 @@ export interface EvidenceJobContext {
   api: Pick<ApiClient, 'call' | 'uploadEvidence'>;
   files: Pick<FileService, 'findUri'>;
   userId: string;
+  /** Ends the run after the step in progress. */
+  signal?: AbortSignal;
 }
 
 const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
@@ -58,17 +60,31 @@ async function runNextStep(
 }
 
 /** Receipts come first, because the user is waiting for them. */
-function findNextJob(localBooks: LocalBooks): EvidenceJob | undefined {
+function findNextJob(
+  localBooks: LocalBooks,
+  isSkipped: (job: EvidenceJob) => boolean,
+): EvidenceJob | undefined {
   const {books, evidenceJobs} = localBooks.getState();
   const runnableJobs = evidenceJobs.filter(
-    job => job.errorCode === null && books.evidence.has(job.evidenceId),
+    job => job.errorCode === null && books.evidence.has(job.evidenceId) && !isSkipped(job),
   );
   return runnableJobs.find(job => isReadingNeeded(books, job)) ?? runnableJobs[0];
 }
 
-/** Uploads and reads queued files until none is runnable. Rejects on a transient failure. */
+/**
+ * Uploads and reads queued files. A job that fails transiently is skipped so that it cannot block
+ * the others, and the run then rejects with the first such error.
+ */
 export async function processEvidenceJobs(context: EvidenceJobContext): Promise<void> {
-  for (let job = findNextJob(context.localBooks); job; job = findNextJob(context.localBooks)) {
-    await runNextStep(context, job);
+  const errorsByEvidenceId = new Map<string, unknown>();
+  const findJob = () =>
+    findNextJob(context.localBooks, job => errorsByEvidenceId.has(job.evidenceId));
+  for (let job = findJob(); job && !context.signal?.aborted; job = findJob()) {
+    const {evidenceId} = job;
+    await runNextStep(context, job).catch((error: unknown) =>
+      errorsByEvidenceId.set(evidenceId, error),
+    );
   }
+  const [firstError] = errorsByEvidenceId.values();
+  if (firstError) throw firstError;
 }

@@ -1,4 +1,5 @@
 import type {Cursor} from '@aotoji/books/api/sync';
+import {splitIntoChunks} from '@aotoji/books/collections';
 
 /** The part of AsyncStorage that the books need. setMany must be atomic. */
 export interface KeyValueStorage {
@@ -17,6 +18,7 @@ export interface Manifest {
   hasCompletedFirstPull: boolean;
   /** Keyed by partition name. */
   shardCounts: Record<string, number>;
+  evidenceJobChunkCount: number;
   log: {
     segmentCount: number;
     /** Changes not yet pulled back, keyed by segment index. This is the sync queue. */
@@ -34,8 +36,7 @@ export async function readJsonValues<Value>(
   keys: readonly string[],
 ): Promise<Value[]> {
   const values: Value[] = [];
-  for (let start = 0; start < keys.length; start += MAX_KEYS_PER_READ) {
-    const chunkKeys = keys.slice(start, start + MAX_KEYS_PER_READ);
+  for (const chunkKeys of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
     const texts = await storage.getMany(chunkKeys);
     for (const key of chunkKeys) {
       const text = texts[key];
@@ -46,7 +47,7 @@ export async function readJsonValues<Value>(
   return values;
 }
 
-export async function readOptionalJson<Value>(
+async function readOptionalJson<Value>(
   storage: KeyValueStorage,
   key: string,
 ): Promise<Value | null> {
@@ -64,6 +65,7 @@ export async function readManifest(
     cursor: null,
     hasCompletedFirstPull: false,
     shardCounts: {},
+    evidenceJobChunkCount: 0,
     log: {segmentCount: 0, pendingChangeCounts: {}, conflictSegmentIndexes: []},
   };
   if (manifest.formatVersion !== STORAGE_FORMAT_VERSION) {

@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '@aotoji/books/collections';
 import {getRecordKey} from '@aotoji/books/revisions/revision';
 import {listClosedYears} from '@aotoji/books/years';
 import {type EvidenceJob, isJobComplete} from './evidenceJob';
@@ -9,10 +10,15 @@ import {
   type Manifest,
   MANIFEST_KEY,
   readManifest,
-  readOptionalJson,
+  readJsonValues,
 } from './storage';
 
-const EVIDENCE_JOBS_KEY = 'evidenceJobs';
+/** A restore queues every file, which could exceed the size limit of one value. */
+const JOBS_PER_CHUNK = 2_000;
+
+function getJobChunkKey(chunkIndex: number): string {
+  return `evidenceJobs/${chunkIndex}`;
+}
 
 /** The in-memory working copy of one user's storage. commit writes all changes atomically. */
 export class StoredBooks {
@@ -28,8 +34,11 @@ export class StoredBooks {
     const manifest = await readManifest(storage, createId);
     const shards = new RecordShards(storage, manifest.shardCounts);
     const log = await RevisionLog.open(storage, manifest.log);
-    const evidenceJobs = await readOptionalJson<EvidenceJob[]>(storage, EVIDENCE_JOBS_KEY);
-    const storedBooks = new StoredBooks(storage, manifest, shards, log, evidenceJobs ?? []);
+    const jobKeys = Array.from({length: manifest.evidenceJobChunkCount}, (_, index) =>
+      getJobChunkKey(index),
+    );
+    const jobChunks = await readJsonValues<EvidenceJob[]>(storage, jobKeys);
+    const storedBooks = new StoredBooks(storage, manifest, shards, log, jobChunks.flat());
     // The year closings, which have no year partition, decide which years to load.
     await shards.loadFromYear(Infinity);
     await storedBooks.loadActiveYears();
@@ -81,11 +90,15 @@ export class StoredBooks {
     if (this.evidenceJobs.some(job => isJobComplete(books, job))) {
       this.evidenceJobs = this.evidenceJobs.filter(job => !isJobComplete(books, job));
     }
+    const jobChunks = splitIntoChunks(this.evidenceJobs, JOBS_PER_CHUNK);
+    this.manifest.evidenceJobChunkCount = jobChunks.length;
     // Flushing updates the manifest, so it comes first.
     const values = {...this.shards.flush(), ...this.log.flush()};
     await this.storage.setMany({
       ...values,
-      [EVIDENCE_JOBS_KEY]: JSON.stringify(this.evidenceJobs),
+      ...Object.fromEntries(
+        jobChunks.map((jobs, index) => [getJobChunkKey(index), JSON.stringify(jobs)]),
+      ),
       [MANIFEST_KEY]: JSON.stringify(this.manifest),
     });
   }

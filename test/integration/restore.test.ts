@@ -2,13 +2,24 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {dropDatabase, getDatabaseName, queryMaintenanceDatabase} from '../../dev/backend/database';
 import {startLocalBackend} from '../../dev/backend/startLocalBackend';
-import {createTestDatabaseUrl, createTestUser} from '../support/backend';
+import {requestClose} from '../../src/features/yearEnd/data/yearRequests';
+import {createTestDatabaseUrl, createTestUser, queryPostedLines} from '../support/backend';
 import {buildExpenseWrite, openSyncedDevice} from '../support/device';
 import {createBlankJpeg, createScriptedReader} from '../support/receipts';
 
 async function withBackend(databaseUrl, run) {
-  const backend = await startLocalBackend(databaseUrl, 0, {reader: createScriptedReader()});
+  const backend = await startLocalBackend(databaseUrl, 0, {
+    reader: createScriptedReader(),
+    getNow: () => new Date('2026-12-31T00:00:00Z'),
+  });
   return run(backend).finally(() => backend.close());
+}
+
+function createDatabasePair(context) {
+  const [liveUrl, backupUrl] = [createTestDatabaseUrl(), createTestDatabaseUrl()];
+  context.after(() => Promise.all([dropDatabase(liveUrl), dropDatabase(backupUrl)]));
+  const backupSql = `CREATE DATABASE ${getDatabaseName(backupUrl)} TEMPLATE ${getDatabaseName(liveUrl)}`;
+  return {liveUrl, backupUrl, takeBackup: () => queryMaintenanceDatabase(liveUrl, backupSql)};
 }
 
 async function syncEverything(device, {url}) {
@@ -19,8 +30,7 @@ async function syncEverything(device, {url}) {
 }
 
 test('after a restore, a device that is ahead sends its changes and files again', async context => {
-  const [liveUrl, backupUrl] = [createTestDatabaseUrl(), createTestDatabaseUrl()];
-  context.after(() => Promise.all([dropDatabase(liveUrl), dropDatabase(backupUrl)]));
+  const {liveUrl, backupUrl, takeBackup} = createDatabasePair(context);
   const photos = {
     oldReceipt: await createBlankJpeg(10, 10),
     newReceipt: await createBlankJpeg(20, 20),
@@ -34,10 +44,7 @@ test('after a restore, a device that is ahead sends its changes and files again'
     await syncEverything(phone, backend);
     return {user, phone};
   });
-  await queryMaintenanceDatabase(
-    liveUrl,
-    `CREATE DATABASE ${getDatabaseName(backupUrl)} TEMPLATE ${getDatabaseName(liveUrl)}`,
-  );
+  await takeBackup();
   await withBackend(liveUrl, async backend => {
     await phone.saveWrites(buildExpenseWrite('edited', 1100), buildExpenseWrite('added', 500));
     await phone.addReceipt('newReceipt', photos.newReceipt);
@@ -62,5 +69,27 @@ test('after a restore, a device that is ahead sends its changes and files again'
       await tablet.api.downloadFile(`/evidence/${id}`, id);
       assert.deepEqual(Buffer.from(tablet.files.contents.get(id)), photo);
     }
+  });
+});
+
+test('after a restore, entries of a year that a lost closing started are kept', async context => {
+  const {liveUrl, backupUrl, takeBackup} = createDatabasePair(context);
+  const user = await withBackend(liveUrl, backend => createTestUser(backend));
+  await takeBackup();
+  const phone = await withBackend(liveUrl, async backend => {
+    const device = await openSyncedDevice({...user, baseUrl: backend.url});
+    await requestClose(device, 2026);
+    await device.saveWrites(buildExpenseWrite('january', 800, {date: '2027-01-05'}));
+    await device.sync();
+    return device;
+  });
+
+  await withBackend(backupUrl, async backend => {
+    await syncEverything(phone, backend);
+
+    assert.deepEqual(await queryPostedLines(backend, user), [
+      '2027-01-05 debit travel 800',
+      '2027-01-05 credit cash 800',
+    ]);
   });
 });

@@ -218,3 +218,20 @@ test('every storage value stays under 1 MB with maximum-length descriptions', as
   );
   assert.ok(largestByteCount < 1_000_000, `Largest value has ${largestByteCount} bytes`);
 });
+
+test('a lost draft cannot be applied again over its entry in an unloaded closed year', async () => {
+  const user = await createTestUser(backend);
+  await saveOnServer(user, [buildExpenseWrite('taxi', 1000, {status: 'draft'})]);
+  const phone = await openSyncedDevice(user, {now: new Date(0)});
+  const lostWrite = buildExpenseWrite('taxi', 1100, {status: 'draft'});
+  await phone.saveWrites(lostWrite);
+  await saveOnServer(user, [buildExpenseWrite('taxi', 1000)]);
+  await phone.sync();
+  await closeYear(user, 2026);
+  await closeYear(user, 2027);
+  await phone.sync();
+
+  const restarted = await openTestDevice(user, {storage: phone.storage});
+
+  await assert.rejects(restarted.saveWrites(lostWrite), {code: 'year_closed'});
+});

@@ -60,3 +60,26 @@ test('a rejected revision in the ancestry does not make its parent lost', () => 
     [],
   );
 });
+
+test("another device's edit is not taken for a rejected ancestor", () => {
+  const revisions = [
+    buildRevision('root', 1, null),
+    buildRevision('other', 2, 'root'),
+    buildRevision('d', 4, 'rejected'),
+  ];
+  expect(findLostIds(revisions)).toEqual(['other']);
+});
+
+test('a chain whose last edit was applied again stays settled after later edits', () => {
+  const snapshot = {id: 'record', name: 'repeated'};
+  const losingChain = [buildRevision('x2', 2, 'root'), buildRevision('x3', 3, 'x2', {snapshot})];
+  const winningChain = [
+    buildRevision('a2', 2, 'root'),
+    buildRevision('a3', 3, 'a2'),
+    buildRevision('a4', 4, 'a3', {snapshot}),
+    buildRevision('a5', 5, 'a4'),
+  ];
+  expect(findLostIds([buildRevision('root', 1, null), ...losingChain, ...winningChain])).toEqual(
+    [],
+  );
+});

@@ -31,33 +31,35 @@ export function hasSameContent(left: AnyRecord, right: AnyRecord): boolean {
   return isEqual({...left, ...ignoredFields}, {...right, ...ignoredFields});
 }
 
-/** A rejected parent is not among the candidates; the ancestry resumes at the version before it. */
-function findParent<Candidate extends Revision>(
-  child: Candidate,
-  candidatesById: ReadonlyMap<string, Candidate>,
-): Candidate | undefined {
-  if (child.parentId === null) return undefined;
-  return (
-    candidatesById.get(child.parentId) ??
-    pickCurrentRevision(
-      [...candidatesById.values()].filter(({version}) => version < child.version - 1),
-    )
-  );
+/** The revision and its ancestors. A rejected parent is unknown, so the search resumes at the root. */
+function listAncestry<Candidate extends Revision>(
+  revision: Candidate,
+  revisions: readonly Candidate[],
+): Candidate[] {
+  const earlierRevisions = revisions.filter(({version}) => version < revision.version);
+  const parent =
+    earlierRevisions.find(({id}) => id === revision.parentId) ??
+    pickCurrentRevision(earlierRevisions.filter(({parentId}) => parentId === null));
+  return parent ? [revision, ...listAncestry(parent, earlierRevisions)] : [revision];
 }
 
-/** Of one record's revisions, those that are no ancestor of the current one and differ from it. */
+/**
+ * Of one record's revisions, those whose content never took effect: they are no ancestor of the
+ * current one, and no ancestor of the same or a later version repeats them.
+ */
 export function findLostRevisions<Candidate extends Revision>(
   revisions: readonly Candidate[],
 ): Candidate[] {
   const current = pickCurrentRevision(revisions);
-  if (!current) return [];
-  const candidatesById = new Map(revisions.map(revision => [revision.id, revision]));
-  let ancestor: Candidate | undefined = current;
-  while (ancestor) {
-    candidatesById.delete(ancestor.id);
-    ancestor = findParent(ancestor, candidatesById);
-  }
-  return [...candidatesById.values()].filter(
-    revision => !hasSameContent(revision.snapshot, current.snapshot),
-  );
+  if (!current || revisions.length === 1) return [];
+  const ancestry = listAncestry(current, revisions);
+  const otherRevisions = revisions.filter(revision => !ancestry.includes(revision));
+  const repeatedRevisions = otherRevisions
+    .filter(({version, snapshot}) =>
+      ancestry.some(
+        ancestor => ancestor.version >= version && hasSameContent(ancestor.snapshot, snapshot),
+      ),
+    )
+    .flatMap(revision => listAncestry(revision, revisions));
+  return otherRevisions.filter(revision => !repeatedRevisions.includes(revision));
 }

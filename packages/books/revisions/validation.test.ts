@@ -78,3 +78,16 @@ test.each([
 test('a draft left in a closed year can be discarded', () => {
   expect(findRejectionCode(closedBooks, [voidEntry(books.entries.get('e2'))])).toBeNull();
 });
+
+test('a year cannot be reopened while the next one is closed', () => {
+  const record = {
+    ...closedBooks.yearClosings.get('2026'),
+    id: '2025',
+    year: 2025,
+    status: 'reopened',
+    schedule: [],
+  };
+  expect(findRejectionCode(closedBooks, [{collection: 'yearClosings', record}])).toBe(
+    'year_closed',
+  );
+});

@@ -65,6 +65,8 @@ export function parseChange(value: unknown): Change {
 /** The fiscal year whose closing makes this record read-only, if any. */
 function getOwningYear({collection, record}: RecordWrite): number | null {
   if (collection === 'yearSettings' || collection === 'inventoryCounts') return record.year;
+  // Years reopen newest first, so a closing is fixed once the next year is closed.
+  if (collection === 'yearClosings') return record.year + 1;
   if (collection === 'entries' && record.date !== null) return getYear(record.date);
   return null;
 }

@@ -1,3 +1,4 @@
+import type {Collection} from '../../books';
 import {groupBy} from '../../collections';
 import {getJapanDate, getYear} from '../../dates';
 import {getEntryAmountYen} from '../../entries/lines';
@@ -8,13 +9,16 @@ import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
 import type {CheckInput} from '../transactions';
 
+/** A lapsed resolution shows as its finding, and a year can be closed only from Year-end. */
+const UNLISTED_COLLECTIONS: readonly Collection[] = ['checkResolutions', 'yearClosings'];
+
 /** One finding per change that lost a sync conflict or that the backend rejected. */
 export function checkUnappliedChange({books, year, conflicts}: CheckInput): Finding[] {
   // A later unapplied revision of the same record contains its parent's edit.
   const supersededIds = new Set(conflicts.map(({revision}) => revision.parentId));
 
   function isOutstanding({revision: {id, collection, recordId, snapshot}}: Conflict): boolean {
-    if (collection === 'checkResolutions' || supersededIds.has(id)) return false;
+    if (UNLISTED_COLLECTIONS.includes(collection) || supersededIds.has(id)) return false;
     const current = books[collection].get(recordId);
     return !current || !hasSameContent(current, snapshot);
   }
@@ -26,7 +30,10 @@ export function checkUnappliedChange({books, year, conflicts}: CheckInput): Find
     const entries = writes.flatMap(write => (write.collection === 'entries' ? write.record : []));
     const isOfAnotherOpenYear =
       entries.length > 0 &&
-      entries.every(({date}) => date && getYear(date) !== year && isInOpenYear(books, date));
+      entries.every(
+        ({date, source}) =>
+          source !== 'opening' && date && getYear(date) !== year && isInOpenYear(books, date),
+      );
     if (isOfAnotherOpenYear) return [];
     return createFinding({
       cause: conflict.reason === 'lost' ? 'lostChange' : 'rejectedChange',
