@@ -57,6 +57,43 @@ describe('resolutions', () => {
   });
 });
 
+describe('a resolved group of entries without evidence', () => {
+  const buildStampBooks = (...amounts) =>
+    buildBooks(
+      amounts.map(
+        (amountYen, index) =>
+          `2026-0${index + 1}-01 切手 | 通信費 ${amountYen} / 事業主借 ${amountYen}`,
+      ),
+    );
+  const resolveFirstFinding = books =>
+    applyWrites(books, [resolveFinding(listFindings(books)[0], '', CHECKED_AT)]);
+  const resolvedBooks = resolveFirstFinding(buildStampBooks(110, 220));
+  const setAmounts = (...amounts) => ({
+    ...resolvedBooks,
+    entries: buildStampBooks(...amounts).entries,
+  });
+
+  test('stays resolved when another entry joins it', () => {
+    expect(describeFindings(setAmounts(110, 220, 330))).toEqual(['noEvidence e3']);
+  });
+
+  test('reopens only the entry whose amount changes', () => {
+    expect(describeFindings(setAmounts(140, 220))).toEqual(['noEvidence e1']);
+  });
+
+  test('stays resolved when its changed first entry is resolved again', () => {
+    expect(describeFindings(resolveFirstFinding(setAmounts(140, 220)))).toEqual([]);
+  });
+
+  test('can be reopened after its first entry has left it', () => {
+    const books = setAmounts(140, 220);
+    const [{finding}] = buildReport(books).resolved;
+    expect(describeFindings(applyWrites(books, reopenFinding(books, finding)))).toEqual([
+      'noEvidence e1 e2',
+    ]);
+  });
+});
+
 test.each([
   [2026, '2027-03-15'],
   [2025, '2026-03-16'],

@@ -9,6 +9,8 @@ export const checkResolutionSchema = z.object({
   checkType: idSchema,
   /** A hash of the facts that the user saw. The resolution lapses once they hash differently. */
   factsHash: idSchema,
+  /** No-evidence findings only: a hash for each entry, which lapses without affecting the others. */
+  entryHashes: z.array(idSchema).optional(),
   reason: descriptionSchema,
   resolvedAt: timestampSchema,
   /** True after an undo. */

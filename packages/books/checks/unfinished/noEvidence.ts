@@ -2,6 +2,7 @@ import {getAccount} from '../../books';
 import {groupBy} from '../../collections';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
+import {findEntryResolution, hashEntry} from '../resolutions';
 import {type CheckInput, type Expense, getPayeeName, listExpenses} from '../transactions';
 
 function getGroupKey({entry, text, payeeKey, expenseLine}: Expense): string {
@@ -9,18 +10,23 @@ function getGroupKey({entry, text, payeeKey, expenseLine}: Expense): string {
   return payeeKey === '' ? `account/${expenseLine.accountId}` : `payee/${payeeKey}`;
 }
 
-/** One finding per payee or calendar route. */
+/** One finding per payee or calendar route. Entries that were resolved together form their own. */
 export function checkNoEvidence(input: CheckInput): Finding[] {
-  const {books, year} = input;
+  const {books} = input;
   const unsupported = listExpenses(input).filter(({entry}) => entry.evidenceIds.length === 0);
-  return [...groupBy(unsupported, getGroupKey)].flatMap(([groupKey, expenses]) => {
+  const groups = groupBy(
+    unsupported,
+    expense => findEntryResolution(books, expense.entry)?.id ?? getGroupKey(expense),
+  );
+  return [...groups.values()].flatMap(expenses => {
     if (!expenses[0]) return [];
     const {entry, expenseLine} = expenses[0];
     const isRoute = entry.source === 'calendar';
     const payee = isRoute ? entry.description : getPayeeName(books, entry);
     return createFinding({
       cause: isRoute ? 'fareWithoutEvidence' : 'noEvidence',
-      key: `${year}/${groupKey}`,
+      // With the entry's id as key, resolving it again after an edit would replace its old group.
+      key: hashEntry(entry),
       entries: expenses.map(expense => expense.entry),
       amountYen: sumYen(expenses, expense =>
         expense.expenseLine === expense.mainDebit
