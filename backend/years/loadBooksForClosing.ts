@@ -14,7 +14,14 @@ export async function loadBooksForClosing(
     [userId, from, to],
   );
   return loadBooks(transaction, userId, {
-    collections: ['businesses', 'yearSettings', 'yearClosings', 'accounts', 'fixedAssets'],
+    collections: [
+      'businesses',
+      'yearSettings',
+      'yearClosings',
+      'accounts',
+      'counterparties',
+      'fixedAssets',
+    ],
     records: rows.map(({id}) => ({collection: 'entries', recordId: id})),
   });
 }

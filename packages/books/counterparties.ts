@@ -69,6 +69,7 @@ function createCounterparty(books: Books, name: string): Counterparty {
     name: name.trim(),
     shopIdentifiers: [],
     isUnregisteredSupplier: false,
+    registeredOn: null,
     archived: false,
   };
 }

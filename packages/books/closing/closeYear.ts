@@ -1,6 +1,7 @@
 import {computeClosingBalances} from '../balances';
 import {type Books, getBusiness, getRecord, type RecordWrite} from '../books';
 import {getYear} from '../dates';
+import {getTaxFacts} from '../tax/taxFacts';
 import {createYearSettings, getYearSettings, getYearState} from '../years';
 import {computeYearSchedule} from './schedule';
 
@@ -18,7 +19,7 @@ export function findReopenProblem(books: Books, year: number) {
   return getYearState(books, year + 1) === 'closed' ? 'later_year_closed' : null;
 }
 
-/** Stores the year's balances and schedule, and starts the next year so that one stays open. */
+/** Stores the year's balances, schedule and tax facts, and starts the next year. */
 export function closeYear(books: Books, year: number): RecordWrite[] {
   const nextYear = year + 1;
   const business = getBusiness(books);
@@ -34,6 +35,7 @@ export function closeYear(books: Books, year: number): RecordWrite[] {
         status: 'closed',
         balances: Object.fromEntries(balances),
         schedule: computeYearSchedule(books, year),
+        taxFacts: getTaxFacts(books, year),
       },
     },
   ];

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, nameSchema} from './fields';
+import {dateSchema, idSchema, nameSchema} from './fields';
 
 export const MAX_SHOP_IDENTIFIERS = 50;
 
@@ -10,6 +10,8 @@ export const counterpartySchema = z.object({
   shopIdentifiers: z.array(z.string().regex(/^T?\d{1,20}$/)).max(MAX_SHOP_IDENTIFIERS),
   /** Not a registered invoice issuer, so purchases earn only the transitional tax credit. */
   isUnregisteredSupplier: z.boolean(),
+  /** The day on which such a supplier became an issuer. Purchases from then on earn full credit. */
+  registeredOn: dateSchema.nullable().default(null),
   archived: z.boolean(),
 });
 export type Counterparty = z.infer<typeof counterpartySchema>;

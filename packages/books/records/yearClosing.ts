@@ -1,6 +1,14 @@
 import {z} from 'zod';
+import {counterpartySchema} from './counterparty';
 import {descriptionSchema, idSchema, yearSchema} from './fields';
 import {scheduleRowSchema} from './fixedAsset';
+
+/** What a year's consumption tax reads from records that stay editable after the year is closed. */
+const taxFactsSchema = z.object({
+  unregisteredSuppliers: z.array(counterpartySchema.pick({id: true, registeredOn: true})),
+  isNextYearExempt: z.boolean(),
+});
+export type TaxFacts = z.infer<typeof taxFactsSchema>;
 
 /** The record id is the year as a string. Its revisions are the log of closings and reopenings. */
 export const yearClosingSchema = z.object({
@@ -11,6 +19,7 @@ export const yearClosingSchema = z.object({
   balances: z.record(idSchema, z.int()),
   /** The year's depreciation schedule, which later edits of an asset must not change. */
   schedule: z.array(scheduleRowSchema).default([]),
+  taxFacts: taxFactsSchema.default({unregisteredSuppliers: [], isNextYearExempt: false}),
   reopenReason: descriptionSchema.optional(),
 });
 export type YearClosing = z.infer<typeof yearClosingSchema>;

@@ -1,12 +1,15 @@
 import {addYearEndRecords, postAllSteps} from '../../../dev/inspect/books/yearEnd';
 import {buildBooks} from '../../../test/support/books';
 import {setYearSettings} from '../../../test/support/reports';
+import {closeYears} from '../../../test/support/yearEnd';
 import {applyWrites} from '../books';
+import {reopenYear} from '../closing/closeYear';
 import {findCounterpartyByName} from '../counterparties';
 import {getYear, getYearRange} from '../dates';
 import {computeConsumptionTaxSummary} from './consumptionTax';
 
 const UNREGISTERED = {counterparty: '山田工房'};
+const JUNE_PURCHASE = ['2026-06-01 仕入 | 仕入高 110,000 / 現金 110,000', UNREGISTERED];
 const CAR = {
   name: '車',
   account: '車両運搬具',
@@ -16,13 +19,15 @@ const CAR = {
   businessUseRatio: 60,
 };
 
-function buildTaxableBooks(entries, options = {}) {
-  const books = buildBooks(entries, {taxStatus: 'general', ...options});
+function editSupplier(books, fields) {
   const supplier = findCounterpartyByName(books, UNREGISTERED.counterparty);
   if (!supplier) return books;
-  return applyWrites(books, [
-    {collection: 'counterparties', record: {...supplier, isUnregisteredSupplier: true}},
-  ]);
+  return applyWrites(books, [{collection: 'counterparties', record: {...supplier, ...fields}}]);
+}
+
+function buildTaxableBooks(entries, options = {}) {
+  const books = buildBooks(entries, {taxStatus: 'general', ...options});
+  return editSupplier(books, {isUnregisteredSupplier: true});
 }
 
 function summarizeYear(books, year = 2026) {
@@ -167,3 +172,40 @@ test.each([
     expect(summarizeYear(books).isCreditRestricted).toBe(isCreditRestricted);
   },
 );
+
+test.each([
+  ['2026-06-01', 7_800],
+  ['2026-06-02', 6_240],
+])(
+  'a purchase of 1 June from a supplier registered on %s earns %d',
+  (registeredOn, expectedCreditYen) => {
+    const books = buildTaxableBooks([JUNE_PURCHASE]);
+    expect(summarizeYear(editSupplier(books, {registeredOn})).ownResult.creditYen).toBe(
+      expectedCreditYen,
+    );
+  },
+);
+
+describe('a closed year', () => {
+  const closedBooks = closeYears(
+    addYearEndRecords(buildTaxableBooks([JUNE_PURCHASE]), 2026, {
+      inventory: {openingYen: 0, closingYen: 55_000},
+    }),
+    2026,
+  );
+  const unmarkedBooks = editSupplier(closedBooks, {isUnregisteredSupplier: false});
+
+  test('keeps its credit when the unregistered mark is cleared', () => {
+    expect(summarizeYear(unmarkedBooks).ownResult.creditYen).toBe(6_240);
+  });
+
+  test('keeps its credit when the next year becomes exempt', () => {
+    const books = setYearSettings(closedBooks, 2027, {taxStatus: 'exempt'});
+    expect(summarizeYear(books).ownResult.creditYen).toBe(6_240);
+  });
+
+  test('follows the current mark once reopened', () => {
+    const books = applyWrites(unmarkedBooks, reopenYear(unmarkedBooks, 2026, ''));
+    expect(summarizeYear(books).ownResult.creditYen).toBe(7_800);
+  });
+});

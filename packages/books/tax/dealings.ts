@@ -18,6 +18,7 @@ import {
   SMALL_PURCHASE_RULE,
 } from './creditRates';
 import {isTaxable} from './rates';
+import {getTaxFacts, isExemptYear} from './taxFacts';
 
 /** One amount that the consumption tax summary counts. */
 export interface Dealing extends DealingTotal {
@@ -43,10 +44,6 @@ function isTaxablePurchaseLine(books: Books, line: EntryLine): boolean {
   return isTaxable(line.taxCategory) && (kind === 'purchases' || kind === 'purchaseReturns');
 }
 
-function isExemptYear(books: Books, year: number): boolean {
-  return books.yearSettings.get(String(year))?.taxStatus === 'exempt';
-}
-
 /** Tests the sales of two years earlier, or those of `year` where the books start later. */
 function isSmallBusiness(books: Books, year: number): boolean {
   const testedYear = getYearState(books, year - 2) === 'notStarted' ? year : year - 2;
@@ -61,10 +58,14 @@ function isSmallBusiness(books: Books, year: number): boolean {
 
 function createCreditPercentLookup(books: Books, year: number): GetCreditPercent {
   const canUseSmallPurchaseRule = isSmallBusiness(books, year);
+  const unregisteredSuppliers = new Map(
+    getTaxFacts(books, year).unregisteredSuppliers.map(supplier => [supplier.id, supplier]),
+  );
   return ({counterpartyId, date, lines}, line) => {
-    const supplier = counterpartyId === null ? undefined : books.counterparties.get(counterpartyId);
-    if (!supplier?.isUnregisteredSupplier || !isTaxablePurchaseLine(books, line))
-      return FULL_CREDIT_PERCENT;
+    const supplier = unregisteredSuppliers.get(counterpartyId ?? '');
+    const isRegistered =
+      !supplier || (supplier.registeredOn !== null && date >= supplier.registeredOn);
+    if (isRegistered || !isTaxablePurchaseLine(books, line)) return FULL_CREDIT_PERCENT;
     // The limit applies to the whole transaction, not to each line.
     const purchaseYen = Math.abs(
       sumYen(
@@ -159,7 +160,9 @@ function listStockAdjustments(books: Books, year: number): Dealing[] {
       ...defaults,
       kind: 'closingStock',
       date: to,
-      amountYen: isExemptYear(books, year + 1) ? computePostedStock(books, year).closingYen : 0,
+      amountYen: getTaxFacts(books, year).isNextYearExempt
+        ? computePostedStock(books, year).closingYen
+        : 0,
     },
   ];
   return adjustments.filter(({amountYen}) => amountYen > 0);
