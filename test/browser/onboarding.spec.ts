@@ -15,7 +15,7 @@ test('onboarding with last year creates the books with their opening balances', 
   await tapButton(page, '次へ');
   await page.getByLabel('現金').fill('48200');
   await page.getByLabel('普通預金').fill('１，８６４，３００円');
-  await tapButton(page, '帳簿をはじめる');
+  await tapButton(page, '帳簿を始める');
 
   await expect(page.getByRole('heading', {name: 'こもれび図案室'})).toBeVisible();
   await expect(page.getByTestId('cash-total')).toHaveText('¥48,200');

@@ -9,18 +9,26 @@ function sumAmounts(items: readonly {amountYen: number}[]): number {
   return sumYen(items, item => item.amountYen);
 }
 
+export interface AmountSplit {
+  parts: ReceiptPart[];
+  /** A corrected total no longer matches the printed split, so the user must choose a new one. */
+  isSplitUnconfirmed: boolean;
+}
+
 /** Splits a draft's amount, plus any deductions, by tax category. The parts always sum to it. */
 export function splitAmount(
-  amountYen: number,
+  amountYen: number | null,
   account: Account,
   fields: DraftFields,
   reading: ReceiptReading | null,
-): ReceiptPart[] {
+): AmountSplit {
+  if (amountYen === null) return {parts: [], isSplitUnconfirmed: false};
   const grossYen = amountYen + sumAmounts(fields.deductions ?? []);
   const hasTypedSplit = fields.taxCategory !== undefined || fields.reducedRateYen !== undefined;
   const printedParts =
     hasTypedSplit || !isTaxable(account.taxDefault) ? [] : (reading?.parts ?? []);
-  if (sumAmounts(printedParts) === grossYen) return printedParts;
+  if (sumAmounts(printedParts) === grossYen)
+    return {parts: printedParts, isSplitUnconfirmed: false};
 
   // The total was corrected. A single printed rate still applies; a printed split does not.
   const printedCategory = printedParts.length === 1 ? printedParts[0]?.taxCategory : undefined;
@@ -32,7 +40,10 @@ export function splitAmount(
     },
     {amountYen: reducedRateYen, taxCategory: 'taxable8'},
   ];
-  return parts.filter(part => part.amountYen > 0);
+  return {
+    parts: parts.filter(part => part.amountYen > 0),
+    isSplitUnconfirmed: printedParts.length > 1,
+  };
 }
 
 interface DraftLineInput {

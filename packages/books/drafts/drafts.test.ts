@@ -63,10 +63,26 @@ test('printed 8% and 10% parts become two debit lines', () => {
   );
 });
 
-test('a typed amount overrides the reading and its split', () => {
-  expect(reviewReceipt(buildReading({parts: MIXED_PARTS}), {amountYen: 990}).linesText).toBe(
-    '消耗品費 990 / 現金 990',
-  );
+test('a corrected total that breaks the printed split blocks confirmation', () => {
+  expect(reviewReceipt(buildReading({parts: MIXED_PARTS}), {amountYen: 990})).toMatchObject({
+    blocker: 'splitUnconfirmed',
+    entry: {flags: ['needsReview']},
+  });
+});
+
+test('a typed split unblocks a corrected total', () => {
+  expect(
+    reviewReceipt(buildReading({parts: MIXED_PARTS}), {amountYen: 990, reducedRateYen: 540}),
+  ).toMatchObject({blocker: null, linesText: '消耗品費 450 + 消耗品費 540 taxable8 / 現金 990'});
+});
+
+test('a corrected total keeps a single printed rate', () => {
+  const parts = [{amountYen: 1320, taxCategory: 'taxable8'}];
+
+  expect(reviewReceipt(buildReading({parts}), {amountYen: 990})).toMatchObject({
+    blocker: null,
+    linesText: '消耗品費 990 taxable8 / 現金 990',
+  });
 });
 
 test('a private purchase carries no consumption tax, whatever the receipt prints', () => {

@@ -9,16 +9,15 @@ import {
   isFieldTrusted,
   READING_FIELDS,
   type ReadingField,
-  type ReceiptPart,
   type ReceiptReading,
 } from '../records/receiptReading';
 import {type AccountSuggestion, suggestAccounts} from '../suggestions/suggestAccounts';
 import {suggestPaymentAccountId} from '../suggestions/suggestPayment';
 import {compareText} from '../text';
-import {buildDraftLines, splitAmount} from './draftLines';
+import {type AmountSplit, buildDraftLines, splitAmount} from './draftLines';
 
 /** A draft as the user sees it: typed values, with the receipt reading wherever nothing was typed. */
-export interface DraftProposal {
+export interface DraftProposal extends AmountSplit {
   /** The entry that confirming would post. Its status is still "draft". */
   entry: Entry;
   reading: ReceiptReading | null;
@@ -27,19 +26,14 @@ export interface DraftProposal {
   payee: string;
   accountId: string;
   paymentAccountId: string;
-  parts: ReceiptPart[];
   suggestions: AccountSuggestion[];
   /** Fields that were neither typed nor read with confidence. */
   doubtfulFields: ReadingField[];
 }
 
-function deriveFlags(
-  draft: Entry,
-  doubtfulFields: ReadingField[],
-  amountYen: number | null,
-): EntryFlag[] {
+function deriveFlags(draft: Entry, needsReview: boolean, amountYen: number | null): EntryFlag[] {
   const flags = new Set(draft.flags);
-  if (doubtfulFields.length > 0) flags.add('needsReview');
+  if (needsReview) flags.add('needsReview');
   if (amountYen === null) flags.add('amountUnconfirmed');
   return [...flags];
 }
@@ -74,14 +68,14 @@ export function proposeEntry(books: Books, draft: Entry): DraftProposal {
   const paymentAccountId =
     books.accounts.get(fields.paymentAccountId ?? '')?.id ??
     suggestPaymentAccountId(books, payee, reading?.payment ?? null);
-  const parts = amountYen === null ? [] : splitAmount(amountYen, account, fields, reading);
+  const {parts, isSplitUnconfirmed} = splitAmount(amountYen, account, fields, reading);
 
   const entry: Entry = {
     ...draft,
     date: draft.date ?? reading?.date ?? null,
     description: draft.description || payee,
     counterpartyId: findCounterpartyByName(books, payee)?.id ?? null,
-    flags: deriveFlags(draft, doubtfulFields, amountYen),
+    flags: deriveFlags(draft, doubtfulFields.length > 0 || isSplitUnconfirmed, amountYen),
     lines: hasOwnLines
       ? draft.lines
       : buildDraftLines({
@@ -101,6 +95,7 @@ export function proposeEntry(books: Books, draft: Entry): DraftProposal {
     accountId: account.id,
     paymentAccountId,
     parts,
+    isSplitUnconfirmed,
     suggestions,
     doubtfulFields,
   };

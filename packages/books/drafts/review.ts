@@ -8,7 +8,8 @@ import type {Entry} from '../records/entry';
 import {getYearState} from '../years';
 import {type DraftProposal, listDraftProposals} from './proposal';
 
-export type ConfirmationBlocker = 'amountMissing' | 'dateMissing' | 'yearClosed' | 'yearNotStarted';
+export type ConfirmationBlocker =
+  'amountMissing' | 'dateMissing' | 'splitUnconfirmed' | 'yearClosed' | 'yearNotStarted';
 
 export interface DraftReview extends DraftProposal {
   duplicates: Entry[];
@@ -16,9 +17,13 @@ export interface DraftReview extends DraftProposal {
   blocker: ConfirmationBlocker | null;
 }
 
-function findBlocker(books: Books, {entry, amountYen}: DraftProposal): ConfirmationBlocker | null {
+function findBlocker(
+  books: Books,
+  {entry, amountYen, isSplitUnconfirmed}: DraftProposal,
+): ConfirmationBlocker | null {
   if (amountYen === null) return 'amountMissing';
   if (entry.date === null) return 'dateMissing';
+  if (isSplitUnconfirmed) return 'splitUnconfirmed';
   const yearState = getYearState(books, getYear(entry.date));
   if (yearState === 'closed') return 'yearClosed';
   return yearState === 'notStarted' ? 'yearNotStarted' : null;

@@ -15,6 +15,8 @@ import {Text} from '../ui/Text';
 import {getAccountIcon} from './accountIcons';
 
 const EFFECT_SIGNS = {gain: '+', cost: '−', none: ''};
+/** From here, the usual size would leave no room for the title on a narrow phone. */
+const MIN_COMPACT_AMOUNT_YEN = 100_000_000;
 
 /** Opens a draft for review, and any other entry's detail. */
 export function useOpenEntry(): (entry: Pick<Entry, 'id' | 'status'>) => void {
@@ -36,12 +38,13 @@ export const EntryRow = memo(function EntryRow({entry}: {entry: Entry}) {
   );
   const accountName = mainAccount ? formatAccount(mainAccount) : '';
   const isGain = effect === 'gain' && entry.status === 'posted';
+  const description = entry.source === 'opening' ? t('journal.sources.opening') : entry.description;
   const [flag] = entry.flags;
   return (
     <ListRow
       icon={getAccountIcon(mainAccount)}
       tone={isGain ? 'success' : 'neutral'}
-      title={entry.description || counterpartyName || accountName || t('receipts.list.untitled')}
+      title={description || counterpartyName || accountName || t('receipts.list.untitled')}
       subtitle={joinParts(
         entry.date ? formatMonthDay(entry.date) : t('common.noDate'),
         accountName,
@@ -53,7 +56,7 @@ export const EntryRow = memo(function EntryRow({entry}: {entry: Entry}) {
         <View className="items-end">
           {amountYen > 0 && (
             <Text
-              variant="bodyStrong"
+              variant={amountYen < MIN_COMPACT_AMOUNT_YEN ? 'bodyStrong' : 'captionStrong'}
               color={isGain ? 'success' : 'ink'}
               className={entry.status === 'voided' ? 'line-through' : ''}
             >

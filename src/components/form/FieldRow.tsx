@@ -31,10 +31,12 @@ export function FieldRow({
 export function PickerRow({
   label,
   value,
+  error,
   onPress,
 }: {
   label: string;
   value: string;
+  error?: string | null;
   onPress: () => void;
 }) {
   return (
@@ -44,7 +46,7 @@ export function PickerRow({
       onPress={onPress}
       className="max-w-full grow active:opacity-60"
     >
-      <FieldRow label={label}>
+      <FieldRow label={label} error={error}>
         <Text variant="bodyStrong" className="shrink grow py-1.5">
           {value}
         </Text>

@@ -60,7 +60,7 @@ export function DialogHost() {
       onBackButtonPress={cancelDialog}
       onModalHide={settleDialog}
     >
-      <View className="max-h-full gap-4 rounded-3xl bg-card p-6">
+      <View className="max-h-full gap-4 rounded-3xl border border-border bg-card p-6">
         <ScrollView contentContainerClassName="gap-2">
           <Text role="heading" variant="heading">
             {request.title}

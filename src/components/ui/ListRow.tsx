@@ -110,9 +110,11 @@ export function SwitchRow({
     >
       <RowBody {...content} />
       <View
-        className={`w-12 rounded-full p-0.5 ${isOn ? 'items-end bg-primary' : 'items-start bg-muted'}`}
+        className={`h-7 w-12 justify-center rounded-full border-2 ${isOn ? 'items-end border-primary bg-primary' : 'items-start border-muted bg-page'}`}
       >
-        <View className="h-6 w-6 rounded-full bg-on-primary" />
+        <View
+          className={`rounded-full ${isOn ? 'h-6 w-6 bg-on-primary' : 'ml-1 h-4 w-4 bg-muted'}`}
+        />
       </View>
     </Pressable>
   );

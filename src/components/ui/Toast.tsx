@@ -13,7 +13,7 @@ const LONG_DURATION_MS = 7_000;
 /** Keeps the toast clear of a screen's pinned footer. */
 const FOOTER_CLEARANCE = 92;
 
-interface Toast {
+export interface Toast {
   message: string;
   isError?: boolean;
   action?: ButtonAction;
@@ -25,17 +25,16 @@ const useToastStore = create<{toast: Toast | null; hostIds: string[]}>(() => ({
   hostIds: [],
 }));
 
-function hideToast(toast: Toast): void {
+/** Does nothing if another toast has replaced `toast`. */
+export function hideToast(toast: Toast | null): void {
   if (useToastStore.getState().toast === toast) useToastStore.setState({toast: null});
 }
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({toast});
   AccessibilityInfo.announceForAccessibility(toast.message);
-  setTimeout(
-    () => hideToast(toast),
-    toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  );
+  const needsLongDuration = toast.isError || toast.action || toast.message.includes('\n');
+  setTimeout(() => hideToast(toast), needsLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS);
 }
 
 export function ToastHost() {
@@ -43,7 +42,11 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const {toast, hostIds} = useToastStore();
   useEffect(() => {
-    useToastStore.setState(state => ({hostIds: [...state.hostIds, hostId]}));
+    // An earlier toast would cover the rows of the sheet that has just opened.
+    useToastStore.setState(state => ({
+      toast: state.hostIds.length > 0 ? null : state.toast,
+      hostIds: [...state.hostIds, hostId],
+    }));
     return () =>
       useToastStore.setState(state => ({hostIds: state.hostIds.filter(id => id !== hostId)}));
   }, [hostId]);

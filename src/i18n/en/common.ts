@@ -25,7 +25,7 @@ export const common: typeof ja = {
   date: 'Date',
   noDate: 'No date',
   description: 'Note',
-  counterparty: 'Payee',
+  counterparty: 'Party',
   debit: 'Debit',
   credit: 'Credit',
   balanced: 'Balanced',
@@ -80,6 +80,8 @@ export const common: typeof ja = {
     notStartedNotice: 'There are no books for {{year}} yet. If the date is right, start that year.',
     outOfRangeNotice: '{{year}} cannot take entries. Check the date. Open years: {{openYears}}',
     closedNotice: '{{year}} is closed. Change the date, or reopen the year under Year-end.',
+    switched: 'Now showing {{year}}',
+    postedElsewhere: 'Switch the year on Home to see those dated {{years}}',
     openYearEnd: 'Open Year-end',
   },
 };

@@ -16,7 +16,7 @@ export const evidence: typeof ja = {
   remove: 'Remove evidence {{position}}',
   camera: {
     shutter: 'Shutter',
-    deniedTitle: 'The camera is not allowed',
+    deniedTitle: 'Camera access is off',
     deniedMessage:
       'To photograph receipts, allow the camera in your device’s settings. You can also use photos that you already have.',
     openSettings: 'Open settings',

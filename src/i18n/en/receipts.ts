@@ -4,7 +4,7 @@ export const receipts: typeof ja = {
   camera: {
     remaining: '{{count}} left this month',
     hint: 'Keep shooting for more receipts',
-    offlineHint: 'Offline. Photos are read once you reconnect',
+    offlineHint: 'Offline. Photos are read later',
     torchOn: 'Turn the light on',
     torchOff: 'Turn the light off',
     library: 'Choose from photos',
@@ -37,7 +37,7 @@ export const receipts: typeof ja = {
   list: {
     title: 'Drafts to review',
     untitled: 'Receipt',
-    confirmAll: 'Post the {{count}} with no flags',
+    confirmAll: 'Post all ready ({{count}})',
     confirmedAll: 'Posted: {{count}}',
     emptyTitle: 'Nothing to review',
     emptyMessage: 'Receipts that you scan and statements that you import wait here.',
@@ -56,12 +56,12 @@ export const receipts: typeof ja = {
     reducedRatePart: 'Part taxed at 8%, with tax',
     reducedRateHint: 'For a receipt that mixes 8% and 10% items.',
     reducedRateTooLarge: 'Enter at most the total, {{max}}.',
-    fixFields: 'This cannot be posted yet. Fix the items shown.',
+    splitUnconfirmed:
+      'The amount no longer matches the split by rate on the receipt. Choose the tax category again.',
     discard: 'Discard',
     discarded: 'Draft discarded',
     confirm: 'Post',
     confirmAndNext: 'Post and next',
-    confirmed: 'Posted {{amount}} on {{date}}',
   },
   reasons: {
     history: 'You chose {{account}} for this payee before',

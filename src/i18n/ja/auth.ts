@@ -55,7 +55,7 @@ export const auth = {
   biometrics: {
     kinds: {faceId: 'Face ID', touchId: 'Touch ID', generic: '生体認証'},
     title: '{{kind}}でロック',
-    explanation: '起動時と1分離れたあとに確認します。',
+    explanation: '起動時と、アプリを1分以上離れたあとに本人確認します。',
     fallback: 'うまくいかないときは、パスワードで開けます。電波がなくても使えます。',
     enable: '{{kind}}を使う',
     decline: '今はしない',

@@ -80,6 +80,8 @@ export const common = {
     outOfRangeNotice:
       '{{year}}年には記帳できません。日付を確かめてください。記帳できる年：{{openYears}}',
     closedNotice: '{{year}}年は締め済みです。日付を直すか、決算の画面で締めを解除してください。',
+    switched: '表示を{{year}}年に切り替えました',
+    postedElsewhere: '{{years}}の分は、ホームで年を切り替えると見られます',
     openYearEnd: '決算を開く',
   },
 };

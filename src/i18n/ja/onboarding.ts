@@ -45,7 +45,7 @@ export const onboarding = {
     capital: '事業の元手（元入金）',
     capitalHint: '持っているものから、払う予定のものを引いた額です。',
   },
-  finish: '帳簿をはじめる',
+  finish: '帳簿を始める',
   startYear: {
     laterMessage:
       '{{previousYear}}年の残高を自動で引き継ぎます。{{previousYear}}年の帳簿も、締めるまでは直せます。',

@@ -2,7 +2,7 @@ export const receipts = {
   camera: {
     remaining: '今月あと{{count}}件',
     hint: '続けて撮影できます',
-    offlineHint: 'オフラインです。つながり次第、読み取ります',
+    offlineHint: 'オフライン・あとで読み取ります',
     torchOn: 'ライトをつける',
     torchOff: 'ライトを消す',
     library: '写真から選ぶ',
@@ -10,7 +10,7 @@ export const receipts = {
     shot: '{{position}}枚目：{{state}}',
     quotaTitle: '今月の自動仕訳を使い切りました',
     quotaMessage:
-      '上限は月{{limit}}件で、{{date}}に戻ります。手入力なら、写真を付けて何件でも無料で記帳できます。',
+      '上限は月{{limit}}件で、{{date}}にリセットされます。手入力なら、写真を付けて何件でも無料で記帳できます。',
     typeInstead: '手入力で記帳する',
   },
   viewPlans: 'プランを見る',
@@ -54,17 +54,17 @@ export const receipts = {
     reducedRatePart: 'うち軽減8%の金額（税込）',
     reducedRateHint: '8%と10%が混ざったレシートのときに入力します。',
     reducedRateTooLarge: '合計の{{max}}以下で入力してください。',
-    fixFields: '記帳できません。表示されている項目を直してください。',
+    splitUnconfirmed:
+      '金額を直したため、レシートの税率ごとの内訳と合わなくなりました。税区分を選び直してください。',
     discard: '破棄',
     discarded: '下書きを破棄しました',
     confirm: '記帳する',
     confirmAndNext: '記帳して次へ',
-    confirmed: '{{date}}に{{amount}}を記帳しました',
   },
   reasons: {
     history: 'この取引先では前にも「{{account}}」を選びました',
     chain: 'このお店では「{{account}}」がよく使われます',
-    keyword: '書かれていることばから「{{account}}」と考えました',
+    keyword: '品名やお店の名前から「{{account}}」を選びました',
     common: 'よく使われる科目です：{{explanation}}',
   },
 };

@@ -1,6 +1,7 @@
-import {applyDraftEdits} from '@/features/receipts/domain/draftEdits';
+import {applyDraftEdits, toAccountEdits} from '@/features/receipts/domain/draftEdits';
 import {useBooks, useSaveChange} from '@/store/hooks';
 import type {Advice} from '@aotoji/books/api/consult';
+import {getAccount} from '@aotoji/books/books';
 import {proposeEntry} from '@aotoji/books/drafts/proposal';
 import {isAccountSelectable} from '@aotoji/books/drafts/selectableAccounts';
 import {toEntryWrite} from '@aotoji/books/entries/entries';
@@ -21,12 +22,12 @@ export function useAttachedDraft(draftId: string | undefined) {
     return isAccountSelectable(proposal, account) ? account : undefined;
   }
 
-  function saveAccount({id: accountId}: Account): Promise<void> {
+  function saveAccount(account: Account): Promise<void> {
     return saveChange(({entries}) => {
       const current = entries.get(draftId ?? '');
-      return current?.status === 'draft'
-        ? [toEntryWrite(applyDraftEdits(current, {accountId}))]
-        : [];
+      if (!proposal || current?.status !== 'draft') return [];
+      const edits = toAccountEdits(getAccount(books, proposal.accountId), account);
+      return [toEntryWrite(applyDraftEdits(current, edits))];
     });
   }
 

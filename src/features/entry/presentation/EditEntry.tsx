@@ -1,7 +1,7 @@
 import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
-import {showToast} from '@/components/ui/Toast';
 import {useAction} from '@/hooks/useAction';
+import {usePostedToast} from '@/hooks/usePostedToast';
 import {getToday} from '@/services/today';
 import {useBooks, useSaveChange} from '@/store/hooks';
 import type {Entry} from '@aotoji/books/records/entry';
@@ -19,6 +19,7 @@ export function EditEntry({entry}: {entry: Entry}) {
   const {t} = useTranslation();
   const books = useBooks();
   const saveChange = useSaveChange();
+  const showPostedToast = usePostedToast();
   const [original] = useState(entry);
   const state = useEntryForm(() => ({
     transaction: loadTransactionForm(books, toTemplateContent(books, original)),
@@ -29,8 +30,8 @@ export function EditEntry({entry}: {entry: Entry}) {
   const saveEntry = useAction(async () => {
     if (!state.validate()) return;
     await saveChange(currentBooks => buildEditWrites(currentBooks, state.values, original));
-    showToast({message: t('common.saved')});
     state.closeScreen();
+    await showPostedToast([state.values.date], t('common.saved'));
   });
 
   return (

@@ -1,5 +1,6 @@
 import {validateAmountText, validateText} from '@/i18n/validation';
 import {LIMITS} from '@aotoji/books/limits';
+import type {Account} from '@aotoji/books/records/account';
 import type {DraftFields, Entry} from '@aotoji/books/records/entry';
 import {parseYen} from '@aotoji/books/yen';
 
@@ -8,6 +9,13 @@ export interface DraftEdits extends Omit<DraftFields, 'amountYen'> {
   amountText?: string;
   date?: string;
   description?: string;
+}
+
+/** A tax category chosen for `current` is cleared if `next` has another default, such as no tax. */
+export function toAccountEdits(current: Account, next: Account): DraftEdits {
+  return next.taxDefault === current.taxDefault
+    ? {accountId: next.id}
+    : {accountId: next.id, taxCategory: undefined, reducedRateYen: undefined};
 }
 
 export function validateDraftEdits({amountText, payee = '', description = ''}: DraftEdits) {

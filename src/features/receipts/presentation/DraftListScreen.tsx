@@ -5,9 +5,9 @@ import {EmptyState} from '@/components/ui/EmptyState';
 import {ListRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
-import {showToast} from '@/components/ui/Toast';
 import {EvidenceThumbnail} from '@/features/evidence/presentation/EvidenceThumbnail';
 import {useAction} from '@/hooks/useAction';
+import {usePostedToast} from '@/hooks/usePostedToast';
 import {useFormatters} from '@/i18n/useFormatters';
 import type {ScreenProps} from '@/navigation/routes';
 import {useBooks, useSaveChange} from '@/store/hooks';
@@ -49,7 +49,7 @@ function DraftBadge({review}: {review: DraftReview}) {
 
 function DraftRow({review, onPress}: {review: DraftReview; onPress: () => void}) {
   const {t} = useTranslation();
-  const {formatMonthDay, formatAccount, joinParts} = useFormatters();
+  const {formatFullDate, formatAccount, joinParts} = useFormatters();
   const books = useBooks();
   const {entry, amountYen, accountId, direction} = review;
   return (
@@ -59,7 +59,7 @@ function DraftRow({review, onPress}: {review: DraftReview; onPress: () => void})
           leading={<EvidenceThumbnail evidence={listEvidence(books, entry)[0]} width={44} />}
           title={entry.description || t('receipts.list.untitled')}
           subtitle={joinParts(
-            entry.date ? formatMonthDay(entry.date) : t('common.noDate'),
+            entry.date ? formatFullDate(entry.date) : t('common.noDate'),
             amountYen !== null && formatAccount(getAccount(books, accountId)),
           )}
           numberOfLines={2}
@@ -84,6 +84,7 @@ function DraftRow({review, onPress}: {review: DraftReview; onPress: () => void})
 export function DraftListScreen({navigation}: ScreenProps<'DraftList'>) {
   const {t} = useTranslation();
   const saveChange = useSaveChange();
+  const showPostedToast = usePostedToast();
   const reviews = listDraftReviews(useBooks());
   const readyReviews = reviews.filter(isReadyToConfirm);
 
@@ -93,7 +94,10 @@ export function DraftListScreen({navigation}: ScreenProps<'DraftList'>) {
         confirmDrafts(books, readyReviews.slice(start, start + DRAFTS_PER_CHANGE)),
       );
     }
-    showToast({message: t('receipts.list.confirmedAll', {count: readyReviews.length})});
+    await showPostedToast(
+      readyReviews.flatMap(review => review.entry.date ?? []),
+      t('receipts.list.confirmedAll', {count: readyReviews.length}),
+    );
   });
 
   if (reviews.length === 0) {

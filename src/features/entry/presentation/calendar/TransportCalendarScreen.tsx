@@ -4,9 +4,9 @@ import {Chip, ChipRow} from '@/components/ui/Chip';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
-import {showToast} from '@/components/ui/Toast';
 import {showErrorToast, useAction} from '@/hooks/useAction';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
+import {usePostedToast} from '@/hooks/usePostedToast';
 import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useServices} from '@/services/context';
@@ -29,6 +29,7 @@ export function TransportCalendarScreen() {
   const {createId} = useServices();
   const books = useBooks();
   const saveChange = useSaveChange();
+  const showPostedToast = usePostedToast();
   const routeSheet = useSheet();
   const [routeId, setRouteId] = useState<string | null>(null);
   const [dates, setDates] = useState<string[]>([]);
@@ -50,9 +51,9 @@ export function TransportCalendarScreen() {
     setDates([]);
     const undoPosting = () =>
       saveChange(currentBooks => voidFares(currentBooks, batch.id)).catch(showErrorToast);
-    showToast({
-      message: t('entry.calendar.posted', {count: dates.length, total}),
-      action: {label: t('common.undo'), onPress: undoPosting},
+    await showPostedToast(dates, t('entry.calendar.posted', {count: dates.length, total}), {
+      label: t('common.undo'),
+      onPress: undoPosting,
     });
   });
 

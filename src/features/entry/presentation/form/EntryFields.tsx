@@ -1,6 +1,6 @@
 import {EntryLinesCard} from '@/components/books/EntryLinesCard';
 import {Button} from '@/components/ui/Button';
-import {showToast} from '@/components/ui/Toast';
+import {useValidationToast} from '@/hooks/useValidationToast';
 import {useMainNavigation} from '@/navigation/routes';
 import type {Entry} from '@aotoji/books/records/entry';
 import {toEntryLines} from '@aotoji/books/simpleEntry/buildLines';
@@ -28,13 +28,14 @@ export function EntryFields({state, original, notice}: EntryFieldsProps) {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
   const {values, setValues, control} = state;
+  const showValidationToast = useValidationToast(values);
   const {simple} = values.transaction;
   const [isInitiallyBlank] = useState(simple.amountText === '');
   const content = readTemplateContent(values.transaction);
 
   function openTemplateForm() {
     const message = findFirstError(validateTransactionForm(values.transaction, {isOptional: true}));
-    if (message) showToast({message, isError: true});
+    if (message) showValidationToast(message);
     else navigation.push('TemplateForm', {content});
   }
 

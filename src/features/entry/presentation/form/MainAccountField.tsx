@@ -18,12 +18,14 @@ import {editTransactionType} from '../../domain/prefill';
 import {editMainAccount} from '../../domain/transactionForm';
 import type {FormControl} from './formControl';
 
-const CHIP_COUNT = 5;
+/** An English name includes the Japanese one, so each chip takes a row of a narrow phone. */
+const CHIP_COUNTS = {ja: 5, en: 3};
 
 /** The most used accounts as chips, and the picker. Hidden for a type with one account. */
 export function MainAccountField({form, errors, onChange}: FormControl) {
   const {t} = useTranslation();
-  const {formatAccount, explainAccount} = useFormatters();
+  const {language, formatAccount, explainAccount} = useFormatters();
+  const chipCount = CHIP_COUNTS[language];
   const books = useBooks();
   const picker = useSheet();
   const {type, accountId} = form.simple;
@@ -32,7 +34,7 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
     isMainAccount(type, account),
   );
   const chipAccounts = new Set(
-    accounts.filter(({id}) => !hasDedicatedType(type, id)).slice(0, CHIP_COUNT),
+    accounts.filter(({id}) => !hasDedicatedType(type, id)).slice(0, chipCount),
   );
   if (selectedAccount) chipAccounts.add(selectedAccount);
   if (selectedAccount && chipAccounts.size === 1) return null;
@@ -65,7 +67,7 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
             onPress={() => selectAccount(account)}
           />
         ))}
-        {accounts.length > CHIP_COUNT && (
+        {accounts.length > chipCount && (
           <Chip label={t('entry.form.findAccount')} trailingIcon={Search} onPress={picker.open} />
         )}
       </ChipRow>

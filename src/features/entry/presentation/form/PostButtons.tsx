@@ -1,12 +1,11 @@
 import {Button} from '@/components/ui/Button';
 import {confirmAction} from '@/components/ui/Dialog';
-import {showToast} from '@/components/ui/Toast';
 import {showErrorToast, useAction} from '@/hooks/useAction';
+import {usePostedToast} from '@/hooks/usePostedToast';
 import {useFormatters} from '@/i18n/useFormatters';
-import {useBooks, useSaveChange, useSelectedYear, useSelectYear} from '@/store/hooks';
+import {useBooks, useSaveChange} from '@/store/hooks';
 import {getRecord} from '@aotoji/books/books';
 import {getCounterpartyName} from '@aotoji/books/counterparties';
-import {getYear} from '@aotoji/books/dates';
 import {voidEntry} from '@aotoji/books/entries/entries';
 import {getEntryAmountYen} from '@aotoji/books/entries/lines';
 import type {Entry} from '@aotoji/books/records/entry';
@@ -30,8 +29,7 @@ export function PostButtons({state, identity, duplicate, onContinue}: PostButton
   const {formatFullDate, joinParts} = useFormatters();
   const books = useBooks();
   const saveChange = useSaveChange();
-  const selectedYear = useSelectedYear();
-  const selectYear = useSelectYear();
+  const showPostedToast = usePostedToast();
   const {transaction, date} = state.values;
 
   function confirmDuplicate(entry: Entry): Promise<boolean> {
@@ -59,13 +57,11 @@ export function PostButtons({state, identity, duplicate, onContinue}: PostButton
       buildPostWrites(currentBooks, state.values, identity, now),
     );
     const amount = formatYen(getEntryAmountYen({lines: readFormLines(transaction)}));
-    showToast({
-      message: t('entry.posted', {date: formatFullDate(date), amount}),
-      action: {label: t('common.undo'), onPress: undoPosting},
-    });
     onPosted();
-    // Home and the journal list the selected year only.
-    if (getYear(date) !== selectedYear) await selectYear(getYear(date));
+    await showPostedToast([date], t('entry.posted', {date: formatFullDate(date), amount}), {
+      label: t('common.undo'),
+      onPress: undoPosting,
+    });
   });
 
   return (

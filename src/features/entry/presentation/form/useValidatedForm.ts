@@ -1,5 +1,5 @@
-import {showToast} from '@/components/ui/Toast';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
+import {useValidationToast} from '@/hooks/useValidationToast';
 import {useMainNavigation} from '@/navigation/routes';
 import isEqual from 'fast-deep-equal';
 import {useState} from 'react';
@@ -15,13 +15,14 @@ export function useValidatedForm<Values>(
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const allowLeaving = useDiscardGuard(!isEqual(values, initialValues));
+  const showValidationToast = useValidationToast(values);
 
   /** The toast repeats the first error, whose field may be scrolled out of view. */
   function validate(): boolean {
     const message = findFirstError(getErrors(values));
     if (message === null) return true;
     setIsSubmitted(true);
-    showToast({message, isError: true});
+    showValidationToast(message);
     return false;
   }
 

@@ -33,6 +33,7 @@ export function CameraScreen({navigation}: ScreenProps<'Camera'>) {
   const {plan, remainingCount} = usePlan();
   const isQuotaExhausted = remainingCount === 0;
   const camera = useCamera(!isQuotaExhausted);
+  const canShoot = !isQuotaExhausted && camera.status !== 'denied' && camera.status !== 'failed';
   const addReceipt = useAddReceipt();
   const [draftIds, setDraftIds] = useState<string[]>([]);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -97,7 +98,7 @@ export function CameraScreen({navigation}: ScreenProps<'Camera'>) {
           }
         />
       )}
-      <ShotStrip reviews={shots} onOpen={openDraft} />
+      {(canShoot || firstShot) && <ShotStrip reviews={shots} onOpen={openDraft} />}
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <IconButton

@@ -9,6 +9,7 @@ import {useBooks} from '@/store/hooks';
 import {getAccount} from '@aotoji/books/books';
 import {isAccountSelectable} from '@aotoji/books/drafts/selectableAccounts';
 import {useTranslation} from 'react-i18next';
+import {toAccountEdits} from '../../domain/draftEdits';
 import type {DraftForm} from './useDraftForm';
 
 export function AccountChoices({form}: {form: DraftForm}) {
@@ -17,7 +18,7 @@ export function AccountChoices({form}: {form: DraftForm}) {
   const navigation = useMainNavigation();
   const books = useBooks();
   const picker = useSheet();
-  const {entry, direction, suggestions, accountId, paymentAccountId} = form.review;
+  const {entry, direction, suggestions, accountId} = form.review;
   const account = getAccount(books, accountId);
   const offeredAccountIds = new Set([
     ...suggestions.map(suggestion => suggestion.accountId),
@@ -25,6 +26,8 @@ export function AccountChoices({form}: {form: DraftForm}) {
   ]);
   const reason = suggestions.find(suggestion => suggestion.accountId === accountId)?.reason;
   const explanation = explainAccount(account);
+  const selectAccount = (id: string) =>
+    form.editDraft(toAccountEdits(account, getAccount(books, id)));
 
   return (
     <>
@@ -41,7 +44,7 @@ export function AccountChoices({form}: {form: DraftForm}) {
             key={id}
             label={formatAccount(getAccount(books, id))}
             isSelected={id === accountId}
-            onPress={() => form.editDraft({accountId: id})}
+            onPress={() => selectAccount(id)}
           />
         ))}
         <Chip label={t('receipts.detail.otherAccount')} onPress={picker.open} />
@@ -56,7 +59,7 @@ export function AccountChoices({form}: {form: DraftForm}) {
         books={books}
         selectedAccountId={accountId}
         isSelectable={candidate => isAccountSelectable(form.review, candidate)}
-        onSelect={({id}) => form.editDraft({accountId: id})}
+        onSelect={({id}) => selectAccount(id)}
       />
     </>
   );

@@ -6,6 +6,7 @@ import {Text} from '@/components/ui/Text';
 import {showToast} from '@/components/ui/Toast';
 import {EvidencePreview} from '@/features/evidence/presentation/EvidencePreview';
 import {showErrorToast, useAction} from '@/hooks/useAction';
+import {usePostedToast} from '@/hooks/usePostedToast';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks, useSaveChange} from '@/store/hooks';
 import {confirmDrafts} from '@aotoji/books/drafts/review';
@@ -37,6 +38,7 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
   const {formatFullDate} = useFormatters();
   const books = useBooks();
   const saveChange = useSaveChange();
+  const showPostedToast = usePostedToast();
   const form = useDraftForm(draft);
   const {review} = form;
   const [evidence] = listEvidence(books, draft);
@@ -49,15 +51,10 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
 
   const confirmDraft = useAction(async () => {
     const {date} = review.entry;
-    if (!form.validate() || date === null)
-      return showToast({message: t('receipts.detail.fixFields'), isError: true});
+    if (!form.validate() || date === null) return;
     await saveChange(currentBooks => confirmDrafts(currentBooks, [review]));
-    showToast({
-      message: t('receipts.detail.confirmed', {
-        date: formatFullDate(date),
-        amount: formatYen(getEntryAmountYen(review.entry)),
-      }),
-    });
+    const amount = formatYen(getEntryAmountYen(review.entry));
+    await showPostedToast([date], t('entry.posted', {date: formatFullDate(date), amount}));
   });
 
   const discardDraft = useAction(async () => {

@@ -42,7 +42,7 @@ function PaymentAndTaxRow({form}: {form: DraftForm}) {
   const {t} = useTranslation();
   const {formatAccount} = useFormatters();
   const books = useBooks();
-  const {direction, paymentAccountId, accountId, parts, entry} = form.review;
+  const {direction, paymentAccountId, accountId, parts, isSplitUnconfirmed, entry} = form.review;
   const paymentChoices = usePaymentChoices(direction);
   const paymentSheet = useSheet();
   const taxSheet = useSheet();
@@ -53,6 +53,8 @@ function PaymentAndTaxRow({form}: {form: DraftForm}) {
     parts[0]?.taxCategory ??
     entry.draftFields?.taxCategory ??
     getAccount(books, accountId).taxDefault;
+  const taxLabel =
+    parts.length > 1 ? t('receipts.detail.mixedRates') : t(`accounts.taxCategories.${taxCategory}`);
   return (
     <View className="flex-row flex-wrap gap-x-3">
       <PickerRow
@@ -62,11 +64,8 @@ function PaymentAndTaxRow({form}: {form: DraftForm}) {
       />
       <PickerRow
         label={t('accounts.taxCategory')}
-        value={
-          parts.length > 1
-            ? t('receipts.detail.mixedRates')
-            : t(`accounts.taxCategories.${taxCategory}`)
-        }
+        value={isSplitUnconfirmed ? t('common.choose') : taxLabel}
+        error={isSplitUnconfirmed ? t('receipts.detail.splitUnconfirmed') : null}
         onPress={taxSheet.open}
       />
       <ChoiceSheet

@@ -13,9 +13,12 @@ import type {DraftForm} from './useDraftForm';
 export function TaxCategorySheet({form, onClose}: {form: DraftForm; onClose: () => void}) {
   const {t} = useTranslation();
   const choices = useTaxCategoryChoices();
-  const {parts} = form.review;
+  const {parts, isSplitUnconfirmed, reading} = form.review;
+  const proposedParts = isSplitUnconfirmed && reading ? reading.parts : parts;
   const reducedRatePart =
-    parts.length > 1 ? parts.find(part => part.taxCategory === 'taxable8') : undefined;
+    proposedParts.length > 1
+      ? proposedParts.find(part => part.taxCategory === 'taxable8')
+      : undefined;
   const initialText = reducedRatePart ? formatNumber(reducedRatePart.amountYen) : '';
   const [reducedRateText, setReducedRateText] = useState(initialText);
 
@@ -27,10 +30,21 @@ export function TaxCategorySheet({form, onClose}: {form: DraftForm; onClose: () 
       : validateAmountText(reducedRateText, {isOptional: true});
 
   function applySplit() {
-    if (reducedRateText !== initialText) form.editDraft({taxCategory: 'taxable10', reducedRateYen});
+    const isPrintedPartAccepted = isSplitUnconfirmed && reducedRateYen > 0;
+    if (reducedRateText !== initialText || isPrintedPartAccepted)
+      form.editDraft({taxCategory: 'taxable10', reducedRateYen});
     onClose();
   }
 
+  const reducedRateField = (
+    <AmountField
+      label={t('receipts.detail.reducedRatePart')}
+      hint={t('receipts.detail.reducedRateHint')}
+      error={error}
+      value={reducedRateText}
+      onChangeText={setReducedRateText}
+    />
+  );
   return (
     <Sheet
       isOpen
@@ -46,13 +60,14 @@ export function TaxCategorySheet({form, onClose}: {form: DraftForm; onClose: () 
         />
       }
     >
+      {reducedRatePart && reducedRateField}
       <View role="radiogroup">
         {choices.map(({value, label, description}) => (
           <OptionRow
             key={value}
             title={label}
             subtitle={description}
-            isSelected={parts.length === 1 && parts[0]?.taxCategory === value}
+            isSelected={proposedParts.length === 1 && proposedParts[0]?.taxCategory === value}
             onPress={() => {
               form.editDraft({taxCategory: value, reducedRateYen: 0});
               onClose();
@@ -60,13 +75,7 @@ export function TaxCategorySheet({form, onClose}: {form: DraftForm; onClose: () 
           />
         ))}
       </View>
-      <AmountField
-        label={t('receipts.detail.reducedRatePart')}
-        hint={t('receipts.detail.reducedRateHint')}
-        error={error}
-        value={reducedRateText}
-        onChangeText={setReducedRateText}
-      />
+      {!reducedRatePart && reducedRateField}
     </Sheet>
   );
 }

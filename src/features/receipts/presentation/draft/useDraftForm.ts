@@ -1,5 +1,6 @@
 import {showErrorToast} from '@/hooks/useAction';
 import {useIsForeground} from '@/hooks/useIsForeground';
+import {useValidationToast} from '@/hooks/useValidationToast';
 import {useBooks, useSaveChange} from '@/store/hooks';
 import {proposeEntry} from '@aotoji/books/drafts/proposal';
 import {reviewProposal} from '@aotoji/books/drafts/review';
@@ -10,6 +11,14 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {applyDraftEdits, type DraftEdits, validateDraftEdits} from '../../domain/draftEdits';
 
+const BLOCKER_MESSAGE_KEYS = {
+  amountMissing: 'common.validation.amountRequired',
+  dateMissing: 'common.validation.dateRequired',
+  splitUnconfirmed: 'receipts.detail.splitUnconfirmed',
+  yearClosed: 'errors.year_closed',
+  yearNotStarted: 'errors.year_not_started',
+} as const;
+
 /** The draft with the user's edits applied. Edits are saved to it when the screen is left. */
 export function useDraftForm(draft: Entry) {
   const {t} = useTranslation();
@@ -19,6 +28,7 @@ export function useDraftForm(draft: Entry) {
   const isForeground = useIsForeground();
   const [edits, setEdits] = useState<DraftEdits>({});
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
+  const showValidationToast = useValidationToast(edits);
 
   const saveEdits = useEffectEvent(async () => {
     if (Object.keys(edits).length === 0) return;
@@ -48,10 +58,14 @@ export function useDraftForm(draft: Entry) {
       date: isDateMissing ? t('common.validation.dateRequired') : null,
     },
     editDraft: (newEdits: DraftEdits) => setEdits(current => ({...current, ...newEdits})),
-    /** Reveals the errors of empty fields, and returns whether the draft can be confirmed. */
+    /** Returns whether the draft can be confirmed. Otherwise a toast repeats the first error. */
     validate(): boolean {
       setHasTriedToConfirm(true);
-      return review.blocker === null && Object.values(editErrors).every(error => error === null);
+      const message =
+        Object.values(editErrors).find(error => error !== null) ??
+        (review.blocker && t(BLOCKER_MESSAGE_KEYS[review.blocker]));
+      if (message !== null) showValidationToast(message);
+      return message === null;
     },
   };
 }
