@@ -35,6 +35,7 @@ const NON_AMOUNT_PREFIX = /(?:[@$€£#単]|USD|EUR) ?$|\d[:/-]?$|[A-Za-z]$/;
 const BARE_AMOUNT_SUFFIX = /^[^\dA-Za-z]{0,3}$|^[ (]*(?:内|うち|消|税)/;
 /** Formal receipts close the amount so that digits cannot be added: ¥5,000- or 金5,000円也. */
 const CLOSING_MARK = /^ ?(?:\.?[-ー―—~]|也|\((?:消費)?税等?込)/;
+const LEADING_COUNT = /^.*\d点(?=.?計)/;
 const LARGE_HEIGHT_RATIO = 1.3;
 
 export function findTaxRate(keywordText: string): TaxRate | undefined {
@@ -72,7 +73,10 @@ export function listFigures(lines: readonly Line[]): Figure[] {
     for (const match of listAmountMatches(line)) {
       const {minus, prefix, digits = '', suffix} = match.groups ?? {};
       const location = locateDigits(line, match);
-      let label = toKeywordText(line.numericText.slice(labelOffset, match.index));
+      let label = toKeywordText(line.numericText.slice(labelOffset, match.index)).replace(
+        LEADING_COUNT,
+        '',
+      );
       if (!/[\p{L}%]/u.test(label)) label = findHeading(lines[line.index - 1], location.boxes[0]);
       labelOffset = match.index + match[0].length;
 

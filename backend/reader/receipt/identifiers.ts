@@ -2,7 +2,8 @@ import {compileKeywords} from './keywords';
 import type {Line} from './lines';
 
 export const REGISTRATION_LABEL = compileKeywords(
-  /登.{0,2}番|録番|(?<!会員|伝票|端末|取引|注文|決済|承認)番号:?1\d{13}(?!\d)|登録no|事業者|適格|インボイス/,
+  /登.{0,2}番|録番|(?<!会員|伝票|端末|取引|注文|決済|承認)番号:?1\d{13}(?!\d)|登録no/,
+  /事業者|適格|インボイス/,
 );
 /** A leading ☎ is read as 8. */
 export const PHONE_NUMBER =
@@ -18,7 +19,7 @@ export function hasValidCheckDigit(digits: string): boolean {
 }
 
 function compactDigits(line: Line | undefined): string {
-  return line?.numericText.replace(/[\s.,ー-]/g, '') ?? '';
+  return line?.numericText.replace(/[\s.ー-]/g, '') ?? '';
 }
 
 function listRegistrationCandidates(lines: readonly Line[]): string[] {

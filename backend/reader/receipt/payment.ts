@@ -57,9 +57,12 @@ export function findMainPayment(
 
   const mobilePayment = mentions.find(payment => payment === 'emoney' || payment === 'qr');
   if (mobilePayment) return mobilePayment;
+  const hasBalance = lines.some(
+    ({keywordText}) => keywordText.includes('残') && findPayment(keywordText) === 'emoney',
+  );
+  const hasTender = listValues(figures, 'tendered').some(value => value > 0);
+  if (hasBalance && !hasTender) return 'emoney';
   if (mentions.includes('card') || lines.some(line => CARD_SLIP.test(line.keywordText)))
     return 'card';
-  return mentions.includes('cash') || listValues(figures, 'tendered').some(value => value > 0)
-    ? 'cash'
-    : null;
+  return mentions.includes('cash') || hasTender ? 'cash' : null;
 }

@@ -6,9 +6,10 @@ import type {Figure} from './figures';
 import {PHONE_NUMBER, REGISTRATION_LABEL} from './identifiers';
 import {compileKeywords, foldGlyphs, toKeywordText} from './keywords';
 import {CONFIRMED_CONFIDENCE, DOUBTFUL_CONFIDENCE, type Field, type Line} from './lines';
+import {correctName} from './nameCorrection';
 import {listPhrases, type Phrase} from './phrases';
 import {sumWeights} from './scoring';
-import {ADDRESS, ADDRESSEE, correctName, extractName, LEGAL_FORM, SENTENCE} from './shopName';
+import {ADDRESS, ADDRESSEE, extractName, LEGAL_FORM, SENTENCE} from './shopName';
 
 interface ShopCandidate {
   phrase: Phrase;
@@ -37,13 +38,15 @@ const MIN_SCORE = 0.5;
 const MIN_TRUSTED_SCORE = 3;
 
 const TRADE = compileKeywords(
-  /(?:[書商茶酒具肉飯務貨物菓]店|本店|[屋堂亭庵軒園苑房家舗院局])$|タクシー|交通|ハイヤー|代行|鉄道|地下鉄|駐車場|パーキング|パーク/,
+  /(?:[書商茶酒具肉飯務貨物菓]店|本店|[屋堂亭庵軒園苑房家舗院局])$|タクシー|交通/,
+  /ハイヤー|代行|鉄道|地下鉄|駐車場|パーキング|パーク/,
   /ホテル|旅館|食堂|喫茶|珈琲|カフェ|薬局|スーパー|マート|ストア|石油|cafe|coffee|hotel/,
 );
 const BRANCH = compileKeywords(/(?<![書商茶酒具肉飯務貨物菓琲の本])店$|営業所$|SS$/);
 /** What the shop is or where it is, as printed beside a name. */
 const DESCRIPTION = compileKeywords(
-  /(?:のお店|専門店|料理|[東西南北本新]館|ビル|駅|駅前)$|^(?:.?ラッグ.{2,3}|.{0,2}レストラン|居酒屋|スーパー|ホームセンター|selectshop)$/,
+  /(?:のお店|専門店|料理|[東西南北本新]館|ビル|駅|駅前)$/,
+  /^(?:.?ラッグ.{2,3}|.{0,2}レストラン|居酒屋|スーパー|ホームセンター|selectshop)$/,
 );
 /** A mall, department store or station in the name of a tenant's branch or operator. */
 const LANDLORD = compileKeywords(

@@ -1,21 +1,28 @@
-import {compileKeywords, foldGlyphs, toKeywordText} from './keywords';
+import {compileKeywords, toKeywordText} from './keywords';
 
 export const ADDRESS = compileKeywords(
-  /〒|^東京都.{0,3}$|市.{1,3}区(?!.*[所店局])|[都道府県].+[市区郡]|[市区町郡].*\d+(?:-+\d|丁目|番|条)|丁目\d|\d-+\d+-+\d|^.{2,3}[県府](?:.{1,4}市)?$|\d[F階]|(?:tokyo|osaka),?japan$/,
+  /〒|^東京都.{0,3}$|市.{1,3}区(?!.*[所店局])|[都道府県].+[市区郡](?!場)/,
+  /[市区町郡].*\d+(?:-+\d|丁目|番|条)|丁目\d|\d-+\d+-+\d|^.{2,3}[県府](?:.{1,4}市)?$/,
+  /\d[F階]|(?:tokyo|osaka),?japan$/,
 );
 export const ADDRESSEE = compileKeywords(/(?:様|御中|殿)\P{L}*$/u);
 export const SENTENCE = compileKeywords(
-  /ありがと|がとう|ござい|ござ.ま|くださ|下さい|[いきしりれけげね]ます|ました|ませ|です(?!ク)|いたし|毎度|またの|ご来店|ご利用/,
+  /ありがと|がとう|ござい|ござ.ま|くださ|下さい|[いきしりれけげね]ます|ました|ませ/,
+  /です\P{L}*$|いたし|毎度|またの|ご来店|ご利用/u,
   /お待ち|お買|お願|募集|こちら|[。、]|[^!]!$|thank|welcome/,
 );
 export const LEGAL_FORM = compileKeywords(
   /[株限式同]会社|有限会|\([株有]\)|組合|法人|協会|(?:inc|llc|ltd)\.?$/,
 );
 const FORM_WORD = compileKeywords(
-  /領.?収|収.?[書証]|領.?[書証]|^.?[領収書証].?$|レシート|[納内]品書|請求|明細|[計精]算|売上|伝票|控|receipt|invoice/,
-  /登録|番号|担当|責|レジ(?:\P{L}|no|$)|営業時間|定休|無休|印紙|税|承認|申告|付につき|但|として|内訳|上記|[合小]計/u,
-  /点数|^[入出]金$|預|お釣|事業者|給油$|金額|料金|単価|数量|品名|現金|クレジット|ポイント|クーポン|アプリ|キャンペーン|テーブル|人数|イートイン|テイクアウト/,
-  /持ち?帰|発行|日付|時刻|[入出]庫|駅名|車室|号機|件名|取引|ホームページ|http|www|\.(?:com|jp)|[@:¥]|\d[年月/]\d|no\.|\d円|^.el$|^fax$/,
+  /領.?収|収.?[書証]|領.?[書証]|^.?[領収書証].?$|レシート|[納内]品書|請求|明細|[計精]算/,
+  /売上|伝票|控|receipt|invoice/,
+  /登録|番号|担当|責|レジ(?:\P{L}|no|$)|営業時間|定休|無休|印紙|税(?!理士)|承認|申告/u,
+  /付につき|但|として|内訳|上記|[合小]計/,
+  /点数|^[入出]金$|預|お釣|事業者|給油$|金額|料金|単価|数量|品名|現金|クレジット/,
+  /ポイント|クーポン|アプリ|キャンペーン|テーブル|人数|イートイン|テイクアウト/,
+  /持ち?帰|発行|日付|時刻|[入出]庫|駅名|車室|号機|件名|取引|ホームページ|http|www/,
+  /\.(?:com|jp)|[@:¥]|\d[年月/]\d|no\.|\d円|^.el$|^fax$/,
   /^\P{L}*(?:株式|有限|合同)会社\P{L}*$/u,
 );
 /** Labels and contact details that share a line with the name. */
@@ -24,15 +31,7 @@ const NAME_PREFIX =
 const NAME_SUFFIX = /(?:TEL|Tel|電話|登録番号|T\d{9}|\(?\d{2,5}[-()]\d{1,4}[-)]\d{3}).*$/;
 const DECORATION = /^(?:[^\p{L}\d(]|ー)+|[^\p{L}\d).!]+$/gu;
 
-/** Words that are common in business names, in which OCR confuses ゛ with ゜ or drops ー. */
-const COMMON_WORDS =
-  'スーパー タクシー パーキング パーク サービス センター ショップ ドラッグ プラザ ベーカリー コーヒー ラーメン レストラン ダイニング バーガー ビーフ ギャラリー グループ ジャパン ビジネス ブック スポーツ ステーション コーポレーション'.split(
-    ' ',
-  );
-const KATAKANA_LOOKALIKES = '口力夕卜工二八才一';
-const LOOKALIKE_KATAKANA = 'ロカタトエニハオー';
-
-/** The part of a phrase that may be a business's name. Undefined for greetings, addresses and the like. */
+/** The part of a phrase that may name a business. Undefined for greetings, addresses and so on. */
 export function extractName(text: string): string | undefined {
   const name = text.replace(NAME_PREFIX, '').replace(NAME_SUFFIX, '').replace(DECORATION, '');
   const keywordText = toKeywordText(name.replace(/(?<=\d)[ー一]/g, '-'));
@@ -42,35 +41,4 @@ export function extractName(text: string): string | undefined {
     keywords.test(keywordText),
   );
   return letterCount < 2 || digitCount > letterCount || isExcluded ? undefined : name;
-}
-
-function createMisreadingPattern(word: string): RegExp {
-  const katakana = Array.from({length: 86}, (_, index) =>
-    String.fromCharCode('ァ'.charCodeAt(0) + index),
-  );
-  const listVariants = (character: string) =>
-    katakana.filter(variant => foldGlyphs(variant) === foldGlyphs(character)).join('');
-  return new RegExp(
-    Array.from(word, character => (character === 'ー' ? 'ー' : `[${listVariants(character)}]`))
-      .join('')
-      .replace(/ー$/, '(?:ー|(?![ァ-ヶ]))'),
-    'g',
-  );
-}
-
-const MISREADINGS = COMMON_WORDS.map(word => ({word, pattern: createMisreadingPattern(word)}));
-
-/** Corrects the misreadings that a name's own characters reveal. */
-export function correctName(name: string): string {
-  const text = name
-    // Letter-spaced names are read with a space after each character.
-    .replace(/ +/g, /^(?:\S +)+\S$/.test(name) ? '' : ' ')
-    .replace(/(?<=[あ-ん]{2})(?<![のと])一(?=[あ-ん]{2})/g, 'ー')
-    .replace(/(?<=[ァ-ヶ])[口力夕卜工二八才一](?=[ァ-ー])/g, kanji =>
-      LOOKALIKE_KATAKANA.charAt(KATAKANA_LOOKALIKES.indexOf(kanji)),
-    )
-    .replace(/(?<![ァ-ー])[ロカタエニハ](?=\p{sc=Han})/gu, kana =>
-      KATAKANA_LOOKALIKES.charAt(LOOKALIKE_KATAKANA.indexOf(kana)),
-    );
-  return MISREADINGS.reduce((result, {word, pattern}) => result.replace(pattern, word), text);
 }

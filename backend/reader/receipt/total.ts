@@ -1,106 +1,18 @@
-import {type Figure, listValues, MIN_BARE_AMOUNT_YEN} from './figures';
+import {type Figure, listValues} from './figures';
 import {CONFIRMED_CONFIDENCE, discountUnconfirmed, DOUBTFUL_CONFIDENCE, type Field} from './lines';
-import type {Role} from './roles';
 import {findIncludedTaxRate} from './taxSplit';
-import {
-  isFollowedByTenderAndChange,
-  isSettledBy,
-  listCashPaid,
-  listPartialPayments,
-  listSatisfiedChecks,
-} from './totalEvidence';
+import {type Candidate, rankCandidates} from './totalCandidates';
+import {isFollowedByTenderAndChange, isSettledBy, listCashPaid} from './totalEvidence';
 
 export interface Total extends Field<number> {
   isVerified: boolean;
 }
 
-interface Candidate {
-  value: number;
-  score: number;
-  /** The figures that state this value, most telling first. */
-  printings: Figure[];
-  /** Printings and exact checks. */
-  sourceCount: number;
-  hasSatisfiedCheck: boolean;
-}
-
-const ROLE_WEIGHTS: Partial<Record<Role, number>> = {
-  total: 4,
-  charge: 2.5,
-  payment: 2,
-  subtotal: 1.5,
-  tendered: 1,
-  item: 0.5,
-};
-const REPEAT_WEIGHT = 0.25;
-const LARGE_PRINT_WEIGHT = 1;
-const NO_CURRENCY_PENALTY = 1;
-/** A handwritten amount often loses its ¥ and its label. */
-const LONE_NUMBER = /^[\d,. ]{3,7}-?$/;
 const MIN_SCORE_MARGIN = 1;
-/** Bounds the time spent on a long invoice. */
-const MAX_CANDIDATE_COUNT = 60;
-
-function getRoleWeight({role}: Figure): number {
-  return ROLE_WEIGHTS[role] ?? 0;
-}
 
 /** OCR can read ¥ as 4, which turns ¥1,100 into 41,100. */
 function mayStartWithYenSign({value, hasCurrency}: Figure): boolean {
   return !hasCurrency && /^4[1-9]/.test(String(value));
-}
-
-function evaluateCandidate(
-  figures: readonly Figure[],
-  statedFigures: readonly Figure[],
-  value: number,
-): Candidate {
-  const printings = statedFigures.filter(figure => figure.value === value);
-  const checks = listSatisfiedChecks(figures, value);
-  const weights = [
-    ...printings.map(
-      (figure, index) =>
-        (figure.role === printings[index - 1]?.role ? REPEAT_WEIGHT : 1) * getRoleWeight(figure),
-    ),
-    ...checks.map(check => check.weight),
-    printings.some(figure => figure.isLarge) ? LARGE_PRINT_WEIGHT : 0,
-    printings.some(figure => figure.hasCurrency) ? 0 : -NO_CURRENCY_PENALTY,
-  ];
-  return {
-    value,
-    score: weights.reduce((sum, weight) => sum + weight),
-    printings,
-    sourceCount: printings.length + checks.filter(check => check.isExact).length,
-    hasSatisfiedCheck: checks.length > 0,
-  };
-}
-
-function rankCandidates(figures: readonly Figure[]): Candidate[] {
-  const statedFigures = figures
-    .filter(
-      figure =>
-        getRoleWeight(figure) > 0 && (figure.hasCurrency || figure.value >= MIN_BARE_AMOUNT_YEN),
-    )
-    .sort((left, right) => getRoleWeight(right) - getRoleWeight(left));
-  const [firstTotalYen = 0] = listValues(statedFigures, 'total');
-  const partialValues = listPartialPayments(figures)
-    .filter(paidYen =>
-      listValues(figures, 'total', 'charge', 'payment').includes(firstTotalYen - paidYen),
-    )
-    .flatMap(paidYen => (paidYen < firstTotalYen ? [paidYen, firstTotalYen - paidYen] : []));
-  const values = new Set([
-    ...listCashPaid(figures),
-    ...statedFigures.map(figure => figure.value),
-    ...listValues(figures, 'taxBase'),
-  ]);
-  return [...values]
-    .filter(value => value > 0 && !partialValues.includes(value))
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(value => evaluateCandidate(figures, statedFigures, value))
-    .filter(
-      ({score, printings}) => score > 0 || printings.some(({line}) => LONE_NUMBER.test(line.text)),
-    )
-    .sort((left, right) => right.score - left.score || right.value - left.value);
 }
 
 function hasRival(best: Candidate, rivals: readonly Candidate[]): boolean {
@@ -177,16 +89,14 @@ export function findTotal(figures: readonly Figure[]): Total | undefined {
   if (!best) return undefined;
   const {confidence = DOUBTFUL_CONFIDENCE, boxes = []} = best.printings[0] ?? {};
   const total = {value: best.value, boxes, isVerified: false};
-  if (
+  const isDoubtful =
     hasRival(best, rivals) ||
     isContradictedByCash(figures, best, rivals) ||
-    lacksSupport(figures, best)
-  )
-    return {
-      ...total,
-      value: guessDoubtfulValue(best),
-      confidence: Math.min(confidence, DOUBTFUL_CONFIDENCE),
-    };
+    lacksSupport(figures, best);
+  if (isDoubtful) {
+    const value = guessDoubtfulValue(best);
+    return {...total, value, confidence: Math.min(confidence, DOUBTFUL_CONFIDENCE)};
+  }
   if (best.sourceCount > 1) return {...total, confidence: CONFIRMED_CONFIDENCE, isVerified: true};
   return {...total, confidence: discountUnconfirmed(confidence)};
 }

@@ -81,7 +81,7 @@ export function isFollowedByTenderAndChange(figures: readonly Figure[], totalYen
 }
 
 /** A subtotal plus some of the taxes and charges, and minus some of the discounts, that follow it. */
-function isAdjustedSubtotal(figures: readonly Figure[], totalYen: number): boolean {
+export function isAdjustedSubtotal(figures: readonly Figure[], totalYen: number): boolean {
   return figures.some((subtotal, index) => {
     if ((subtotal.role !== 'subtotal' && subtotal.role !== 'total') || subtotal.value === totalYen)
       return false;
@@ -89,7 +89,7 @@ function isAdjustedSubtotal(figures: readonly Figure[], totalYen: number): boole
     for (const {role, value, label} of figures.slice(index + 1, index + 1 + MAX_ADJUSTMENT_COUNT)) {
       if (role === 'total' || value === totalYen) break;
       const isAdded =
-        (role === 'tax' && !label.includes('内')) || role === 'untaxed' || role === 'item';
+        (role === 'tax' && !label.includes('内')) || ['untaxed', 'item', 'charge'].includes(role);
       const isDeducted =
         role === 'discount' || (role === 'voucher' && subtotal.role === 'subtotal');
       if (isAdded || isDeducted)
