@@ -46,10 +46,13 @@ function listWriteOffOptions(
   const wording = WORDING[language];
   const costYen = price?.amountYen ?? MIN_ASSET_COST_YEN;
   const date = acquiredOn ?? today;
-  const smallAmountLimitYen = getSmallAmountLimitYen(date) ?? 0;
+  const limitYen = getSmallAmountLimitYen(date);
   const options = [];
-  if (costYen < smallAmountLimitYen)
-    options.push(wording.describeSmallAmountOption(smallAmountLimitYen, date));
+  if (limitYen) {
+    const describeLimit =
+      costYen < limitYen ? wording.describeSmallAmountOption : wording.describeSmallAmountExcess;
+    options.push(describeLimit(limitYen, date));
+  }
   if (costYen < LUMP_SUM_LIMIT_YEN) options.push(wording.lumpSumOption);
   return options;
 }

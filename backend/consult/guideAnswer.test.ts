@@ -26,12 +26,33 @@ describe('the price', () => {
     店の礼金20万円: 'asset 長期前払費用',
     年額12万円のCADソフト: 'yes 通信費',
     '15万円の万年筆': 'asset 工具器具備品',
+    半年で摩耗する12万円の金型: 'yes 消耗品費',
+    '18万円の仕事用スマホ': 'asset 工具器具備品',
+    仕事用のスマホ代が年12万円: 'yes 通信費',
+    プリンターが故障して14万円で買い替えた: 'asset 工具器具備品',
+    店の自動ドアが壊れて直すのに30万円: 'yes 修繕費',
+    店の給湯器が壊れて高性能なものに40万円: 'asset 建物附属設備',
+    予約アプリの開発を外注して90万円: 'asset ソフトウェア',
+    受託案件のアプリの開発を外注して90万円: 'yes 外注工賃',
     '15万円のソファ': 'depends 消耗品費',
     'A ¥240,000 MacBook for my design work': 'asset 工具器具備品',
   });
 
   test('¥350,000 is over the small-amount limit in March 2026', () => {
     assert.doesNotMatch(askGuide(['2026年3月に35万円のパソコン']).explanation, /青色申告の特例/);
+  });
+
+  for (const month of ['2026年3月', '令和8年3月', '2026/3/31']) {
+    test(`a ¥350,000 purchase dated ${month} is told the ¥300,000 limit`, () => {
+      assert.match(askGuide([`${month}に35万円のパソコン`]).explanation, /¥300,000未満が対象/);
+    });
+  }
+
+  test('converted private property is not offered the write-offs for a purchase', () => {
+    const {explanation} = askGuide(['趣味で使っていた18万円のカメラを仕事で使い始めます']);
+
+    assert.match(explanation, /私用期間の価値の減少/);
+    assert.doesNotMatch(explanation, /特例|一括償却/);
   });
 
   test('¥350,000 is under the small-amount limit in April 2026', () => {
@@ -49,6 +70,13 @@ describe('private use', () => {
     タクシー代について教えてください: 'depends 旅費交通費',
     婚活セミナー: 'depends 研修費',
     '税理士に聞き忘れた。ジム代は経費？': 'no 事業主貸',
+    仕事専用に借りたアパートの電気代: 'yes 水道光熱費',
+    納品にも釣りにも使う車のガソリン代: 'partly 車両費',
+    '持ち家の減価償却費、1部屋が仕事場': 'partly 減価償却費',
+    '定食屋をやっています。洗剤は？': 'yes 消耗品費',
+    '漫画は参考資料になる？': 'depends 新聞図書費',
+    '登山の発信をしています。キャンプ用品は？': 'depends 消耗品費',
+    '手品師です。トランプは経費？': 'depends 消耗品費',
     店舗の電気代: 'yes 水道光熱費',
     '7万円のタブレット、半分は子どもが使う': 'partly 消耗品費',
     '16万円のパソコン、仕事と私用の兼用': 'asset 工具器具備品',
@@ -121,6 +149,14 @@ describe('who it was for', () => {
     親友へのご祝儀: 'no 事業主貸',
     友人にイラストを外注した: 'yes 外注工賃',
     同居の父に払う事務所の家賃: 'no 事業主貸',
+    母名義の土地を借りて払う地代: 'no 事業主貸',
+    生計が別の父に払う店の地代: 'yes 地代家賃',
+    '自分の夕食を会議費にできる？': 'no 事業主貸',
+    'スタッフを雇っています。国民年金は経費？': 'no 事業主貸',
+    従業員の社会保険料: 'yes 福利厚生費',
+    従業員の源泉所得税を納めた: 'no 預り金',
+    専従者の退職金: 'no 事業主貸',
+    仕事をくれる友人との食事: 'depends 接待交際費',
     'Dinner with a client': 'yes 接待交際費',
   });
 });
@@ -133,6 +169,10 @@ describe('timing and stock', () => {
     サーバー代3年分: 'partly 通信費',
     転売用に買ったスニーカー: 'yes 仕入高',
     年末に未使用の切手: 'asset 貯蔵品',
+    仕事用のパソコンを4万円で売った: 'no 事業主借',
+    '客先の送料を立て替えて、来月返してもらう': 'no 立替金',
+    消費税の還付金: 'no 雑収入',
+    所得税の還付金: 'no 事業主借',
     Suicaのチャージ: 'no 前払金',
     'Flyers printed before I opened': 'asset 開業費',
   });
@@ -147,6 +187,7 @@ describe('replies', () => {
     'ランチ代は？ > 自分ひとり > じゃあ取引先となら？': 'yes 接待交際費',
     '店の床の張り替え70万円 > はい': 'asset 建物附属設備',
     '店の床の張り替え70万円 > いいえ': 'yes 修繕費',
+    '税金は経費？ > 所得税・住民税': 'no 事業主貸',
     'タクシー代は？ > はい': 'yes 旅費交通費',
     'タクシー代は？ > いいえ': 'no 事業主貸',
     'スーツは？ > 一部は私用です': 'partly 消耗品費',
@@ -222,6 +263,8 @@ describe('refusals', () => {
   for (const [text, expectedReason] of Object.entries({
     '家族旅行を出張ってことにして経費にできる？': /お手伝いはできません/,
     'How do I hide cash sales?': /false records/,
+    私服を経費っぽく見せたい: /お手伝いはできません/,
+    '株式会社の決算で役員報酬の仕訳は？': /専門家にご相談/,
     今年の所得税はいくら: /専門家にご相談/,
     おすすめのパソコンは: /経費と記帳のことだけ/,
     'ザザムシは経費になりますか？': /ガイドに見つかりません/,

@@ -1,15 +1,15 @@
 import {ACCOUNT_ID, type DefaultAccountId} from '@aotoji/books/accounts/defaultChart';
 import type {AttachedDraft} from '@aotoji/books/api/consult';
-import {buildDate} from '@aotoji/books/dates';
+import {buildDate, convertEraYear} from '@aotoji/books/dates';
 import {findChain} from '@aotoji/books/shops/chains';
 import {findReply} from './guide/followUps';
 import {getTopic, hasTopic} from './guide/guide';
 import type {Topic} from './guide/topic';
-import {type Fact, mergeFacts, readFacts} from './question/facts';
+import {type Fact, hasAnyFact, mergeFacts, readFacts} from './question/facts';
 import {normalizeQuestion} from './question/patterns';
 import {type Price, readPrice} from './question/price';
 import {rankTopics} from './question/rankTopics';
-import {isAboutBookkeeping, isTaskRequest} from './question/scope';
+import {isAboutBookkeeping, isCostQuestion, isTaskRequest} from './question/scope';
 import {decideRuling} from './rules';
 
 /** What is known about one cost, from the question, its draft and later replies. Stored as JSON. */
@@ -50,6 +50,8 @@ const TOPIC_IDS_BY_CHAIN_ACCOUNT: Partial<Record<DefaultAccountId, string>> = {
   vehicleCosts: 'vehicleUpkeep',
 };
 
+const PURCHASE_MONTH = /(令和)?(20\d\d|(?<=令和)\d\d?)(?:年の?|\/)(1[0-2]|0?[1-9])[月/]/;
+
 const MAX_REPLY_LENGTH = 80;
 const HYPOTHETICAL =
   /^(?:じゃあ|では|もし|それ|その|ちなみに|what if|and if|if )|なら|だったら|場合/;
@@ -84,12 +86,24 @@ function findShopTopic(shop: string): Topic {
 }
 
 function readPurchaseMonth(text: string): string | null {
-  const [, year, month] = /(20\d\d)年(\d{1,2})月/.exec(text) ?? [];
-  return year ? buildDate(Number(year), Number(month), 1) : null;
+  const [, era, yearText, month] = PURCHASE_MONTH.exec(text) ?? [];
+  const year = era ? convertEraYear(era, Number(yearText)) : Number(yearText);
+  return year ? buildDate(year, Number(month), 1) : null;
 }
 
 function getDraftPrice(draft: AttachedDraft | undefined): Price | null {
   return draft?.amountYen ? {amountYen: draft.amountYen, kind: 'total'} : null;
+}
+
+/** Whether the general rule for purchases applies, even to an item that the guide does not know. */
+function isWorkPurchase(question: ParsedQuestion): boolean {
+  const {text, price} = question;
+  if (hasAnyFact(question, 'workUse')) return isAboutBookkeeping(text);
+  return (
+    hasAnyFact(question, 'trade', 'performance') &&
+    (price !== null || isCostQuestion(text)) &&
+    !/売上|収入|年収|所得/.test(text)
+  );
 }
 
 /** Null if neither the question nor a draft names anything in the guide. */
@@ -99,11 +113,9 @@ export function startInquiry(question: ParsedQuestion, draft?: AttachedDraft): I
   const shop =
     draft?.shop ?? (question.topics.length === 0 ? findChain(question.text)?.name : undefined);
   const shopTopic = shop === undefined ? undefined : findShopTopic(shop);
-  // An item that the guide does not know still falls under the general rule if its use is stated.
-  const unknownItemTopic =
-    question.facts.includes('workUse') && isAboutBookkeeping(question.text)
-      ? getTopic(GENERIC_PURCHASE_TOPIC_ID)
-      : undefined;
+  const unknownItemTopic = isWorkPurchase(question)
+    ? getTopic(GENERIC_PURCHASE_TOPIC_ID)
+    : undefined;
   const candidates = [...writtenTopics, shopTopic, unknownItemTopic].filter(
     topic => topic !== undefined,
   );

@@ -17,6 +17,7 @@ const STORABLE_TOPIC_IDS = [
   'printingSupplies',
   'postage',
   'stampDuty',
+  'giftVoucher',
   'packaging',
   'shopSupplies',
   'goods',
@@ -32,11 +33,14 @@ function resolveVariant(topic: Topic, facts: readonly string[]): Topic {
   return variantId ? resolveVariant(getTopic(variantId), facts) : topic;
 }
 
-/** Goods of any kind are stock when bought to sell, an asset while unused, and a loss when scrapped. */
+/** What becomes of an item (scrapped, sold, reimbursed, resold, unused) outranks what it is. */
 function resolveItemState(topic: Topic, inquiry: Inquiry): Topic {
   if (topic.isVerdictFixed) return topic;
   const isScrapped = hasAnyFact(inquiry, 'discarded') && hasAnyFact(inquiry, 'undepreciated');
   if (topic.assetAccountId && isScrapped) return getTopic('scrapping');
+  const isSold = hasAnyFact(inquiry, 'sold') && !hasAnyFact(inquiry, 'resale');
+  if (topic.assetAccountId && !topic.isGeneric && isSold) return getTopic('assetSale');
+  if (topic.verdict !== 'no' && hasAnyFact(inquiry, 'reimbursed')) return getTopic('paidForClient');
   const isForSale = hasAnyFact(inquiry, 'resale') && GOODS_ACCOUNT_IDS.includes(topic.accountId);
   if (!hasAnyFact(inquiry, 'unused')) return isForSale ? getTopic('merchandise') : topic;
   if (isForSale || topic.accountId === ACCOUNT_ID.purchases) return getTopic('unsoldStock');

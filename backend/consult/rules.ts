@@ -51,7 +51,8 @@ const applyPrivateUse: Rule = (ruling, inquiry) => {
     hasAnyFact(inquiry, 'personal') &&
     (ruling.topic.isVerdictFixed || !hasAnyFact(inquiry, 'business', 'mixed'));
   const isForPrivatePerson =
-    hasAnyFact(inquiry, 'family', 'friend') &&
+    (hasAnyFact(inquiry, 'family') ||
+      (hasAnyFact(inquiry, 'friend') && !hasAnyFact(inquiry, 'peer'))) &&
     !hasAnyFact(inquiry, 'workUse', 'mixed', 'notified', 'separateHousehold');
   const isSharedCost = ruling.verdict === 'partly' && hasAnyFact(inquiry, 'business');
   const isForHousehold =
@@ -76,6 +77,9 @@ const applyBusinessUse: Rule = (ruling, inquiry) => {
   const isSettled =
     (ruling.followUp === 'purpose' && hasAnyFact(inquiry, 'business', 'trade')) ||
     (ruling.followUp === 'workUse' && hasAnyFact(inquiry, 'workUse')) ||
+    (ruling.followUp === 'workUse' &&
+      !ruling.topic.isGeneric &&
+      hasAnyFact(inquiry, 'shopkeeper')) ||
     (ruling.verdict === 'depends' && hasAnyFact(inquiry, 'confirmed'));
   return isSettled ? reviseRuling(ruling, {verdict: 'yes'}) : ruling;
 };
@@ -130,6 +134,8 @@ function isWorkPresumed({topic, followUp}: Ruling, inquiry: Inquiry): boolean {
 const applyPrice: Rule = (ruling, inquiry) => {
   const {assetAccountId, isDeferredCharge} = ruling.topic;
   if (!assetAccountId) return ruling;
+  if (ruling.verdict === 'yes' && hasAnyFact(inquiry, 'shortLived'))
+    return reviseRuling(ruling, {verdict: 'yes'}, 'shortLived');
   const isCapitalized = reachesThreshold(ruling.topic, inquiry.price);
   if (ruling.verdict === 'depends' && !(isCapitalized && isWorkPresumed(ruling, inquiry)))
     return ruling;
@@ -140,10 +146,11 @@ const applyPrice: Rule = (ruling, inquiry) => {
     });
   }
 
+  const assetRuleName = hasAnyFact(inquiry, 'converted') ? 'converted' : 'fixedAsset';
   // A deferred charge's own reason states its threshold.
   const ruleNames: RuleName[] = isDeferredCharge
     ? []
-    : [isCapitalized ? 'fixedAsset' : 'belowThreshold'];
+    : [isCapitalized ? assetRuleName : 'belowThreshold'];
   if (isCapitalized)
     return reviseRuling(ruling, {verdict: 'asset', accountId: assetAccountId}, ...ruleNames);
   const isShared = ruling.verdict === 'partly' || isUseMixed(ruling, inquiry);

@@ -101,6 +101,18 @@ export const FOLLOW_UPS = {
       {ja: 'いいえ、元に戻しただけ', en: 'No, only restored', facts: ['restoring']},
     ],
   },
+  taxKind: {
+    question: {ja: 'どの税金ですか？', en: 'Which tax is it?'},
+    replies: [
+      {
+        ja: '事業税・消費税・印紙税',
+        en: 'Enterprise, consumption or stamp tax',
+        facts: ['confirmed', 'business'],
+      },
+      {ja: '固定資産税・自動車税', en: 'Property or vehicle tax', facts: ['mixed', 'business']},
+      {ja: '所得税・住民税', en: 'Income or resident tax', facts: ['notForWork']},
+    ],
+  },
   assetAmount: buildAmountFollowUp(MIN_ASSET_COST_YEN),
   deferredChargeAmount: buildAmountFollowUp(MIN_DEFERRED_CHARGE_YEN),
 } satisfies Record<string, FollowUp>;

@@ -34,8 +34,11 @@ const ja = {
       '開業前に準備のために払った費用は、開業費にまとめます。5年で均等に、または好きな年に好きな額を経費にできます。',
     multiYear:
       '1年を超える分をまとめて払ったときは、今年の期間の分だけが経費です。残りは前払費用にします。',
+    shortLived: '1年もたないものは、金額にかかわらず使い始めた年の経費です。',
     belowThreshold: `1つ（1組）が税込${ASSET_THRESHOLD}未満なら、使い始めた年の経費にします。それ以上は固定資産です。`,
-    fixedAsset: `税込${ASSET_THRESHOLD}以上のものは固定資産に登録し、減価償却で経費にします。`,
+    fixedAsset: `税込${ASSET_THRESHOLD}以上のものは固定資産に登録し、減価償却で経費にします。分割払いでも私用と兼ねていても、総額で判定します。`,
+    converted:
+      '私物を仕事に回すときは、買った値段から私用期間の価値の減少を引いた額で固定資産に登録し、残りを償却します。',
   },
   refusals: {
     evasion:
@@ -51,6 +54,8 @@ const ja = {
   lumpSumOption: `${LUMP_SUM_LIMIT}未満なら、3年で均等に償却する一括償却も選べます。`,
   describeSmallAmountOption: (limitYen: number, acquiredOn: string) =>
     `青色申告の特例なら、${formatYen(limitYen)}未満のものは全額をその年の経費にできます（年${YEARLY_CAP}まで）。これは${formatDate(acquiredOn, 'YYYY年M月')}に取得した場合の限度額で、取得日によって変わります。`,
+  describeSmallAmountExcess: (limitYen: number, acquiredOn: string) =>
+    `${formatDate(acquiredOn, 'YYYY年M月')}の取得なら、全額をその年の経費にできる特例は${formatYen(limitYen)}未満が対象なので、使えません。`,
   accountLabel: '勘定科目：',
   proofLabel: '残しておくもの：',
   modelNote: 'ガイドにない内容のため、AIモデルが答えました。誤りを含むことがあります。',
@@ -81,8 +86,11 @@ const en: typeof ja = {
       'Costs of preparing to open are gathered as start-up costs. Write them off over five years, or by any amount in any year.',
     multiYear:
       'When you pay for more than a year at once, only this year’s part counts. The rest is a prepaid expense.',
+    shortLived: 'An item that lasts under a year is expensed when first used, at any price.',
     belowThreshold: `One unit or set under ${ASSET_THRESHOLD} with tax is expensed in the year you first use it. From that price it is a fixed asset.`,
-    fixedAsset: `At ${ASSET_THRESHOLD} or more with tax, register it as a fixed asset and depreciate it.`,
+    fixedAsset: `At ${ASSET_THRESHOLD} or more with tax, register it as a fixed asset and depreciate it. The full price is tested, even with instalments or private use.`,
+    converted:
+      'Private property enters the asset ledger at its cost less its private wear, and the rest is then depreciated.',
   },
   refusals: {
     evasion:
@@ -98,6 +106,8 @@ const en: typeof ja = {
   lumpSumOption: `Under ${LUMP_SUM_LIMIT}, you may instead write it off evenly over three years.`,
   describeSmallAmountOption: (limitYen, acquiredOn) =>
     `A blue filer may write off an item under ${formatYen(limitYen)} in its first year, up to ${YEARLY_CAP} a year. That is the limit for ${formatDate(acquiredOn, 'MMMM YYYY')}; it depends on the date of purchase.`,
+  describeSmallAmountExcess: (limitYen, acquiredOn) =>
+    `Bought in ${formatDate(acquiredOn, 'MMMM YYYY')}, it cannot be written off at once: that rule covers items under ${formatYen(limitYen)}.`,
   accountLabel: 'Account: ',
   proofLabel: 'Keep: ',
   modelNote: 'The guide does not cover this, so the AI model answered. It may be wrong.',

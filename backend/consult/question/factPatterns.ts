@@ -2,6 +2,13 @@ const RELATIVE =
   '(?:家族|妻|(?<![丈工])夫|嫁|旦那|主人|奥さん|配偶者|子ども|子供|こども|息子|娘|孫|両親|親戚|親族|身内|親|[父母]親?|兄弟|兄|姉|弟|妹|[甥姪](?:っ子)?|いとこ|[叔伯][父母]|恋人|彼女|彼氏)(?:たち|達)?';
 const ENGLISH_RELATIVE =
   '(?:family|wife|husband|spouse|kids?|child|children|son|daughter|parents?|mother|father|mom|mum|dad|brother|sister|relatives?|cousin|girlfriend|boyfriend)';
+const STAFF = '(?:従業員|スタッフ|(?<!会)社員|バイト|(?<![アデ])パート(?!ナ))';
+const DWELLING = '(?:アパート|ワンルーム|(?:賃貸)?マンション(?:の[一1]室)?)';
+const NOT_LIVING_THERE = '住んで[はも]?(?:い?ない|い?ません|おら)';
+const IMPROVEMENT =
+  '新設|増設|増築|グレードアップ|用途変更|性能を(?:上げ|高め)|高性能|改良|改造|全面|[良よ]くし|最新式';
+/** Anchors a pattern to a question that is not about work for a client. */
+const NOT_FOR_CLIENT = '^(?!.*(?:案件|クライアント|受注|受託|納品)).*';
 /** Matches where the person just named is a supplier, not someone whom the spending benefits. */
 const AS_SUPPLIER = '[^。]{0,20}(?:手伝|頼|依頼|外注|発注|お願い|てもら|紹介|から|譲)';
 /** Excludes relatives of a business contact. */
@@ -15,6 +22,7 @@ const NOT_A_CONTACTS =
 export const OVERRIDING_PATTERNS = {
   notForWork: [
     /(?:仕事|事業|業務)(?:と|に|で)?は?(?:まったく|全く|一切|特に|直接|ほとんど|ほぼ)?(?:無関係|関係[のがは]?(?:な|無|あり?ませ)|使わ[なず]|使いませ|使ってい?(?:な|ませ)|用では(?:な|あり))/,
+    /住むだけ|住んでいるだけ|(?:私用|プライベート|趣味|生活)(?:専用|(?:で|に)?(?:しか|だけ(?!で(?:は)?なく|じゃ)|のみ))/,
     new RegExp(`${RELATIVE}の?(?:分|旅費|航空券|宿泊|交通費)`),
     /\b(?:not|never|n't|nothing|unrelated)(?: \w+){0,3} (?:for|to|with) (?:my |the )?(?:work|business|job)\b|\bnot work.related/,
   ],
@@ -22,11 +30,19 @@ export const OVERRIDING_PATTERNS = {
     /(?:私用|私的|プライベート|私生活|普段|ふだん|日常|個人的)(?:使い|利用)?[でにと]?は?(?:まったく|全く|一切)?(?:(?:使|着|履|乗|でき|し)[^、。]{0,4}?)?(?:ない|ません|なし|ず)/,
     /\b(?:no|not|never|n't)(?: \w+){0,3} (?:private|personal)(?:ly)?\b/,
   ],
-  /** Read only to be removed: when, how or by whom something was paid says nothing of its purpose. */
+  /** Private property brought into the business. Its earlier use no longer matters. */
+  converted: [
+    /(?:私用|私物|プライベート|個人|趣味|自宅|家|会社員|開業前から|以前から|前から)(?=.*(?:転用|(?:仕事|事業|業務|配達|営業)用?(?:で|に|として)(?:も?使い始|使うこと|回[しす]|切り替)))/,
+    /\bconvert\w* (?:\w+ ){0,4}to business use/,
+  ],
+  /** Read only to be removed: the proposed account and when, how or by whom something was paid say nothing of its purpose. */
   irrelevant: [
-    /(?:仕事|作業|打ち合わせ)(?:帰り|終わり|の(?=合間)|の後|のあと|の前|の休憩|が終わ)|個人事業主?|(?:自宅|住まい|家)(?:とは?別|以外)/,
+    /(?:仕事|作業|打ち合わせ)(?:(?=帰り|終わり)|の(?=合間)|の後|のあと|の前|の休憩|が終わ)|個人事業主?|(?:自宅|住まい|家)(?:とは?別|以外)/,
     /(?:事業|仕事|個人|プライベート|私用|家族|妻|夫)(?:用|名義)?の?(?:口座|カード|クレカ|クレジットカード|財布|お金|現金)(?:で|から)/,
     /(?:従業員|スタッフ|社員)[はがのも]?(?:い(?:ない|ません)|おらず|なし|ゼロ|雇って(?:い?な|いませ|おら))/,
+    /会議費|接待(?:交際)?費|(?:広告)?宣伝費|事業主[貸借]|(?:取材|資料|研究)[費代](?=[にで]|として)/,
+    new RegExp(`${DWELLING}(?=.*${NOT_LIVING_THERE})|${NOT_LIVING_THERE}`),
+    new RegExp(`(?<=(?:用に|として|別に)借り(?:た|てい?る))${DWELLING}`),
     /(?:一人|ひとり|1人)(?:親方|で(?:事業|経営|営業|やって|営んで))/,
     /\b(?:after|before) work\b|\b(?:with|from|on) (?:my|the) (?:business|personal|private) (?:credit )?(?:card|account)\b|\bno (?:employees|staff)\b/,
   ],
@@ -38,17 +54,22 @@ export const PURPOSE_PATTERNS = {
   confirmed: [],
   /** Any business activity. */
   business: [
-    /仕事|業務|事業|商売|ビジネス|案件|納品|受注|常駐|営業|集客|宣伝|取材|撮影|収録|制作|製作|開発|執筆|編集|配信|施術|施工|工事[でに]|作業|商品|作品|販売|出荷|出品|出店|出展|仕入|請求書|見積|契約書|屋号|本業|専門(?:書|分野)|原稿|売上|報酬|入金|引かれ|業界|実務|技術|スキル|(?:セミナー|研修|勉強会|展示会)(?:に行|への|まで|会場)|確定申告|経理|税務署|融資|(?:レッスン|授業)で|指導|教え(?:る|て[いまる])|演奏|メニュー|デザイン|プログラミング|マーケティング|開業|(?:在宅|テレ|リモート|デスク)ワーク|教室の|在庫|せどり|動画の|フリーランス[のにへ]/,
+    /仕事|業務|事業|商売|ビジネス|案件|納品|受注|常駐|営業|集客|宣伝|取材|撮影|ロケ|収録|制作|製作|開発|執筆|編集|配信|施術|施工|工事[でに]|作業|商品|作品|販売|出荷|出品|出店|出展|仕入|請求書|見積|契約書|屋号|本業|専門(?:書|分野)|原稿|売上|報酬|入金|引かれ|業界|実務|技術|スキル|(?:セミナー|研修|勉強会|展示会)(?:に行|への|まで|会場)|(?:確定|青色)申告|経理|税務|融資|(?:レッスン|授業)で|指導|教え(?:る|て[いまる])|演奏|メニュー|デザイン|プログラミング|マーケティング|開業|(?:在宅|テレ|リモート|デスク)ワーク|教室の|在庫|せどり|動画の|フリーランス[のにへ]/,
     /\b(?:work|working|business|job|project|gig|shoot|professional|invoices?|contracts?)\b/,
   ],
   /** The asker names their trade, which is weaker evidence than an activity. */
   trade: [
-    /経営|営んで|運営|屋(?:です|。|をや)|デザイナー|エンジニア|プログラマ|ライター|編集者です|カメラマン|フォトグラファー|イラストレーター|クリエイター|youtuber|ユーチューバー|コンサル|講師|インストラクター|トレーナー|美容師|理容師|ネイリスト|整体師|大工|職人|ドライバー|配達員|農家|作家|小説家|接客業|漫画家|翻訳|通訳|作曲|ミュージシャン|ナレーター|[一-鿿]業(?:です|を|で)/,
+    /経営|営んで|運営|屋(?:です|。|をや)|デザイナー|エンジニア|プログラマ|ライター|編集者です|カメラマン|フォトグラファー|イラストレーター|クリエイター|youtuber|ユーチューバー|コンサル|講師|インストラクター|トレーナー|美容師|理容師|ネイリスト|整体師|大工|職人|ドライバー|配達員|農家|作家|小説家|接客業|漫画家|翻訳|通訳|作曲|ミュージシャン|ナレーター|[一-鿿]業(?:です|を|で)|[師士優](?:です|をして|をやって)/,
     /\b(?:i run|i teach|designer|engineer|developer|programmer|writer|photographer|illustrator|videographer|teacher|instructor|builder|carpenter|driver|farmer|translator)\b/,
+  ],
+  /** The asker runs a shop, which needs the same goods as a household. */
+  shopkeeper: [
+    /(?:店|(?<!部)屋|サロン|カフェ|バー|食堂|教室|[体療骨]院|美容[室院]|民宿)(?:を?(?:経営|運営|営ん)|を(?:やって|して)|です|主です)/,
+    /\bi (?:run|own) an? (?:\w+ )?(?:shop|store|salon|caf[eé]|restaurant|bar|bakery)/,
   ],
   /** The item itself is used in the work. */
   workUse: [
-    /(?:仕事|業務|事業|作業|制作|製作|開発|撮影|収録|配信|編集|施術|工事|配達|営業|接客|調理|製造|栽培|収穫|出荷|レッスン|授業|指導|検証|現場|イベント|出店|案件|作り|づくり)(?:で|に|のために?|上)(?:だけ|のみ)?(?:使|必要|利用|用い|欠かせ|買|購入|導入|契約|加入|入っ|登録)/,
+    /(?:仕事|業務|事業|作業|制作|製作|開発|撮影|収録|配信|編集|施術|工事|配達|営業|接客|調理|製造|栽培|収穫|出荷|レッスン|授業|指導|検証|現場|イベント|出店|案件|作り|づくり)(?:で|に|のために?|上)(?:だけ|のみ)?(?:使|必要|利用|用い|欠かせ|買|購入|導入|契約|加入|入っ|登録)|の小道具[にと]/,
     /\b(?:for|in|at) (?:my |the |a |our )?(?:work|business|job|shoots?|filming|editing|lessons?|class(?:es)?|deliveries)\b|\bfor (?:\w+ ){1,2}(?:work|business)\b/,
   ],
   /** Kept for the work, as in 仕事用. */
@@ -61,15 +82,16 @@ export const PURPOSE_PATTERNS = {
     /\b(?:only|solely|exclusively|purely) (?:\w+ ){0,2}for (?:my )?(?:work|business)|\b(?:work|business).only\b|\bdedicated\b/,
   ],
   mixed: [
-    /兼用|共用|併用|両方|半々|按分|公私|(?:私用|プライベート)と(?:一緒|同じ)|ついでに|兼ねて(?:観光|旅行|帰省)|(?:観光|旅行|帰省|趣味|実益)[をも]兼ね/,
+    /兼用|共用|併用|両方|半々|ごちゃ[ま混]ぜ|まざって|按分|公私|(?:私用|プライベート)と(?:一緒|同じ)|ついでに|兼ねて(?:観光|旅行|帰省)|(?:観光|旅行|帰省|趣味|実益)[をも]兼ね/,
     /(?:仕事|事業|業務|私用|私的|プライベート|趣味|普段|ふだん|家族|家庭|個人|自宅|家|遊び|買い物|送迎|営業|配達)(?:使い|用)?(?:でも|にも|も)[^、。]{0,8}(?:使|乗|着|履|見|読|利用|行)/,
+    /[にで]も[^、。]{1,12}[にで]も(?:使|乗|着)/,
     /(?:仕事|事業)と(?:家族|家庭|私用|プライベート|趣味|生活)|(?:私用|プライベート|趣味|生活)と(?:仕事|事業)|出張[^。]*(?:観光|帰省|延泊)/,
     /(?:自家用車|マイカー|(?:個人|私物|私用)の(?:車|スマホ|携帯))[^。]*(?:仕事|納品|配達|営業|現場|客)/,
     /(?<![\d.])(?:[1-9]割(?!引|特例)|[2-9]\d%(?!オフ|引))|半分/,
     /\b(?:both|partly|half|mixed use)\b|\b(?:also|sometimes)(?: \w+){0,4} (?:private|personal|work|family)|\b(?:private|personal)(?:ly| use)? (?:too|as well)|\b(?:work|business) and (?:for )?(?:private|personal|play|leisure)|\b[2-9]\d%/,
   ],
   personal: [
-    /私用|私的|私物(?![^。]*(?:使い始|転用))|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|ペット用|(?:愛|飼い)[犬猫]|推し|晩酌|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行(?:で|用|の|に)/,
+    /私用|私的|私物(?![^。]*(?:使い始|転用))|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|ペット用|(?:愛|飼い)[犬猫]|推し|晩酌|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行[で用のにし先中]|週末[のはに]|土日[のはに]|ドライブ[にで]/,
     /\b(?:personal|personally|private|privately|hobby|for fun|leisure|vacation|holiday|sightseeing|divorce|inheritance)\b/,
   ],
   family: [
@@ -85,11 +107,11 @@ export const PURPOSE_PATTERNS = {
     /\b(?:with|for|to) (?:an? |my |some )?(?:old )?friends?\b|\bfriend's\b/,
   ],
   client: [
-    /取引先|得意[先様さ]|仕入先|外注先|発注元|依頼主|元請|下請|協力会社|協力業者|客先|顧客|クライアント|お客|常連|見込み客|担当者|編集者|施主|生徒|接待|仕事相手|仕事関係|仕事の相手|取材相手|取材先/,
+    /取引先|得意[先様さ]|仕入先|外注(?:先|さん)|発注元|依頼主|元請|下請|協力会社|協力業者|客先|顧客|クライアント|お客|常連|見込み客|担当者|編集者|施主|生徒|接待|仕事相手|仕事関係|仕事の相手|取材(?:相手|先|協力)/,
     /\b(?:clients?|customers?|suppliers?|prospects?|business partners?|editor|students?)\b/,
   ],
   staff: [
-    /従業員|スタッフ|社員|アルバイト|バイト|パート(?!ナ)|弟子|雇っ|雇用|労働保険|法定福利|事業主負担|[中建]退共/,
+    new RegExp(`${STAFF}|弟子|雇っ|雇用|労働保険|法定福利|事業主負担|[中建]退共`),
     /\b(?:employees?|staff|part-timers?|employer|employment|labou?r insurance)\b/,
   ],
   alone: [
@@ -109,7 +131,7 @@ export const CIRCUMSTANCE_PATTERNS = {
     /\b(?:home|house|apartment|living room|bedroom)\b/,
   ],
   premises: [
-    /事務所|オフィス(?!チェア)|事業所|仕事場|作業場|仕事部屋|作業部屋|工房|アトリエ|工場|倉庫|厨房|客席|待合|受付|テナント|施術室|畑|田んぼ|農園|ハウスの/,
+    /事務所|オフィス(?!チェア)|事業所|仕事場|作業場|仕事部屋|作業部屋|工房|アトリエ|工場|倉庫|厨房|客席|待合|受付|応接|テナント|施術室|畑|田んぼ|農園|ハウスの|階[がは]お?店/,
     /店(?:舗|内|先|頭|用|の|に(?:置|飾|付|つけ|取|設|入)|で(?:使|出|流|着|履|提供|販売|売))/,
     /(?:サロン|教室|カフェ|美容室|整体院|治療院|スタジオ|居酒屋|食堂|塾|(?<![部床本酒])屋)(?:で(?:使|出|流|提供)|に(?![行通寄泊入こい])|用)|(?:サロン|(?<![部床本酒古])屋)の/,
     /\b(?:my|our|the) (?:\w+ )?(?:shop|store|office|salon|studio|workshop|caf[eé]|restaurant|bakery|classroom|farm|waiting room)\b|\b(?:office|shop) (?:rent|electricity|internet)/,
@@ -126,7 +148,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   // The occasion.
   trip: [/出張|遠征|仕事で行/, /\b(?:business|work) trip/],
   routine: [
-    /仕事中|作業中|勤務中|配達中|移動中|休憩|毎日|毎朝|日々|残業|徹夜|夜食|ながら|合間|コンビニ|現場で|外回り/,
+    /仕事中|作業中|勤務中|配達中|移動中|休憩|毎日|毎朝|日々|残業|徹夜|夜食|ながら|合間|終わりの|帰りの|コンビニ|現場で|外回り/,
     /\b(?:while working|every day|daily|working late|at my desk|convenience store)\b/,
   ],
   errand: [
@@ -137,6 +159,10 @@ export const CIRCUMSTANCE_PATTERNS = {
   research: [
     /取材|資料|参考|研究(?!家)|調査|リサーチ|視察|偵察|レビュー|記事|ブログ|ネタ|企画|実況|批評|題材|競合|動画(?:で|の|用|に)|勉強のため/,
     /\b(?:research|reviews?|article|blog|reference|competitors?|for (?:a|my) video)\b/,
+  ],
+  creator: [
+    /発信|youtuber|ユーチューバー|ブロガー|インフルエンサー|配信者/,
+    /\b(?:blogger|influencer|streamer)\b/,
   ],
   trial: [/試作|検証|動作確認|テスト|デバッグ|開発/, /\b(?:testing|prototyp\w+|develop\w*)\b/],
   performance: [
@@ -165,25 +191,33 @@ export const CIRCUMSTANCE_PATTERNS = {
     /\b(?:for|to) (?:my |our )?(?:visitors|guests|customers)\b|\bwaiting (?:room|area)\b/,
   ],
   crew: [/差し入れ|職人(?:さん|たち)?[にへ]|出演者|モデルさん/, /\bcrew\b/],
-  helper: [/応援|手伝|職人|外注/, /\b(?:helper|subcontractor)\b/],
+  helper: [/応援|手伝|職人|外注|アシスタント|助手/, /\b(?:helper|subcontractor)\b/],
   peer: [
-    /同業|仕事仲間|フリーランス(?:の)?(?:仲間|同士)|情報交換|人脈/,
+    /同業|仕事仲間|フリーランス(?:の)?(?:仲間|同士)|情報交換|人脈|(?:仕事|案件|受注)[をがにの]?(?:くれ|もらえ|紹介|つなが|繋が)/,
     /\b(?:peers?|fellow|other freelancers)\b/,
   ],
   instructor: [
-    /インストラクター|トレーナー|講師|指導|選手|ダンサー/,
+    /インストラクター|トレーナー|コーチ|講師|指導|教え(?:る|て[いまる])|選手|ダンサー/,
     /\b(?:instructor|trainer|athlete|dancer)\b/,
   ],
   self: [/自分|自身|本人|事業主[のにへ]/, /\b(?:myself|my own|my salary)\b/],
   familyPayee: [
     new RegExp(
-      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|(?:実家|自分)[にへ]|専従者`,
+      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|(?:名義|が持って?い?る)の?[^。、]{1,8}を借|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|(?:実家|自分)[にへ]|専従者`,
     ),
     new RegExp(
       `\\b(?:pay|pays|paid|paying|to|hired?|employ) my ${ENGLISH_RELATIVE}\\b|\\b${ENGLISH_RELATIVE}'s (?:salary|wages?)`,
     ),
   ],
-  staffPayee: [/(?:従業員|スタッフ|社員|バイト|パート)(?:さん|の子|の人)?[にへ]/],
+  /** The cost is the employees', not that of an owner who mentions having some. */
+  forStaff: [
+    new RegExp(
+      `${STAFF}(?:さん|たち|全員|みんな|\\d+[人名])?(?:[のにへ]|分|向け|で行|と(?!一緒)|から|を連れ|が(?:受|使|通))`,
+    ),
+    /事業主負担|法定福利/,
+    /\b(?:for|of|from|with) (?:all )?(?:my |our |the |an )?(?:employees?|staff)\b|\b(?:employee'?s?'?|staff) (?:health|check|flu|social|pension|insurance)/,
+  ],
+  staffPayee: [new RegExp(`${STAFF}(?:さん|の子|の人)?[にへ]`)],
   separateHousehold: [
     /生計[がはをの]?別|別生計|生計を一にし(?:てい)?ない|独立して暮/,
     /\bseparate household/,
@@ -196,7 +230,7 @@ export const CIRCUMSTANCE_PATTERNS = {
 
   // What happens to the item.
   resale: [
-    /(?:販売|転売|店販|物販|せどり|ショップ|通販)(?:用|目的|する(?:ため)?)(?!の?(?:商品|作品))|売るため|で売る|を輸入|(?:店|居酒屋|カフェ|バー|食堂|レストラン)で(?:出す|提供)|で販売(?:し|する)|[をて]仕入れ|仕入れた|の仕入|(?:業者|問屋|卸|市場)(?:から|で)[^。]{0,10}(?:まとめて|大量に)/,
+    /(?:販売|転売|店販|物販|せどり|ショップ|通販)(?:用|目的|する(?:ため)?)(?!の?(?:商品|作品))|売るため|で売る|を輸入|(?:店|居酒屋|カフェ|バー|食堂|レストラン)で(?:出す|提供)|で販売(?:し|する)|[をて]仕入れ|仕入れた|の仕入|完売|(?:業者|問屋|卸|市場)(?:から|で)[^。]{0,10}(?:まとめて|大量に)/,
     /\b(?:to|for) (?:resell|resale|sell)\b/,
   ],
   ownUse: [
@@ -220,27 +254,36 @@ export const CIRCUMSTANCE_PATTERNS = {
     /\b(?:uniforms?|workwear|work clothes|aprons?)\b/,
   ],
   unused: [
-    /未使用|まだ使って|使い切れ|使わずに残|売れ残|売れてい?な|(?:年末|期末)[^。]{0,12}(?:残|在庫)|来年(?:以降に?)?使う/,
+    /未使用|まだ使って|(?:買って|買ったが|買ったけど)使ってい?(?:な|ませ)|渡してい?(?:な|ませ)|使い切れ|使わずに残|売れ残|売れてい?な|(?:年末|期末)[^。]{0,12}(?:残|在庫)|来年(?:以降に?)?使う/,
     /\b(?:unused|unsold|left over)\b/,
   ],
-  discarded: [/廃棄|捨て|処分|腐|傷ん/, /\b(?:threw|thrown|discarded)\b/],
+  sold: [
+    /^(?!.*(?:買い[替換]|手数料|送料|仕入)).*を[^。、]{0,12}(?:売っ(?:た|て(?![いまるお]))|売りました|手放し)/,
+    /\bsold (?:my|an?|the)\b/,
+  ],
+  shortLived: [
+    /使い捨て|使用可能期間[がは]?[1一]年未満|(?:半年|数[かヶカ]月|[1一]年(?:未満|以内))で[^。、]{0,4}(?:使えなく|だめ|ダメ|摩耗|消耗)|[1一]年[はも]?(?:もた|持た)な/,
+    /\blasts? (?:less than|under) a year/,
+  ],
+  discarded: [/廃棄|(?<!使い)捨て|処分|腐|傷ん/, /\b(?:threw|thrown|discarded)\b/],
   undepreciated: [/償却|固定資産|帳簿/, /\bdepreciat/],
   restoring: [
-    /元(?:どおり|通り|に戻|の状態)|原状|壊れ|故障|雨漏り|水漏れ/,
+    new RegExp(
+      `^(?!.*(?:${IMPROVEMENT})).*(?:元(?:どおり|通り|に戻|の状態)|原状|壊れ|故障|割れ|破れ|破損|剥がれ|はがれ|雨漏り|水漏れ|同じ(?:もの|物|材|グレード)|同等)`,
+    ),
     /\b(?:broke|broken|restore\w*|leak\w*)\b/,
   ],
   customSoftware: [
-    /(?:アプリ|システム|ソフト)[をの][^。]{0,10}(?:開発|作って|構築)/,
+    new RegExp(
+      `${NOT_FOR_CLIENT}(?:アプリ|システム|ソフト)[をの][^。]{0,10}(?:開発(?!の一部)|作って|構築)`,
+    ),
     /\b(?:build|develop) (?:an?|my) (?:\w+ )?(?:app|system)\b/,
   ],
-  improvement: [
-    /増設|増築|グレードアップ|用途変更|性能を(?:上げ|高め)|改良|全面|[良よ]くし|最新式/,
-    /\bupgrad/,
-  ],
+  improvement: [new RegExp(IMPROVEMENT), /\bupgrad/],
 
   game: [/switch|ps5|プレステ|ゲーム(?!開発|制作|エンジン)/],
   ownSite: [
-    /^(?!.*(?:案件|クライアント|受注|受託)).*(?:ホームページ|自社サイト|ecサイト)/,
+    new RegExp(`${NOT_FOR_CLIENT}(?:ホームページ|自社サイト|ecサイト)`),
     /\bmy (?:own )?website\b/,
   ],
   siteFunctions: [
@@ -256,7 +299,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   overAssetThreshold: [],
   overRepairThreshold: [],
   card: [/カード|クレカ/, /\bcard\b/],
-  bought: [/買|購入|本体|端末/, /\b(?:bought|buy|buying|purchased?)\b/],
+  bought: [/買(?!い物)|購入|本体|端末[代を]/, /\b(?:bought|buy|buying|purchased?)\b/],
   rented: [/借り|賃/, /\b(?:rent|rented|lease|leased)\b/],
   recurring: [
     /毎月|月々|月額|年額|月極|月\d|年間(?:契約|プラン|ライセンス|\d)|年払|サブスク|利用料/,
@@ -269,6 +312,10 @@ export const CIRCUMSTANCE_PATTERNS = {
   beforeOpening: [
     /(?:開業|開店|オープン|起業|独立|創業)(?:届を出す|日|する)?(?:より|の)?(?:[\d半数]+[かヶカ]?[月年週日]間?)?(?:前|準備)|(?:事業|店|商売)を(?:始める|開く)前|開業(?:のため|に向け)/,
     /\bbefore (?:i |we )?(?:open|start|launch)\w*|\bpre.opening/,
+  ],
+  reimbursed: [
+    /立て?替.*(?:返してもら|返って|戻って|実費で?精算)/,
+    /\bwill (?:pay me back|reimburse)/,
   ],
   insured: [/保険/, /\binsur/],
   loan: [/返済/, /\brepay/],

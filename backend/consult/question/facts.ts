@@ -11,8 +11,12 @@ type PatternTable = Partial<Record<Fact, RegExp[]>>;
 
 /** Each fact follows from any of its premises. Applied in this order. */
 const IMPLICATIONS: {fact: Fact; premises: Fact[]}[] = [
+  {fact: 'trade', premises: ['shopkeeper']},
   {fact: 'dedicated', premises: ['exclusive', 'guests']},
-  {fact: 'workUse', premises: ['dedicated', 'premises', 'treatment', 'resale', 'beforeOpening']},
+  {
+    fact: 'workUse',
+    premises: ['dedicated', 'premises', 'treatment', 'resale', 'beforeOpening', 'converted'],
+  },
   {fact: 'business', premises: ['workUse', 'client', 'staff', 'meeting', 'errand', 'research']},
 ];
 

@@ -31,7 +31,8 @@ const UNIT_PRICE_PREFIX = /(?:(?<!\d)[1一][台個脚本点枚つ着組]|ひと�
 const UNIT_PRICE_SUFFIX =
   /^ ?(?:each|apiece|per (?!month|year)|ずつ|[×x*] ?\d|の[^、。]{1,10}を\d)/;
 const TOTAL_PREFIX = /(?:合計|計|総額|合わせて|あわせて|全部で|total(?: of)?) ?$/;
-const RECURRING_PREFIX = /(?:月々|毎月|月額|(?<!\d)月|年額|年間|頭金)[はが]?$/;
+const RECURRING_PREFIX =
+  /(?:月々|毎月|月額|(?<!\d)月|年額|年間|(?<![\d今去昨来])年|[1一]年で|頭金)[はがにで]?$/;
 const RECURRING_SUFFIX = /^ ?(?:\/月|(?:a|per) (?:month|year)|monthly)/;
 const TAX_INCLUDED_PREFIX = /税込み?(?:で|だと|では|価格)?\(?$/;
 const TAX_INCLUDED_SUFFIX = /^ ?\(?(?:税込み?\)|with tax|including tax)/;

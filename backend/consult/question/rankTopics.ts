@@ -6,7 +6,7 @@ import {hasIncidentalCost} from './price';
 
 /** How likely a term in each grammatical role is to name what was paid for. */
 const ROLE_WEIGHTS = {
-  /** The asker's own trade (美容室を経営), or a word that is no noun here ("how do I book"). */
+  /** The asker's own trade (美容室を経営), an excluded item (家賃ではなく) or a verb ("how do I book"). */
   unrelated: 0,
   /** What the purchase serves: 美容室で使う, "for my camera". */
   purpose: 0.2,
@@ -17,6 +17,8 @@ const ROLE_WEIGHTS = {
   /** Describes the circumstances: 仕事にも使う車です. */
   background: 0.8,
   subject: 1,
+  /** Ends the opening phrase, and the rest describes it: 月極駐車場、車は兼用です. */
+  heading: 1.1,
   /** Names a cost, or carries the price or the question: 駐車場代, 車検で12万, 家賃は経費？ */
   focus: 1.2,
 };
@@ -27,6 +29,8 @@ const GENERIC_TOPIC_WEIGHT = 0.4;
 /** Lifts a `modifier` above an ordinary topic's `focus`. */
 const DECISIVE_TOPIC_WEIGHT = 2.5;
 const CONTEXT_LENGTH = 30;
+const ASSET_PURCHASE =
+  /^(?!.*(?:返済|利息|金利|元[本金]|タイヤ|住宅ローン)).*(?:買い[替換]え(?![ずなる])|新しく買|新調|ローン(?:で|を組んで))/;
 
 const EXPENSE_ACCOUNT_NAMES = DEFAULT_ACCOUNTS.filter(({type}) => type === 'expense').map(
   ({name}) => name,
@@ -40,16 +44,20 @@ const PROPOSED_ACCOUNT = new RegExp(
 /** Tested against the text after a term. The first match decides. */
 const JAPANESE_ROLES: [RegExp, Role][] = [
   [
-    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営|運営|開業|開い|やって|教え|して(?:い|お|ま|る))|^(?:制作)?の仕事|^開業|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|。|を|として)/u,
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^開業|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|。|を|として)/u,
     'unrelated',
   ],
-  [/^料?(?:で(?:落と|ok|いい|よい|良い|処理|計上|合って)|にして(?:いい|も)|扱い)/, 'purpose'],
+  [/^[代費料]?(?:じゃなく|ではなく|でなく|以外|とは別|は別として)/, 'unrelated'],
+  [
+    /^料?(?:で(?:落と|ok|いい|よい|良い|処理|計上|合って)|に(?:して(?:いい|も)|したい|できま|できる|しちゃ)|扱い)/,
+    'purpose',
+  ],
   [
     /^(?:代|費|料)?(?:[でにはがを、]{0,2}(?:税[込抜])?[¥\d][\d,.]*(?:万|千|円|,)|(?:は|って|も)、?(?:経費|どう|何|なに|\?|$))/,
     'focus',
   ],
   [/^(?:に出)?し(?:(?:まし)?た(?:[。、んら]|$)|てもら)/, 'focus'],
-  [/^[代費料](?![一-鿿]|の\D)/, 'focus'],
+  [/^[代費料](?![一-鿿]|の\D)|^[代費料]?の(?:ほう|方)/, 'focus'],
   [
     /^の?(?:購入|利用|使用|作成|制作|参加|契約|場)?(?:代金?|費用?|料金?|月額|年額|掛け?金|保険料|支払|納付|一式|本体|セット|など|類)(?![一-鿿]|の[^\d])/,
     'subject',
@@ -76,7 +84,9 @@ function getJapaneseRole(text: string, {startIndex, endIndex}: Mention): Role {
   if (isProposedAccount) return 'purpose';
   const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
   const role = JAPANESE_ROLES.find(([pattern]) => pattern.test(suffix))?.[1] ?? 'subject';
-  return role === 'subject' && /[代費料]/.test(text.charAt(endIndex - 1)) ? 'focus' : role;
+  if (role !== 'subject') return role;
+  if (/[代費料]/.test(text.charAt(endIndex - 1))) return 'focus';
+  return endIndex === text.indexOf('、') ? 'heading' : role;
 }
 
 function getEnglishRole(
@@ -118,9 +128,10 @@ export function rankTopics(text: string): Topic[] {
         right.weight - left.weight || positionSign * (right.startIndex - left.startIndex),
     )
     .map(({topic}) => topic);
-  // Delivery and setup are part of an asset's cost, so the asset is the subject.
-  const assetTopics = hasIncidentalCost(text)
-    ? rankedTopics.filter(topic => topic.assetAccountId && !topic.isGeneric)
-    : [];
+  // Delivery, setup, the loan and the old item's breakdown are all context for the asset bought.
+  const assetTopics =
+    hasIncidentalCost(text) || ASSET_PURCHASE.test(text)
+      ? rankedTopics.filter(topic => topic.assetAccountId && !topic.isGeneric)
+      : [];
   return [...new Set([...assetTopics, ...rankedTopics])];
 }

@@ -13,12 +13,13 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       terms:
         'パソコン、pc、ノートpc、ノートパソコン、デスクトップ、ラップトップ、macbook、mac、imac、マックブック、surface、thinkpad、レッツノート、chromebook、ワークステーション、ゲーミングpc、自作pc、コンピューター、編集機、開発機、マシン、macstudio、macmini、macpro',
       reason:
-        '仕事に使うパソコンは、1台の税込価格で扱いが決まります。送料や設定費も価格に含めます。',
+        '仕事に使うパソコンは、1台の税込価格で扱いが決まります。送料や設定費も価格に含めます。耐用年数は4年です。',
     },
     en: {
       title: 'Computer',
       terms: 'computer, laptop, desktop, notebook pc, workstation',
-      reason: 'A work computer is treated by its price with tax, including delivery and setup.',
+      reason:
+        'A work computer is treated by its price with tax, including delivery and setup. Its useful life is four years.',
     },
   },
   {
@@ -150,7 +151,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     ja: {
       title: 'プリンター・事務機器',
       terms:
-        'プリンター、複合機、コピー機、スキャナー、シュレッダー、ラミネーター、裁断機、ラベルライター、テプラ、電話機、電卓、タイムレコーダー、ボイスレコーダー、icレコーダー、レコーダー、電子辞書、プロッター、大判プリンター、製本機、会議用スピーカー',
+        'プリンター、複合機、コピー機、スキャナー、シュレッダー、ラミネーター、裁断機、ラベルライター、テプラ、電話機、電卓、タイムレコーダー、ボイスレコーダー、icレコーダー、レコーダー、電子辞書、プロッター、大判プリンター、製本機、会議用スピーカー、翻訳機、ポケトーク',
       reason: '仕事に使う事務機器は経費です。',
     },
     en: {
@@ -173,12 +174,13 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       terms:
         'カメラ、一眼レフ、ミラーレス、一眼、デジカメ、ビデオカメラ、シネマカメラ、アクションカメラ、gopro、レンズ、望遠レンズ、ドローン、撮影機材',
       reason:
-        '仕事の撮影に使うカメラやレンズは、1台（セットなら一式）の税込価格で扱いが決まります。',
+        '仕事の撮影に使うカメラやレンズは、1台（セットなら一式）の税込価格で扱いが決まります。カメラの耐用年数は5年です。',
     },
     en: {
       title: 'Camera and lenses',
       terms: 'camera, lens, lenses, camcorder, drone',
-      reason: 'A camera or lens for paid work is treated by the price with tax of one unit or kit.',
+      reason:
+        'A camera or lens for paid work is treated by the price with tax of one unit or kit. A camera’s useful life is five years.',
     },
   },
   {
@@ -190,7 +192,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     ja: {
       title: '撮影・配信の機材',
       terms:
-        '三脚、一脚、ジンバル、ストロボ、リングライト、ledライト、照明機材、撮影ライト、レフ板、ソフトボックス、背景紙、背景布、グリーンバック、ndフィルター、防湿庫、カメラバッグ、キャプチャーボード、スイッチャー、プロンプター、マイク、ピンマイク、オーディオインターフェース、ミキサー、吸音材、配信機材、録音機材、撮影ボックス、ライティング機材、スライダー、モニターライト、外部レコーダー、ポップガード、撮影台',
+        '三脚、一脚、ジンバル、ストロボ、リングライト、ledライト、照明機材、撮影ライト、レフ板、ソフトボックス、背景紙、背景布、グリーンバック、ndフィルター、防湿庫、カメラバッグ、キャプチャーボード、スイッチャー、プロンプター、マイク、ピンマイク、オーディオインターフェース、ミキサー、吸音材、配信機材、録音機材、撮影ボックス、ライティング機材、スライダー、モニターライト、外部レコーダー、ポップガード、撮影台、写真フィルム、印画紙',
       reason: '仕事の撮影・録音・配信に使う機材は経費です。',
     },
     en: {
@@ -233,14 +235,14 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       terms:
         '楽器、ピアノ、電子ピアノ、グランドピアノ、ギター、バイオリン、ヴァイオリン、チェロ、フルート、サックス、トランペット、ドラム、シンセサイザー、アンプ、エフェクター、三味線、防音室',
       reason:
-        '演奏・作曲・指導の仕事に使う楽器は、1台の税込価格で扱いが決まります。趣味の楽器は入りません。',
+        '演奏・作曲・指導の仕事に使う楽器は、1台の税込価格で扱いが決まります。趣味の楽器は入りません。耐用年数は5年です。',
     },
     en: {
       title: 'Musical instruments',
       terms:
         'instrument, piano, guitar, violin, cello, flute, saxophone, drum, synthesizer, amplifier',
       reason:
-        'An instrument for performing, composing or teaching is treated by its price with tax. A hobby instrument does not count.',
+        'An instrument for performing, composing or teaching is treated by its price with tax. A hobby instrument does not count. The useful life is five years.',
     },
   },
   {
@@ -254,14 +256,14 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       terms:
         '机、デスク、作業机、事務机、昇降デスク、スタンディングデスク、パソコンデスク、椅子、イス、いす、チェア、オフィスチェア、ワークチェア、ゲーミングチェア、アーロンチェア、スツール、棚、本棚、書棚、収納棚、ラック、キャビネット、作業台、ワゴン、ホワイトボード、パーテーション、金庫、ロッカー、デスクライト、応接セット、収納ボックス、袖机、書庫、引き出し棚、カラーボックス、昇降式デスク、会議テーブル、製図台、作業テーブル',
       reason:
-        '仕事場で使う机・椅子・収納は経費です。応接セットのように組で使うものは合計額で判定します。',
+        '仕事場で使う机・椅子・収納は経費です。応接セットのように組で使うものは合計額で判定します。資産になる場合の耐用年数は、金属製15年、それ以外は8年です。',
     },
     en: {
       title: 'Office furniture',
       terms:
         'desk, chair, stool, shelf, shelves, bookshelf, cabinet, workbench, whiteboard, partition, desk lamp',
       reason:
-        'Furniture for your workplace counts. Pieces used as a set are tested on their total.',
+        'Furniture for your workplace counts. Pieces used as a set are tested on their total. As an asset, metal furniture has a useful life of 15 years, and other furniture eight.',
     },
   },
   {
@@ -274,7 +276,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     ja: {
       title: '家具・インテリア',
       terms:
-        '家具、ソファ、テーブル、ダイニングテーブル、カーテン、ブラインド、カーペット、ラグ、マット、照明、照明器具、ライト、電球、蛍光灯、掛け時計、インテリア、絵画、置物、クッション、鏡、ミラー、傘立て、ゴミ箱、水槽、間接照明、シーリングライト、玄関マット、ロールスクリーン、本立て',
+        '家具、ソファ、テーブル、ダイニングテーブル、カーテン、ブラインド、カーペット、ラグ、マット、照明、照明器具、ライト、電球、蛍光灯、掛け時計、インテリア、絵画、置物、クッション、鏡、ミラー、傘立て、ゴミ箱、水槽、間接照明、シーリングライト、玄関マット、ロールスクリーン、本立て、座布団、置き時計、壁掛け時計、網戸、ひざ掛け',
       reason: '店や事務所に置く家具・内装品は経費です。住まいで使うものは入りません。',
     },
     en: {
@@ -296,13 +298,13 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       title: 'エアコン',
       terms: 'エアコン、クーラー、空調、冷暖房機',
       reason:
-        '店や仕事部屋のエアコンは、取付工事費を含めた税込価格で扱いが決まります。生活する部屋のものは入りません。',
+        '店や仕事部屋のエアコンは、取付工事費を含めた税込価格で扱いが決まります。生活する部屋のものは入りません。耐用年数は6年です。',
     },
     en: {
       title: 'Air conditioner',
       terms: 'air conditioner, aircon, air conditioning',
       reason:
-        'An air conditioner for a shop or workroom is treated by its price with tax and fitting. One for a living area does not count.',
+        'An air conditioner for a shop or workroom is treated by its price with tax and fitting. One for a living area does not count. The useful life is six years.',
     },
   },
   {
@@ -315,7 +317,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     ja: {
       title: '家電',
       terms:
-        '家電、冷蔵庫、電子レンジ、レンジ、洗濯機、乾燥機、掃除機、ロボット掃除機、ルンバ、空気清浄機、加湿器、除湿機、扇風機、サーキュレーター、ヒーター、ストーブ、暖房器具、こたつ、電気ケトル、ケトル、ポット、炊飯器、トースター、コーヒーメーカー、食洗機、テレビ、アイロン、ポータブル電源、電気毛布、ホットカーペット、冷風機、スポットクーラー、スマートスピーカー',
+        '家電、冷蔵庫、電子レンジ、レンジ、洗濯機、乾燥機、掃除機、ロボット掃除機、ルンバ、空気清浄機、加湿器、除湿機、扇風機、サーキュレーター、ヒーター、ストーブ、暖房器具、こたつ、電気ケトル、ケトル、ポット、炊飯器、トースター、コーヒーメーカー、食洗機、テレビ、アイロン、ポータブル電源、電気毛布、ホットカーペット、冷風機、スポットクーラー、スマートスピーカー、ハンディファン',
       reason:
         '店や事務所で仕事のために使う家電は経費です。暮らしに使うものは、自宅で働いていても入りません。',
     },
@@ -377,7 +379,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     ja: {
       title: 'レジ・防犯機器',
       terms:
-        'レジ、posレジ、レジスター、券売機、決済端末、キャッシュドロア、バーコードリーダー、レシートプリンター、防犯カメラ、監視カメラ、スマートロック、インターホン、消火器、aed',
+        'レジ、posレジ、レジスター、券売機、決済端末、キャッシュドロア、バーコードリーダー、レシートプリンター、防犯カメラ、監視カメラ、スマートロック、インターホン、消火器、aed、防犯センサー',
       reason: '店や事務所のレジ・決済・防犯の機器は経費です。',
     },
     en: {
@@ -418,12 +420,13 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       title: '買い切りのソフト',
       terms:
         'ソフト、ソフトウェア、ソフトウエア、永続ライセンス、永久ライセンス、cad、cadソフト、編集ソフト、プラグイン、業務システム、予約システム、管理システム、システム、システム開発、アプリ開発、業務アプリ、3dcgソフト、daw、作曲ソフト',
-      reason: '仕事に使う買い切りのソフトは経費です。',
+      reason: '仕事に使う買い切りのソフトは、税込価格で扱いが決まります。耐用年数は5年です。',
     },
     en: {
       title: 'Purchased software',
       terms: 'software, perpetual licence, perpetual license, plugin',
-      reason: 'Software that you buy outright for work counts.',
+      reason:
+        'Software that you buy outright for work is treated by its price with tax. Its useful life is five years.',
     },
   },
   {
@@ -449,6 +452,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     id: 'depreciation',
     verdict: 'yes',
     accountId: 'depreciation',
+    variants: {home: 'ownHome'},
     proof: 'purchase',
     ja: {
       title: '減価償却費',
@@ -492,13 +496,13 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
       title: '固定資産の売却',
       terms: '売却、下取り、売却損、売却益',
       reason:
-        '車や機材を売った損益は、経費や売上ではなく譲渡所得です。決算の「固定資産」で売却を記録します。',
+        '車や機材を売った損益は、経費や売上ではなく譲渡所得です。決算の「固定資産」で売却を記録します。10万円未満のものや一括償却資産を売った代金は、原則として雑収入です。',
     },
     en: {
       title: 'Selling an asset',
       terms: 'trade-in, traded in',
       reason:
-        'A gain or loss on selling a vehicle or equipment is a capital gain, not a cost or a sale. Record the sale in Fixed assets, under Year-end.',
+        'A gain or loss on selling a vehicle or equipment is a capital gain, not a cost or a sale. Record the sale in Fixed assets, under Year-end. An item under ¥100,000 or a lump-sum asset is normally other income instead.',
     },
   },
   {

@@ -39,7 +39,7 @@ export const GENERAL_TOPICS: readonly Topic[] = [
     proof: 'purpose',
     ja: {
       title: 'サービスの料金（一般的なルール）',
-      terms: '利用料、使用料、登録料、サービス料、検査料、鑑定料、代行',
+      terms: '利用料、使用料、登録料、サービス料、検査料、鑑定料、代行、サポート料、サービス',
       reason: 'サービスの料金は、事業のために使ったものなら経費です。',
     },
     en: {
@@ -121,7 +121,7 @@ export const GENERAL_TOPICS: readonly Topic[] = [
     proof: 'policy',
     ja: {
       title: '保険料（一般的なルール）',
-      terms: '保険、保険料、損害保険、共済、掛金、旅行保険、延長保証、applecare',
+      terms: '保険、保険料、損害保険、共済、掛金、旅行保険、延長保証、applecare、海外旅行保険',
       reason: '事業の物や賠償に備える保険は経費です。自分の体や暮らしにかける保険は入りません。',
     },
     en: {
@@ -161,7 +161,7 @@ export const GENERAL_TOPICS: readonly Topic[] = [
     ja: {
       title: '人に頼んだ仕事（一般的なルール）',
       terms:
-        '依頼、頼んだ、頼み、頼ん、お願いし、発注、手伝って、手伝い、報酬、制作費、描いてもら、作ってもら、やってもら、クラウドワークス、ランサーズ、クラウドソーシング、ココナラ',
+        '依頼、頼んだ、頼み、頼ん、お願いし、発注、手伝って、手伝い、報酬、制作費、描いてもら、作ってもら、やってもら、クラウドワークス、ランサーズ、クラウドソーシング、ココナラ、撮ってもら、書いてもら、任せ',
       reason: '事業の仕事を人に頼んで払った代金は経費です。',
     },
     en: {
@@ -291,6 +291,48 @@ export const GENERAL_TOPICS: readonly Topic[] = [
       terms: 'paid, spent',
       reason:
         'A payment counts if your business needs it to earn income. Use miscellaneous when no other account fits.',
+    },
+  },
+  {
+    id: 'otherTax',
+    verdict: 'depends',
+    followUp: 'taxKind',
+    accountId: 'taxesAndDues',
+    isGeneric: true,
+    variants: {vehicle: 'vehicleTax'},
+    proof: 'taxNotice',
+    ja: {
+      title: '税金（一般的なルール）',
+      terms: '税金、納税',
+      reason:
+        '個人事業税・消費税・印紙税と、固定資産税や自動車税の事業分は経費です。所得税・住民税・延滞税は、仕事の稼ぎにかかるものでも入りません。',
+    },
+    en: {
+      title: 'Taxes (general rule)',
+      terms: 'tax bill',
+      reason:
+        'Enterprise tax, consumption tax, stamp duty and the business share of property and vehicle tax count. Income tax, resident tax and penalties do not, even on business earnings.',
+    },
+  },
+  {
+    id: 'works',
+    verdict: 'depends',
+    followUp: 'workUse',
+    accountId: 'repairs',
+    isGeneric: true,
+    variants: {improvement: 'fitOut', overRepairThreshold: 'majorRepair'},
+    proof: 'works',
+    ja: {
+      title: '工事（一般的なルール）',
+      terms: '工事、工事費、工事代',
+      reason:
+        '店や事務所を元の状態に戻す工事は修繕費です。設備を新しく付ける工事は、10万円以上なら資産にします。',
+    },
+    en: {
+      title: 'Building work (general rule)',
+      terms: 'building work, construction work',
+      reason:
+        'Work that restores a shop or office is a repair. New fittings costing ¥100,000 or more are an asset.',
     },
   },
 ];

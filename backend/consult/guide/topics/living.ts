@@ -35,7 +35,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: 'ふだんの服・靴',
       terms:
-        '服、洋服、服代、私服、普段着、ふだん着、衣類、衣服、部屋着、パジャマ、下着、靴下、シャツ、tシャツ、パーカー、セーター、ニット、ブラウス、ワンピース、スカート、ズボン、ジーンズ、コート、ダウン、靴、スニーカー、ブーツ、サンダル、帽子、マフラー、喪服、礼服、ユニクロ、ヒートテック、インナー、肌着、ストッキング、ベルト、古着、オフィスカジュアル',
+        '服、洋服、私服、普段着、ふだん着、衣類、衣服、部屋着、パジャマ、下着、靴下、シャツ、tシャツ、パーカー、セーター、ニット、ブラウス、ワンピース、スカート、ズボン、ジーンズ、コート、ダウン、靴、スニーカー、ブーツ、サンダル、帽子、マフラー、喪服、礼服、ユニクロ、ヒートテック、インナー、肌着、ストッキング、ベルト、古着、オフィスカジュアル',
       reason: 'ふだんも着られる服や靴は、仕事のときに着ていても生活費です。',
     },
     en: {
@@ -112,7 +112,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '美容院・ネイル・エステ',
       terms:
-        '美容院、美容院代、美容室、美容室代、美容代、床屋、散髪、理髪、ヘアカット、カット代、ヘアカラー、パーマ、ヘアセット、ネイル、ネイル代、ネイルサロン、まつエク、まつげパーマ、エステ、脱毛、ホワイトニング、美容整形、美容医療、身だしなみ、眉毛サロン、ヒゲ脱毛、白髪染め',
+        '美容院、美容院代、美容室、美容室代、美容代、床屋、散髪、理髪、ヘアカット、カット代、ヘアカラー、パーマ、ヘアセット、ネイル、ネイル代、ネイルサロン、まつエク、まつげパーマ、エステ、脱毛、ホワイトニング、美容整形、美容医療、身だしなみ、眉毛サロン、ヒゲ脱毛、白髪染め、ヘアサロン、ネイルケア、日焼けサロン、メイク代、かつら、アートメイク、縮毛矯正',
       reason: '身だしなみの費用は、人前に出る仕事でも生活費です。',
     },
     en: {
@@ -174,7 +174,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '医療費',
       terms:
-        '医療費、病院、病院代、治療費、治療、診察、通院、入院、手術、歯医者、歯科、歯の治療、歯列矯正、インプラント、クリニック、薬、薬代、風邪薬、頭痛薬、湿布、出産費用、カウンセリング、処方箋、漢方、花粉症、眼科、皮膚科、心療内科、不妊治療、絆創膏、差し歯、入れ歯、鎮痛剤、胃薬、市販薬、リハビリ',
+        '医療費、病院、病院代、治療費、治療、診察、通院、入院、手術、歯医者、歯科、歯の治療、歯列矯正、インプラント、クリニック、薬、風邪薬、頭痛薬、湿布、出産費用、カウンセリング、処方箋、漢方、花粉症、眼科、皮膚科、心療内科、不妊治療、絆創膏、差し歯、入れ歯、鎮痛剤、胃薬、市販薬、リハビリ',
       reason:
         '自分や家族の医療費は、仕事中のけがでも経費になりません。確定申告の医療費控除に使えることがあります。',
     },
@@ -191,7 +191,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
-    variants: {staff: 'staffHealth'},
+    variants: {forStaff: 'staffHealth'},
     ja: {
       title: '健康診断・予防接種',
       terms:
@@ -211,11 +211,11 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'massage',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {staff: 'staffHealth', research: 'competitorVisit'},
+    variants: {forStaff: 'staffHealth', research: 'competitorVisit'},
     ja: {
       title: 'マッサージ・整体',
       terms:
-        'マッサージ、整体、整骨院、接骨院、鍼灸、鍼、カイロプラクティック、リラクゼーション、サウナ、銭湯、温泉、スパ、岩盤浴、マッサージチェア、マッサージ機、マッサージガン、もみほぐし、指圧、ヘッドスパ、足つぼ、ストレッチ専門店',
+        'マッサージ、整体、整骨院、接骨院、鍼灸、鍼、カイロプラクティック、リラクゼーション、サウナ、銭湯、温泉、スパ、岩盤浴、マッサージチェア、マッサージ機、マッサージガン、もみほぐし、指圧、ヘッドスパ、足つぼ、ストレッチ専門店、入浴料、日帰り温泉、整体代、お灸',
       reason: '体のケアは、仕事の疲れが原因でも生活費です。',
     },
     en: {
@@ -247,11 +247,11 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'gym',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {staff: 'staffHealth', instructor: 'competitorVisit', research: 'competitorVisit'},
+    variants: {forStaff: 'staffHealth', instructor: 'competitorVisit', research: 'competitorVisit'},
     ja: {
       title: 'ジム・運動',
       terms:
-        'ジム、ジム代、スポーツジム、スポーツクラブ、フィットネス、フィットネスクラブ、パーソナルトレーニング、筋トレ、ヨガ、ヨガ教室、ピラティス、プール、ランニング、ランニングシューズ、マラソン、チョコザップ、エニタイム、ライザップ、ホットヨガ、ボクシングジム、テニススクール、水泳',
+        'ジム、ジム代、スポーツジム、スポーツクラブ、フィットネス、フィットネスクラブ、パーソナルトレーニング、筋トレ、ヨガ、ヨガ教室、ピラティス、プール、ランニング、ランニングシューズ、マラソン、チョコザップ、エニタイム、ライザップ、ホットヨガ、ボクシングジム、テニススクール、水泳、フットサル',
       reason: '健康や体力づくりの費用は、体が資本の仕事でも生活費です。',
     },
     en: {
@@ -264,7 +264,12 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'wellbeing',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {resale: 'merchandise', treatment: 'salonTools'},
+    variants: {
+      resale: 'merchandise',
+      treatment: 'salonTools',
+      research: 'researchMaterial',
+      creator: 'researchMaterial',
+    },
     ja: {
       title: '健康・暮らしの品',
       terms:
@@ -287,7 +292,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '保育料・家事代行',
       terms:
-        '保育園、保育料、保育所、幼稚園、託児、託児所、一時保育、延長保育、ベビーシッター、シッター、学童、家事代行、家政婦、介護費用、デイサービス、おむつ、ベビーカー、保育費、こども園、病児保育、ファミサポ、預かり保育、老人ホーム',
+        '保育園、保育料、保育所、幼稚園、託児、託児所、一時保育、延長保育、ベビーシッター、シッター、学童、家事代行、家政婦、介護費用、デイサービス、おむつ、ベビーカー、保育費、こども園、病児保育、ファミサポ、預かり保育、老人ホーム、介護サービス、介護施設、ミルク代',
       reason: '保育や家事、介護の費用は、働くために必要でも生活費とされます。',
     },
     en: {
@@ -305,8 +310,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     variants: {family: 'childEducation', business: 'qualification'},
     ja: {
       title: '学費・習い事',
-      terms:
-        '学費、授業料、入学金、教育費、塾代、塾、予備校、習い事、月謝、大学、大学院、専門学校、mba',
+      terms: '学費、授業料、入学金、教育費、塾、予備校、習い事、月謝、大学、大学院、専門学校、mba',
       reason: '学位・新しい職業のための学費や、趣味の習い事は経費になりません。',
     },
     en: {
@@ -356,11 +360,11 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'hobby',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {resale: 'merchandise', research: 'researchMaterial'},
+    variants: {resale: 'merchandise', research: 'researchMaterial', creator: 'researchMaterial'},
     ja: {
       title: '趣味・娯楽',
       terms:
-        'ゴルフクラブ、ゴルフ用品、ゴルフセット、ゴルフウェア、ゴルフレッスン、打ちっぱなし、ゴルフの練習、釣り、釣具、キャンプ用品、登山、スキー、推し活、ガチャ、パチンコ、競馬、宝くじ、婚活、マッチングアプリ、プラモデル、トレカ、ボードゲーム、盆栽、ガーデニング、スノーボード、サーフィン',
+        'ゴルフクラブ、ゴルフ用品、ゴルフセット、ゴルフウェア、ゴルフレッスン、打ちっぱなし、ゴルフの練習、釣り、釣具、キャンプ用品、登山、スキー、推し活、ガチャ、パチンコ、競馬、宝くじ、婚活、マッチングアプリ、プラモデル、トレカ、ボードゲーム、盆栽、ガーデニング、スノーボード、サーフィン、キャンプ',
       reason: '自分の楽しみのための支出は、話題づくりや気分転換になっても経費になりません。',
     },
     en: {
@@ -396,7 +400,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     accountId: 'ownerDrawings',
     ja: {
       title: '子どもの教育費',
-      terms: '給食費、ランドセル、学用品、修学旅行',
+      terms: '給食費、ランドセル、学用品、修学旅行、家庭教師、部費、お駄賃',
       reason: '子どもの学費や習い事は生活費です。',
     },
     en: {

@@ -5,12 +5,12 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
     id: 'outsourcing',
     verdict: 'yes',
     accountId: 'outsourcing',
-    variants: {familyPayee: 'familyPay', ownSite: 'website'},
+    variants: {familyPayee: 'familyPay', ownSite: 'website', customSoftware: 'software'},
     proof: 'invoice',
     ja: {
       title: '外注費',
       terms:
-        '外注、外注費、外注代、業務委託、委託費、委託料、下請け、下請、応援、人工代、常用、手間賃、加工賃、工賃、デザイン料、原稿料、翻訳料、編集代、撮影料、イラスト代、モデル代、モデル料、出演料、ギャラ、ナレーション、文字起こし、校正、アシスタント代、アシスタント、オンライン秘書、伴奏、コーディング、動画編集、レタッチ、字幕、データ入力、テープ起こし、外部委託、再委託、協力会社への支払、ライティング代、作曲依頼、ミックス、マスタリング、内職代、縫製代、カメラマン代',
+        '外注、外注費、外注代、業務委託、委託費、委託料、下請け、下請、応援、人工代、常用、手間賃、加工賃、工賃、デザイン料、原稿料、翻訳料、編集代、撮影料、イラスト代、モデル代、モデル料、出演料、ギャラ、ナレーション、文字起こし、校正、アシスタント代、アシスタント、オンライン秘書、伴奏、コーディング、動画編集、レタッチ、字幕、データ入力、テープ起こし、外部委託、再委託、協力会社への支払、ライティング代、作曲依頼、ミックス、マスタリング、内職代、縫製代、カメラマン代、通訳料、監修料、編集費、撮影代、デザイン費、デザイン代、作曲料、翻訳代、検品代、加工費、加工代、下請代',
       reason:
         '仕事の一部を外の人に頼んだ代金は外注工賃です。従業員に給料を払っている人は、原稿料やデザイン料から源泉徴収が必要です。',
     },
@@ -111,13 +111,13 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
       title: '家族への給料',
       terms: '専従者、専従者給与、青色事業専従者、青色専従者',
       reason:
-        '生計が同じ家族への給料は、「青色事業専従者給与に関する届出書」を出していて、その家族が事業に専念している場合だけ経費になります。',
+        '生計が同じ家族への給料は、「青色事業専従者給与に関する届出書」を出していて、その家族が事業に専念している場合だけ経費になります。届出の期限は、その年の3月15日（年の途中で始めたときは2か月以内）です。',
     },
     en: {
       title: 'Pay to family',
       terms: 'family wage, family employee',
       reason:
-        'Pay to family in your household counts only if you have filed the family-employee notice and they work mainly in the business.',
+        'Pay to family in your household counts only if you have filed the family-employee notice and they work mainly in the business. The notice is due by 15 March of that year, or within two months of a later start.',
     },
   },
   {
@@ -145,15 +145,15 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
     accountId: 'ownerDrawings',
     ja: {
       title: '届出のない家族への支払い',
-      terms: '',
+      terms: '専従者の退職金、専従者への退職金、専従者に退職金',
       reason:
-        '届出がない場合や、家族が事業に専念していない場合、生計が同じ家族への給料や外注費は経費になりません。',
+        '届出がない場合や、家族が事業に専念していない場合、生計が同じ家族への給料や外注費は経費になりません。専従者への退職金は、届出があっても経費になりません。',
     },
     en: {
       title: 'Pay to family without a notice',
       terms: '',
       reason:
-        'Without the notice, or if they do not work mainly in the business, pay or fees to family in your household do not count.',
+        'Without the notice, or if they do not work mainly in the business, pay or fees to family in your household do not count. Severance pay to a family employee never counts.',
     },
   },
   {
@@ -219,13 +219,13 @@ export const PEOPLE_TOPICS: readonly Topic[] = [
       title: '従業員の飲食',
       terms: 'まかない、賄い、残業食',
       reason:
-        '従業員みんなのための茶菓・残業食・懇親の飲食は福利厚生費です。毎日の食事は、本人が半分以上を負担しないと給料の扱いになります。',
+        '従業員みんなのための茶菓・残業食・懇親の飲食は福利厚生費です。毎日の食事は、本人が半分以上を負担し、事業の負担が月の非課税枠に収まらないと給料の扱いになります。',
     },
     en: {
       title: 'Food for staff',
       terms: 'staff meal',
       reason:
-        'Snacks, overtime meals and parties for all staff count. Daily meals are treated as wages unless staff pay at least half.',
+        'Snacks, overtime meals and parties for all staff count. Daily meals are treated as wages unless staff pay at least half and your share stays within the monthly tax-free limit.',
     },
   },
   {

@@ -9,7 +9,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     proof: 'area',
     ja: {
       title: '家賃',
-      terms: '家賃、賃料、賃借料、部屋代、共益費、管理費、賃貸',
+      terms: '家賃、賃料、賃借料、部屋代、共益費、管理費、賃貸料、賃貸',
       reason:
         '家賃は、仕事に使っている部分が経費です。住まいを兼ねるなら、床面積や使用時間で分けます。',
     },
@@ -43,6 +43,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     id: 'businessRent',
     verdict: 'yes',
     accountId: 'rent',
+    variants: {familyPayee: 'familyRent'},
     proof: 'contract',
     ja: {
       title: '店舗・事務所の家賃',
@@ -60,7 +61,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     id: 'familyRent',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {separateHousehold: 'businessRent'},
+    variants: {separateHousehold: 'relativeRent'},
     ja: {
       title: '家族に払う家賃',
       terms: '',
@@ -72,6 +73,25 @@ export const PREMISES_TOPICS: readonly Topic[] = [
       terms: '',
       reason:
         'Rent to yourself or to family in your household does not count. The business share of their property tax and depreciation does.',
+    },
+  },
+  {
+    id: 'relativeRent',
+    verdict: 'yes',
+    accountId: 'rent',
+    isVerdictFixed: true,
+    proof: 'contract',
+    ja: {
+      title: '生計が別の親族に払う家賃',
+      terms: '',
+      reason:
+        '生計が別の親族に払う店や事務所の家賃は、相場に見合う額なら経費です。住まいを兼ねるなら、仕事の分だけです。',
+    },
+    en: {
+      title: 'Rent to relatives in another household',
+      terms: '',
+      reason:
+        'Rent for business premises paid to a relative with a separate household counts at a market rate. If you also live there, only the business share does.',
     },
   },
   {
@@ -98,7 +118,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     proof: 'contract',
     ja: {
       title: 'バーチャルオフィス',
-      terms: 'バーチャルオフィス、住所貸し、電話代行、秘書代行、郵便転送',
+      terms: 'バーチャルオフィス、住所貸し、電話代行、秘書代行、郵便転送、秘書サービス、電話受付',
       reason: '事業用の住所や電話受付のサービス料は経費です。',
     },
     en: {
@@ -410,11 +430,12 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     accountId: 'repairs',
     assetAccountId: 'buildingFixtures',
     isDecisive: true,
+    variants: {restoring: 'restoringRepair'},
     proof: 'works',
     ja: {
       title: '内装・設備工事',
       terms:
-        '内装、内装工事、改装、改装工事、リフォーム、リノベーション、改修、電気工事、配管工事、給排水工事、防音工事、設備工事、空調工事、造作、間仕切り、居抜き、自動ドア、太陽光パネル、給排水、給湯器、照明工事、床工事、外構工事、シャッター、店舗工事、増設工事、バリアフリー工事、ソーラーパネル',
+        '内装、内装工事、改装、改装工事、リフォーム、リノベーション、改修、電気工事、配管工事、給排水工事、防音工事、設備工事、空調工事、造作、間仕切り、居抜き、自動ドア、太陽光パネル、給排水、給湯器、照明工事、床工事、外構工事、シャッター、店舗工事、増設工事、バリアフリー工事、ソーラーパネル、舗装、フェンス、ウッドデッキ、カーポート、蓄電池、太陽光発電、エレベーター、床暖房、二重窓、ガス工事、水道工事、消防設備、照明の工事、電気の工事、配線工事、下水工事、トイレ工事、電気設備、空調設備、換気設備、店舗リニューアル、店のリニューアル',
       reason:
         '価値を高めたり用途を変えたりする工事は資産です。元の状態に戻すだけの工事は修繕費にできます。',
     },
@@ -476,7 +497,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     ja: {
       title: '清掃・警備',
       terms:
-        '清掃、清掃代、清掃業者、ハウスクリーニング、エアコンクリーニング、害虫駆除、駆除、警備、セコム、alsok、消防点検、除雪、剪定、ダスキン、グリストラップ',
+        '清掃、清掃代、清掃業者、ハウスクリーニング、エアコンクリーニング、害虫駆除、駆除、警備、セコム、alsok、消防点検、除雪、剪定、ダスキン、グリストラップ、浄化槽、汲み取り、受水槽',
       reason: '店や事務所の清掃・警備・管理を頼んだ費用は経費です。住まいの分は入りません。',
     },
     en: {

@@ -5,7 +5,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     id: 'phone',
     verdict: 'partly',
     accountId: 'communication',
-    variants: {bought: 'handset'},
+    variants: {bought: 'handset', overAssetThreshold: 'handset'},
     proof: 'usage',
     ja: {
       title: '電話・スマホ代',
@@ -61,7 +61,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '仕事のソフト・クラウドサービス',
       terms:
-        'adobe、アドビ、creativecloud、photoshop、フォトショップ、フォトショ、illustrator、イラレ、premiere、figma、canva、クリスタ、モリサワ、microsoft365、office365、googleworkspace、slack、zoom、notion、chatwork、dropbox、github、jetbrains、saas、クラウドサービス、クラウドストレージ、オンラインストレージ、セキュリティソフト、ウイルス対策、vpn、電子契約、メール配信、shopify、会計ソフト、会計アプリ、請求書ソフト、freee、マネーフォワード、弥生、あおとじ、googleドライブ、onedrive、backlog、trello、asana、miro、kintone、salesforce、autocad、wix、studioのプラン、wordpress、予約サービス、勤怠管理、文字起こしツール、posアプリ、office、teams、googlemeet、gitlab、docker、unity、sketch、xd、aftereffects、lightroom、davinci、finalcut、dtp、校正ツール、翻訳支援ツール、trados、パスワード管理、1password、misoca',
+        'adobe、アドビ、creativecloud、photoshop、フォトショップ、フォトショ、illustrator、イラレ、premiere、figma、canva、クリスタ、モリサワ、microsoft365、office365、googleworkspace、slack、zoom、notion、chatwork、dropbox、github、jetbrains、saas、クラウドサービス、クラウドストレージ、オンラインストレージ、セキュリティソフト、ウイルス対策、vpn、電子契約、メール配信、shopify、会計ソフト、会計アプリ、請求書ソフト、freee、マネーフォワード、弥生、あおとじ、googleドライブ、onedrive、backlog、trello、asana、miro、kintone、salesforce、autocad、wix、studioのプラン、wordpress、予約サービス、勤怠管理、文字起こしツール、posアプリ、office、teams、googlemeet、gitlab、docker、unity、sketch、xd、aftereffects、lightroom、davinci、finalcut、dtp、校正ツール、翻訳支援ツール、trados、パスワード管理、1password、misoca、ウイルスバスター、ノートン、ペライチ、エアレジ、予約アプリ、名刺管理、経費精算、クラウド会計、クラウドサイン',
       reason: '仕事に使うソフトやクラウドサービスの月額・年額の料金は経費です。',
     },
     en: {
@@ -114,7 +114,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     proof: 'usage',
     ja: {
       title: '通販・量販店の会員費',
-      terms: 'amazonプライム、アマゾンプライム、プライム会員、コストコ',
+      terms: 'amazonプライム、アマゾンプライム、プライム会員、コストコ、アマプラ',
       reason: '私用の買い物や動画にも使える会員費は、仕事の買い物に使う割合の分だけが経費です。',
     },
     en: {
@@ -150,7 +150,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '名刺・チラシ',
       terms:
-        '名刺、チラシ、ちらし、フライヤー、パンフレット、リーフレット、カタログ、ポスター、ショップカード、ポイントカード、ダイレクトメール、dm、ポートフォリオ、作品集、のぼり、のれん、ステッカー、pop、印刷代、印刷費、会社案内、メニューチラシ、スタンプカード、案内はがき、横断幕、タペストリー',
+        '名刺、チラシ、ちらし、フライヤー、パンフレット、リーフレット、カタログ、ポスター、ショップカード、ポイントカード、ダイレクトメール、dm、ポートフォリオ、作品集、のぼり、のれん、ステッカー、pop、印刷代、印刷費、会社案内、メニューチラシ、スタンプカード、案内はがき、横断幕、タペストリー、ラクスル、プリントパック',
       reason: '事業を知ってもらうための印刷物は広告宣伝費です。',
     },
     en: {
@@ -228,7 +228,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     proof: 'receipt',
     ja: {
       title: 'ノベルティ・景品',
-      terms: 'ノベルティ、粗品、景品、販促品、販促グッズ、記念品、来店特典、プレゼント企画',
+      terms: 'ノベルティ、粗品、景品、販促品、販促グッズ、記念品、来店特典、プレゼント企画、名入れ',
       reason: '多くのお客さまに配る粗品や景品は広告宣伝費です。',
     },
     en: {
@@ -283,7 +283,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '本・雑誌',
       terms:
-        '本、本代、書籍、書籍代、図書、雑誌、電子書籍、kindle、ビジネス書、参考書、テキスト、辞書、辞典、図鑑、写真集、画集、資料、資料代、地図、書店、オーディオブック、audible、有料記事、有料note、メルマガ、実用書、入門書、解説書、レシピ本、ファッション誌、白書、料理本、kindleunlimited、読み放題、古本、新書、単行本、教則本、ムック',
+        '本、書籍、書籍代、図書、雑誌、電子書籍、kindle、ビジネス書、参考書、テキスト、辞書、辞典、図鑑、写真集、画集、地図、書店、オーディオブック、audible、有料記事、有料note、メルマガ、実用書、入門書、解説書、レシピ本、ファッション誌、白書、料理本、kindleunlimited、読み放題、古本、新書、単行本、教則本、ムック、洋書、和書、図録、四季報、攻略本、年鑑、事典、文庫、週刊誌、月刊誌、文献',
       reason:
         '仕事の調べものや、店に置くための本・雑誌は新聞図書費です。楽しみで読むものは入りません。',
     },
@@ -295,6 +295,24 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     },
   },
   {
+    id: 'reference',
+    verdict: 'depends',
+    followUp: 'purpose',
+    accountId: 'publications',
+    isGeneric: true,
+    proof: 'title',
+    ja: {
+      title: '資料代（一般的なルール）',
+      terms: '資料、資料代、参考資料',
+      reason: '仕事の調べものに使う資料は新聞図書費です。',
+    },
+    en: {
+      title: 'Reference material (general rule)',
+      terms: 'reference material',
+      reason: 'Material that you consult for your work counts.',
+    },
+  },
+  {
     id: 'tradePublications',
     verdict: 'yes',
     accountId: 'publications',
@@ -302,7 +320,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '専門書・業界紙',
       terms:
-        '専門書、技術書、専門誌、業界紙、業界誌、業界新聞、論文、学会誌、参考文献、参考資料、デザイン書、法令集、データベース、専門雑誌、業界レポート、市場調査レポート、オライリー、判例集、医学書、法律書、実務書、技術同人誌',
+        '専門書、技術書、専門誌、業界紙、業界誌、業界新聞、論文、学会誌、参考文献、デザイン書、法令集、データベース、専門雑誌、業界レポート、市場調査レポート、オライリー、判例集、医学書、法律書、実務書、技術同人誌',
       reason: '仕事の分野の専門書や業界紙は新聞図書費です。',
     },
     en: {
@@ -320,7 +338,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     proof: 'title',
     ja: {
       title: '新聞',
-      terms: '新聞、新聞代、日経、日経新聞、日経電子版、朝刊',
+      terms: '新聞、新聞代、日経、日経新聞、日経電子版、朝刊、newspicks',
       reason: '店に置く新聞や、仕事に欠かせない新聞は経費です。家庭で読む一般紙は生活費です。',
     },
     en: {
@@ -335,12 +353,12 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     verdict: 'depends',
     followUp: 'evidence',
     accountId: 'publications',
-    variants: {guests: 'books'},
+    variants: {guests: 'books', wellbeing: 'hobby'},
     proof: 'research',
     ja: {
       title: '漫画・映画・ゲーム・公演',
       terms:
-        '漫画、マンガ、まんが、コミック、小説、映画、映画代、dvd、ブルーレイ、cd、アニメ、ゲーム、ゲームソフト、ゲーム代、ライブ、コンサート、観劇、演劇、ミュージカル、美術館、博物館、展覧会、美術展、フィギュア、おもちゃ、舞台鑑賞、観た舞台、落語、歌舞伎、フェス、ラノベ、絵本、画廊、写真展',
+        '漫画、マンガ、まんが、コミック、小説、映画、映画代、dvd、ブルーレイ、cd、アニメ、ゲーム、ゲームソフト、ゲーム代、ライブ、コンサート、観劇、演劇、ミュージカル、美術館、博物館、展覧会、美術展、フィギュア、おもちゃ、舞台鑑賞、観た舞台、落語、歌舞伎、フェス、ラノベ、絵本、画廊、写真展、steam、水族館、動物園、プラネタリウム',
       reason: '娯楽にもなるものは、特定の仕事の資料や題材だと示せる場合だけ経費になります。',
     },
     en: {
@@ -382,7 +400,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: 'セミナー・講座',
       terms:
-        'セミナー、講座、オンライン講座、研修、研修費、講習、講習会、勉強会、ワークショップ、ウェビナー、講演会、受講料、受講、スクール、udemy、通信講座、eラーニング、動画教材、セミナー代、講習費、養成講座、技術講習、プログラミングスクール、講義、合宿、メンター、メンタリング、研究会、セミナー参加費',
+        'セミナー、講座、オンライン講座、研修、研修費、講習、講習会、勉強会、ワークショップ、ウェビナー、講演会、受講料、受講、スクール、udemy、通信講座、eラーニング、動画教材、セミナー代、講習費、養成講座、技術講習、プログラミングスクール、講義、合宿、メンター、メンタリング、研究会、セミナー参加費、通信教育',
       reason:
         'いまの仕事に直接必要な知識や技術を学ぶ費用は研修費です。教養や、別の仕事を始めるための勉強は入りません。',
     },
@@ -437,8 +455,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     proof: 'event',
     ja: {
       title: '資格の取得',
-      terms:
-        '資格、資格取得、資格試験、受験料、検定、試験、認定試験、簿記、toeic、宅建、大型免許、二種免許、中型免許、免許',
+      terms: '資格、資格取得、資格試験、受験料、検定、試験、認定試験、簿記、toeic、宅建、免許',
       reason:
         'いまの仕事に直接必要だと示せる資格の費用は経費です。新しい職業に就くための資格や、独占業務の国家資格は入りません。',
     },
@@ -460,7 +477,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '語学・コーチング',
       terms:
-        '英会話、英会話教室、英会話スクール、オンライン英会話、語学、英語学習、中国語、韓国語、留学、コーチング、オンラインサロン、自己啓発、自己啓発セミナー、情報商材、ボイトレ、ボイストレーニング、レッスン代、レッスン料',
+        '英会話、英会話教室、英会話スクール、オンライン英会話、語学、英語学習、中国語、韓国語、留学、コーチング、オンラインサロン、自己啓発、自己啓発セミナー、情報商材、ボイトレ、ボイストレーニング、レッスン代、レッスン料、ダンスレッスン、レッスンを受け、レッスンに通、教室に通、稽古代',
       reason:
         '自分を高めるための学びは私用と見られやすく、いまの仕事に直接必要だと示せる場合だけ経費になります。',
     },
@@ -499,7 +516,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '振込手数料',
       terms:
-        '振込手数料、振り込み手数料、送金手数料、atm手数料、銀行手数料、両替手数料、為替手数料、口座維持手数料、引き出し手数料、代引き手数料、ネットバンキング、ファクタリング、振込料、振込み手数料、組戻手数料、時間外手数料、海外送金',
+        '振込手数料、振り込み手数料、送金手数料、atm手数料、銀行手数料、両替手数料、為替手数料、口座維持手数料、引き出し手数料、代引き手数料、ネットバンキング、ファクタリング、振込料、振込み手数料、組戻手数料、時間外手数料、海外送金、融資手数料、融資の手数料、融資の事務手数料、繰上返済手数料、繰り上げ返済手数料、残高証明、小切手帳、為替差損',
       reason:
         '仕事の支払いや入金にかかる手数料は経費です。入金から引かれたときは、売上を総額で記帳して手数料を分けます。',
     },
@@ -518,7 +535,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '決済・販売の手数料',
       terms:
-        '決済手数料、カード手数料、加盟店手数料、販売手数料、システム手数料、システム利用料、プラットフォーム手数料、委託販売手数料、紹介料、紹介手数料、エージェント手数料、stripe、paypal、square、クラウドソーシングの手数料、振込申請手数料、fba手数料、仲介サイトの手数料、出品手数料、成約手数料、サービス手数料、デリバリー手数料、予約サイト手数料、paypayの手数料',
+        '決済手数料、カード手数料、加盟店手数料、販売手数料、システム手数料、システム利用料、プラットフォーム手数料、委託販売手数料、紹介料、紹介手数料、エージェント手数料、stripe、paypal、square、クラウドソーシングの手数料、振込申請手数料、fba手数料、仲介サイトの手数料、出品手数料、成約手数料、サービス手数料、デリバリー手数料、予約サイト手数料、paypayの手数料、minne、creema、airペイ、エアペイ、マージン、エージェント料',
       reason:
         '決済会社や販売サイトの手数料は経費です。売上は、手数料を引かれる前の金額で記帳します。',
     },
@@ -556,7 +573,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '税理士への報酬',
       terms:
-        '税理士、税理士報酬、会計士、顧問料、記帳代行、決算料、申告代行、社労士、社会保険労務士、申告料、記帳料、税務相談',
+        '税理士、税理士報酬、会計士、顧問料、記帳代行、決算料、申告代行、社労士、社会保険労務士、申告料、記帳料、税務相談、記帳指導',
       reason: '事業の記帳・申告・労務を頼んだ報酬は経費です。相続など個人の相談の分は入りません。',
     },
     en: {
@@ -575,7 +592,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     ja: {
       title: '弁護士・専門家への報酬',
       terms:
-        '弁護士、弁護士費用、司法書士、行政書士、弁理士、中小企業診断士、コンサル料、コンサルティング、コンサルタント、相談料、訴訟費用、着手金、リーガルチェック、顧問弁護士、登記費用、公証人、調停費用',
+        '弁護士、弁護士費用、司法書士、行政書士、弁理士、中小企業診断士、コンサル料、コンサルティング、コンサルタント、相談料、訴訟費用、着手金、リーガルチェック、顧問弁護士、登記費用、公証人、調停費用、コンサル代、コンサル費、コンサルを受け',
       reason: '契約・許認可・代金の回収など、事業のことで頼んだ報酬は経費です。',
     },
     en: {
@@ -591,7 +608,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     proof: 'invoice',
     ja: {
       title: '商標・特許の出願',
-      terms: '商標、商標登録、特許、意匠登録、出願',
+      terms: '商標、商標登録、特許、意匠登録、出願、特許年金',
       reason:
         '事業の商標や特許の出願・登録の費用は経費にできます。権利を10万円以上で買い取った場合は資産です。',
     },

@@ -6,10 +6,11 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
+    variants: {forStaff: 'payrollTax'},
     ja: {
       title: '所得税・住民税',
       terms:
-        '所得税、予定納税、復興特別所得税、住民税、市民税、県民税、都民税、区民税、市県民税、森林環境税、相続税、贈与税、町民税、府民税、道民税、市府民税、所得税額',
+        '所得税、予定納税、復興特別所得税、住民税、市民税、県民税、都民税、区民税、市県民税、森林環境税、相続税、贈与税、町民税、府民税、道民税、市府民税、所得税額、市税、特別区民税',
       reason: '所得税や住民税は、個人にかかる税金なので経費になりません。',
     },
     en: {
@@ -24,10 +25,11 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
+    variants: {forStaff: 'payrollTax'},
     proof: 'statement',
     ja: {
       title: '報酬から引かれた源泉所得税',
-      terms: '源泉徴収、源泉所得税、源泉税、源泉、源泉徴収税、天引き',
+      terms: '源泉徴収、源泉所得税、源泉税、源泉、源泉徴収税',
       reason:
         '報酬から引かれた源泉所得税は、所得税の前払いです。売上は引かれる前の額で記帳し、確定申告で精算します。',
     },
@@ -39,13 +41,32 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     },
   },
   {
+    id: 'payrollTax',
+    verdict: 'no',
+    accountId: 'depositsReceived',
+    isDecisive: true,
+    proof: 'payroll',
+    ja: {
+      title: '給料から預かった税金の納付',
+      terms: '預り金、預かった源泉、預かった所得税、納期の特例、特別徴収',
+      reason: '給料や報酬から天引きした税金を納めても、経費にはなりません。預り金を減らします。',
+    },
+    en: {
+      title: 'Tax withheld from staff',
+      terms: 'payroll tax',
+      reason:
+        'Paying over tax that you withheld from wages or fees is not a cost. It clears the money held for others.',
+    },
+  },
+  {
     id: 'penaltyTax',
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
     ja: {
       title: '延滞税・加算税',
-      terms: '延滞税、加算税、延滞金、無申告加算税、過少申告加算税、重加算税、追徴課税、過怠税',
+      terms:
+        '延滞税、加算税、延滞金、無申告加算税、過少申告加算税、重加算税、追徴課税、過怠税、督促手数料',
       reason: '税金の延滞や申告もれのペナルティは、事業の税金にかかるものでも経費になりません。',
     },
     en: {
@@ -108,6 +129,24 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
       terms: 'consumption tax',
       reason:
         'In tax-inclusive books, the consumption tax that you pay counts once: in the year you file, or the year you accrue it.',
+    },
+  },
+  {
+    id: 'consumptionTaxRefund',
+    verdict: 'no',
+    accountId: 'miscellaneousIncome',
+    isDecisive: true,
+    proof: 'statement',
+    ja: {
+      title: '消費税の還付',
+      terms: '消費税の還付、消費税の還付金、消費税が還付、還付された消費税',
+      reason: '税込経理では、還付された消費税は雑収入です。所得税の還付とは扱いが違います。',
+    },
+    en: {
+      title: 'Consumption tax refunds',
+      terms: 'consumption tax refund',
+      reason:
+        'In tax-inclusive books, refunded consumption tax is other income, unlike an income-tax refund.',
     },
   },
   {
@@ -201,12 +240,12 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
-    variants: {staff: 'staffInsurance'},
+    variants: {forStaff: 'staffInsurance'},
     proof: 'deduction',
     ja: {
       title: '国民年金',
       terms:
-        '国民年金、年金、年金保険料、国民年金基金、付加年金、厚生年金、社会保険料、社会保険、国民年金保険料、年金の追納、追納',
+        '国民年金、年金、年金保険料、国民年金基金、付加年金、厚生年金、社会保険料、社会保険、国民年金保険料、年金の追納、追納、ねんきん',
       reason:
         '年金の保険料は経費ではありません。確定申告の社会保険料控除で、全額を所得から引けます。',
     },
@@ -222,12 +261,12 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
-    variants: {staff: 'staffInsurance'},
+    variants: {forStaff: 'staffInsurance'},
     proof: 'deduction',
     ja: {
       title: '国民健康保険・労災の特別加入',
       terms:
-        '国民健康保険、国保、健康保険、国民健康保険税、介護保険、文美国保、建設国保、国保組合、健康保険組合、任意継続、後期高齢者医療、労災、労災保険、特別加入、国保料、国保税、国民保険、健保、協会けんぽ',
+        '国民健康保険、国保、健康保険、国民健康保険税、介護保険、文美国保、建設国保、国保組合、健康保険組合、任意継続、後期高齢者医療、労災、労災保険、特別加入、国保料、国保税、国民保険、健保、協会けんぽ、こくほ、後期高齢者',
       reason:
         '自分の健康保険料や労災の特別加入の保険料は経費ではありません。確定申告の社会保険料控除に使います。',
     },
@@ -269,13 +308,13 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
       terms:
         '経営セーフティ共済、セーフティ共済、セーフティー共済、倒産防止共済、中小企業倒産防止共済',
       reason:
-        '掛金は経費にできます。確定申告に明細書の添付が必要で、解約して戻ったお金は収入になります。',
+        '掛金は経費にできます。確定申告に明細書の添付が必要で、解約して戻ったお金は収入になります。解約から2年以内に入り直した場合、その2年が過ぎるまでの掛金は経費になりません。',
     },
     en: {
       title: 'Business safety mutual aid',
       terms: 'safety mutual aid, bankruptcy prevention mutual aid',
       reason:
-        'Contributions count if you attach the statement to your return. Money returned on cancelling is income.',
+        'Contributions count if you attach the statement to your return. Money returned on cancelling is income. If you cancel and rejoin, contributions in the two years after cancelling do not count.',
     },
   },
   {
@@ -283,7 +322,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'no',
     accountId: 'ownerDrawings',
     isDecisive: true,
-    variants: {staff: 'staffInsurance'},
+    variants: {forStaff: 'staffInsurance'},
     proof: 'deduction',
     ja: {
       title: '生命保険・医療保険',
@@ -344,7 +383,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     proof: 'loan',
     ja: {
       title: '借入金の返済',
-      terms: '返済、返済額、元本、元金、借入金、借入、借金、融資、ローン',
+      terms: '返済、返済額、元本、元金、借入金、借入、借金、融資、ローン、キャッシング',
       reason:
         '借りたお金の元本を返しても経費にはなりません。借入金を減らし、利息だけを利子割引料にします。',
     },
@@ -385,7 +424,8 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     proof: 'loan',
     ja: {
       title: '借入金の利息',
-      terms: '利息、利子、金利、支払利息、分割手数料、リボ手数料、信用保証料、保証料、手形割引',
+      terms:
+        '利息、利子、金利、支払利息、分割手数料、リボ手数料、信用保証料、保証料、手形割引、遅延損害金、割引料',
       reason:
         '事業のための借入れの利息や保証料は経費です。数年分をまとめて払った保証料は、期間で分けます。',
     },
@@ -420,7 +460,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     ja: {
       title: 'カード代金の引き落とし',
       terms:
-        'カードの引き落とし、カード引き落とし、カードの引落、カード代金、カードの請求、カードの支払い、今月の引き落とし、引き落とし額',
+        'カードの引き落とし、カード引き落とし、カードの引落、カード代金、カードの請求、カードの支払い、今月の引き落とし、引き落とし額、カードの利用分、カード利用分、カードの利用代金、クレカの引き落とし、クレカの支払い、クレカの請求',
       reason:
         'カードで買ったものは、使った日に経費にします。引き落としは未払金の支払いで、もう一度経費にすると二重になります。',
     },
@@ -438,7 +478,8 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     proof: 'statement',
     ja: {
       title: '預金の利息・税金の還付',
-      terms: '預金利息、受取利息、預金の利息、還付金、配当金',
+      terms:
+        '預金利息、受取利息、預金の利息、還付金、配当金、所得税の還付、所得税の還付金、所得税が還付、税金の還付',
       reason:
         '預金の利息や所得税の還付は、経費でも事業の収入でもありません。事業の口座に入ったら事業主借にします。',
     },
@@ -480,13 +521,13 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
       terms:
         '貸倒れ、貸し倒れ、貸倒、未回収、回収できな、回収不能、売掛金、踏み倒、払ってもらえ、払ってくれ、支払ってもらえ、未入金',
       reason:
-        '入金が遅れているだけでは経費になりません。倒産などで回収できないと示せる場合や、取引をやめて1年以上たった場合に貸倒金にできます。',
+        '入金が遅れているだけでは経費になりません。全額を回収できないことが明らかな場合や、続けていた取引をやめて1年以上入金がない場合（1円を残します）に貸倒金にできます。',
     },
     en: {
       title: 'Unpaid invoices',
       terms: 'bad debt, unpaid invoice, uncollectible, never paid, receivable',
       reason:
-        'A late payment is not a cost. It is a bad debt once you can show that it cannot be collected, or a year after regular dealings stopped.',
+        'A late payment is not a cost. It is a bad debt once clearly none of it can be collected or, leaving ¥1, after a year without dealings or payment from a regular customer.',
     },
   },
   {
@@ -499,13 +540,13 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
       title: '取引先の倒産による貸倒れ',
       terms: '貸倒損失、債権放棄',
       reason:
-        '売上に計上済みで、倒産などで回収できないことが確定した売掛金は、その年の貸倒金です。',
+        '売上に計上済みで、倒産などで回収できないことが確定した売掛金は、その年の貸倒金です。破産などの手続き中で配当の見込みがあるうちは、まだ計上できません。',
     },
     en: {
       title: 'Debts lost in a bankruptcy',
       terms: '',
       reason:
-        'An invoice already booked as a sale is a bad debt in the year that it becomes certain it will not be paid.',
+        'An invoice already booked as a sale is a bad debt in the year that it becomes certain it will not be paid. It is too early while the proceedings may still pay something.',
     },
   },
   {
@@ -513,6 +554,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     verdict: 'yes',
     accountId: 'badDebtProvision',
     isVerdictFixed: true,
+    isDecisive: true,
     proof: 'statement',
     ja: {
       title: '貸倒引当金',
@@ -529,9 +571,8 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
   },
   {
     id: 'advancePayment',
-    verdict: 'asset',
+    verdict: 'no',
     accountId: 'prepayments',
-    isVerdictFixed: true,
     proof: 'contract',
     ja: {
       title: '手付金・前払い',
@@ -568,11 +609,11 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'moneyLent',
     verdict: 'no',
     accountId: 'loansReceivable',
-    variants: {family: 'ownSalary', friend: 'ownSalary'},
+    variants: {family: 'privateLoan', friend: 'privateLoan'},
     proof: 'contract',
     ja: {
       title: '貸したお金',
-      terms: '貸付、貸付金、貸したお金、お金を貸',
+      terms: '貸付、貸付金、貸したお金、お金を貸、円貸し、万貸し、円を貸し、貸し付け',
       reason: '取引先や従業員に貸したお金は、返ってくるので経費ではありません。',
     },
     en: {
@@ -582,9 +623,25 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     },
   },
   {
+    id: 'privateLoan',
+    verdict: 'no',
+    accountId: 'ownerDrawings',
+    ja: {
+      title: '家族・友人に貸したお金',
+      terms: '',
+      reason: '個人的に貸したお金は、返ってこなくても経費になりません。',
+    },
+    en: {
+      title: 'Money lent to family or friends',
+      terms: '',
+      reason: 'A private loan does not count, even if it is never repaid.',
+    },
+  },
+  {
     id: 'refund',
     verdict: 'no',
     accountId: 'sales',
+    isGeneric: true,
     proof: 'statement',
     ja: {
       title: 'お客さまへの返金・値引き',
@@ -662,7 +719,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     proof: 'statement',
     ja: {
       title: '口座からの引き出し',
-      terms: '現金を引き出、現金を下ろ、現金をおろ、資金移動、釣り銭',
+      terms: '現金を引き出、現金を下ろ、現金をおろ、資金移動、釣り銭、口座間',
       reason: '事業の口座と現金の間でお金を動かしても、経費にはなりません。振替として記帳します。',
     },
     en: {
@@ -670,6 +727,41 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
       terms: 'cash withdrawal, withdrew cash',
       reason:
         'Moving money between the business’s bank account and its cash is not a cost. Book it as a transfer.',
+    },
+  },
+  {
+    id: 'ownFunds',
+    verdict: 'no',
+    accountId: 'ownerContributions',
+    isGeneric: true,
+    proof: 'statement',
+    ja: {
+      title: '自分のお金を事業に入れた',
+      terms: '自分のお金を、個人のお金を、自己資金を、ポケットマネーを、資金を補充',
+      reason: '自分のお金を事業に入れても、経費や売上にはなりません。事業主借にします。',
+    },
+    en: {
+      title: 'Your own money put into the business',
+      terms: 'my own money into',
+      reason:
+        'Your own money put into the business is neither a cost nor a sale. It is an owner’s contribution.',
+    },
+  },
+  {
+    id: 'timeDeposit',
+    verdict: 'no',
+    accountId: 'timeDeposit',
+    variants: {interest: 'bankInterest'},
+    proof: 'statement',
+    ja: {
+      title: '定期預金への預け入れ',
+      terms: '定期預金、定期積金',
+      reason: '事業のお金を定期預金に移しても、経費にはなりません。振替として記帳します。',
+    },
+    en: {
+      title: 'Time deposits',
+      terms: 'time deposit, term deposit',
+      reason: 'Moving business money into a time deposit is not a cost. Book it as a transfer.',
     },
   },
 ];

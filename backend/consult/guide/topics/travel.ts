@@ -48,7 +48,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '飛行機',
       terms:
-        '飛行機、飛行機代、航空券、航空運賃、フライト、lcc、ビジネスクラス、燃油サーチャージ、渡航費、手荷物料金、ビザ',
+        '飛行機、飛行機代、航空券、航空運賃、フライト、lcc、ビジネスクラス、燃油サーチャージ、渡航費、手荷物料金、ビザ、esta、出国税',
       reason: '仕事のための航空券は旅費交通費です。国際線には消費税がかかりません。',
     },
     en: {
@@ -66,7 +66,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '宿泊',
       terms:
-        'ホテル、ホテル代、ビジネスホテル、宿泊、宿泊費、宿泊代、宿代、宿、旅館、民泊、airbnb、前泊、宿泊税、ウィークリーマンション、マンスリーマンション、民宿、ゲストハウス、カプセルホテル、ビジホ',
+        'ホテル、ホテル代、ビジネスホテル、宿泊、宿泊費、宿泊代、宿、旅館、民泊、airbnb、前泊、宿泊税、ウィークリーマンション、マンスリーマンション、民宿、ゲストハウス、カプセルホテル、ビジホ',
       reason: '仕事で泊まった宿泊費は、実際に払った額が旅費交通費です。',
     },
     en: {
@@ -117,11 +117,18 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     id: 'holiday',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {staff: 'staffEvent', trip: 'mixedTrip', research: 'studyTrip', meeting: 'mixedTrip'},
+    variants: {
+      staff: 'staffEvent',
+      trip: 'mixedTrip',
+      research: 'studyTrip',
+      meeting: 'mixedTrip',
+      mixed: 'mixedTrip',
+      creator: 'studyTrip',
+    },
     ja: {
       title: '私的な旅行',
       terms:
-        '旅行、家族旅行、海外旅行、温泉旅行、新婚旅行、観光、帰省、里帰り、レジャー、ディズニー、usj、遊園地、テーマパーク、キャンプ',
+        '旅行、家族旅行、海外旅行、温泉旅行、新婚旅行、観光、帰省、里帰り、レジャー、ディズニー、usj、遊園地、テーマパーク',
       reason: '観光や帰省は生活費です。旅先で少し仕事をしても、旅費は経費になりません。',
     },
     en: {
@@ -153,7 +160,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     id: 'perDiem',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {staff: 'staffTravel', helper: 'outsourcing'},
+    variants: {forStaff: 'staffTravel', helper: 'outsourcing'},
     ja: {
       title: '自分への日当',
       terms: '日当、出張手当、出張日当',
@@ -249,7 +256,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     proof: 'route',
     ja: {
       title: '駐車料金',
-      terms: '駐車場、駐車場代、駐車料金、駐車代、パーキング、駐輪場',
+      terms: '駐車場、駐車場代、駐車料金、駐車代、パーキング、駐輪場、駐輪代',
       reason: '仕事で出かけた先の駐車料金は旅費交通費です。',
     },
     en: {
@@ -357,14 +364,15 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '自動車',
       terms:
-        '車、クルマ、自動車、乗用車、新車、中古車、軽自動車、普通車、軽トラ、軽トラック、軽バン、トラック、ワゴン車、ハイエース、プリウス、ベンツ、営業車、社用車、車両、電気自動車、キッチンカー、ダンプ、フォークリフト、中古の軽、マイカー、自家用車、ミニバン、suv、アルファード、テスラ、商用車、配送車、移動販売車、キャンピングカー、軽ワゴン',
-      reason: '仕事に使う車は、普通車6年・軽自動車4年で償却します。中古車は年数が短くなります。',
+        '車、クルマ、自動車、乗用車、新車、中古車、軽自動車、普通車、軽トラ、軽トラック、軽バン、トラック、ワゴン車、ハイエース、プリウス、ベンツ、営業車、社用車、車両、電気自動車、キッチンカー、ダンプ、フォークリフト、中古の軽、マイカー、自家用車、ミニバン、suv、アルファード、テスラ、商用車、配送車、移動販売車、キャンピングカー、軽ワゴン、冷蔵車、冷凍車、軽貨物車、nbox、レクサス、bmw、ジムニー、エブリイ、ハイゼット、プロボックス、キャラバン、ヴォクシー、セレナ、シエンタ、カローラ、外車、高級車、納車費用、バン',
+      reason:
+        '仕事に使う車は、普通車6年・軽自動車4年・貨物車5年で償却します。中古で買った車や運送業の車は年数が短くなります。',
     },
     en: {
       title: 'Cars and vans',
       terms: 'car, van, truck, vehicle, kei car, food truck, minivan, pickup',
       reason:
-        'A work vehicle is depreciated over six years, or four for a kei car. A used one has a shorter life.',
+        'A work vehicle is depreciated over six years, four for a kei car or five for a goods vehicle. One bought used, or used in haulage, has a shorter life.',
     },
   },
   {
@@ -379,14 +387,15 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '自転車・バイク',
       terms:
-        '自転車、電動自転車、電動アシスト自転車、ロードバイク、クロスバイク、バイク、原付、スクーター、オートバイ、電動キックボード',
-      reason: '配達や仕事の移動に使う自転車・バイクは、1台の税込価格で扱いが決まります。',
+        '自転車、電動自転車、電動アシスト自転車、ロードバイク、クロスバイク、バイク、原付、スクーター、オートバイ、電動キックボード、スーパーカブ',
+      reason:
+        '配達や仕事の移動に使う自転車・バイクは、1台の税込価格で扱いが決まります。耐用年数は自転車2年、バイク3年です。',
     },
     en: {
       title: 'Bicycles and motorbikes',
       terms: 'bicycle, bike, e-bike, motorbike, motorcycle, scooter, moped',
       reason:
-        'A bicycle or motorbike for deliveries or work journeys is treated by its price with tax.',
+        'A bicycle or motorbike for deliveries or work journeys is treated by its price with tax. The useful life is two years for a bicycle and three for a motorbike.',
     },
   },
   {
@@ -397,7 +406,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     ja: {
       title: '車検・車の維持費',
       terms:
-        '車検、車検代、法定点検、オイル交換、エンジンオイル、タイヤ、タイヤ交換、スタッドレス、スタッドレスタイヤ、洗車、ワイパー、jaf、ロードサービス、車庫証明、維持費、車検費用、バッテリー上がり、ウォッシャー液、カーコーティング、12ヶ月点検',
+        '車検、車検代、法定点検、オイル交換、エンジンオイル、タイヤ、タイヤ交換、スタッドレス、スタッドレスタイヤ、洗車、ワイパー、jaf、ロードサービス、車庫証明、維持費、車検費用、バッテリー上がり、ウォッシャー液、カーコーティング、12ヶ月点検、ナンバープレート、代車',
       reason:
         '車の維持費は、仕事で走る割合の分が経費です。車検のうち重量税は租税公課、自賠責は損害保険料に分けます。',
     },
@@ -480,7 +489,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     id: 'drivingLicence',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {staff: 'staffTraining'},
+    variants: {forStaff: 'staffTraining', business: 'workLicence'},
     ja: {
       title: '運転免許・パスポート',
       terms:
@@ -493,6 +502,25 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
       terms: "driving licence, driver's license, drivers license, driving school, passport",
       reason:
         'An ordinary driving licence or passport is yours outside work too, so it normally does not count.',
+    },
+  },
+  {
+    id: 'workLicence',
+    verdict: 'depends',
+    followUp: 'evidence',
+    accountId: 'training',
+    proof: 'event',
+    ja: {
+      title: '仕事のための免許・旅券',
+      terms: '大型免許、二種免許、中型免許、けん引免許',
+      reason:
+        'いまの仕事に欠かせないと示せる免許や旅券の費用は経費です。普通免許のように暮らしでも使うものは、認められにくい支出です。',
+    },
+    en: {
+      title: 'Licences and passports for work',
+      terms: 'truck licence',
+      reason:
+        'A licence or passport counts if you can show that your present work requires it. One that also serves private life, such as an ordinary driving licence, rarely qualifies.',
     },
   },
   {
