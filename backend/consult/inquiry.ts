@@ -98,7 +98,7 @@ function getDraftPrice(draft: AttachedDraft | undefined): Price | null {
 /** Whether the general rule for purchases applies, even to an item that the guide does not know. */
 function isWorkPurchase(question: ParsedQuestion): boolean {
   const {text, price} = question;
-  if (hasAnyFact(question, 'workUse')) return isAboutBookkeeping(text);
+  if (hasAnyFact(question, 'workUse')) return isAboutBookkeeping(text) || /[でに]使う/.test(text);
   return (
     hasAnyFact(question, 'trade', 'performance') &&
     (price !== null || isCostQuestion(text)) &&

@@ -33,7 +33,7 @@ function resolveVariant(topic: Topic, facts: readonly string[]): Topic {
   return variantId ? resolveVariant(getTopic(variantId), facts) : topic;
 }
 
-/** What becomes of an item (scrapped, sold, reimbursed, resold, unused) outranks what it is. */
+/** An item's state, such as scrapped, sold, prepaid or unused, outranks what the item is. */
 function resolveItemState(topic: Topic, inquiry: Inquiry): Topic {
   if (topic.isVerdictFixed) return topic;
   const isScrapped = hasAnyFact(inquiry, 'discarded') && hasAnyFact(inquiry, 'undepreciated');
@@ -41,6 +41,7 @@ function resolveItemState(topic: Topic, inquiry: Inquiry): Topic {
   const isSold = hasAnyFact(inquiry, 'sold') && !hasAnyFact(inquiry, 'resale');
   if (topic.assetAccountId && !topic.isGeneric && isSold) return getTopic('assetSale');
   if (topic.verdict !== 'no' && hasAnyFact(inquiry, 'reimbursed')) return getTopic('paidForClient');
+  if (topic.verdict !== 'no' && hasAnyFact(inquiry, 'prepaid')) return getTopic('advancePayment');
   const isForSale = hasAnyFact(inquiry, 'resale') && GOODS_ACCOUNT_IDS.includes(topic.accountId);
   if (!hasAnyFact(inquiry, 'unused')) return isForSale ? getTopic('merchandise') : topic;
   if (isForSale || topic.accountId === ACCOUNT_ID.purchases) return getTopic('unsoldStock');

@@ -107,7 +107,7 @@ const en: typeof ja = {
   describeSmallAmountOption: (limitYen, acquiredOn) =>
     `A blue filer may write off an item under ${formatYen(limitYen)} in its first year, up to ${YEARLY_CAP} a year. That is the limit for ${formatDate(acquiredOn, 'MMMM YYYY')}; it depends on the date of purchase.`,
   describeSmallAmountExcess: (limitYen, acquiredOn) =>
-    `Bought in ${formatDate(acquiredOn, 'MMMM YYYY')}, it cannot be written off at once: that rule covers items under ${formatYen(limitYen)}.`,
+    `If bought in ${formatDate(acquiredOn, 'MMMM YYYY')}, it cannot be written off at once: that rule covers items under ${formatYen(limitYen)}.`,
   accountLabel: 'Account: ',
   proofLabel: 'Keep: ',
   modelNote: 'The guide does not cover this, so the AI model answered. It may be wrong.',

@@ -132,8 +132,10 @@ function findMistypedMentions(text: string, exactMentions: readonly Mention[]): 
 export function findMentions(text: string): Mention[] {
   const exactMentions = findExactMentions(text);
   const mentions = [...exactMentions, ...findMistypedMentions(text, exactMentions)];
-  return mentions.filter(
-    mention =>
-      !mentions.some(other => containsSpan(other, mention) && !containsSpan(mention, other)),
-  );
+  return mentions.filter(mention => {
+    // A final 代 does not count, so that ホテル代 is part of ペットホテル in ペットホテル代.
+    const suffixLength = text.charAt(mention.endIndex - 1) === '代' ? 1 : 0;
+    const stem = {...mention, endIndex: mention.endIndex - suffixLength};
+    return !mentions.some(other => containsSpan(other, stem) && !containsSpan(mention, other));
+  });
 }

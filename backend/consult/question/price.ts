@@ -33,6 +33,7 @@ const UNIT_PRICE_SUFFIX =
 const TOTAL_PREFIX = /(?:合計|計|総額|合わせて|あわせて|全部で|total(?: of)?) ?$/;
 const RECURRING_PREFIX =
   /(?:月々|毎月|月額|(?<!\d)月|年額|年間|(?<![\d今去昨来])年|[1一]年で|頭金)[はがにで]?$/;
+const LIST_PRICE_PREFIX = /(?:定価|通常価格|元値|list price(?: of)? )[はがで]?$/;
 const RECURRING_SUFFIX = /^ ?(?:\/月|(?:a|per) (?:month|year)|monthly)/;
 const TAX_INCLUDED_PREFIX = /税込み?(?:で|だと|では|価格)?\(?$/;
 const TAX_INCLUDED_SUFFIX = /^ ?\(?(?:税込み?\)|with tax|including tax)/;
@@ -133,7 +134,9 @@ export function readPrice(text: string): Price | null {
   const mentions = listAmountMentions(text).filter(
     ({prefix, suffix}) => !RECURRING_PREFIX.test(prefix) && !RECURRING_SUFFIX.test(suffix),
   );
-  const exactMentions = mentions.filter(mention => !readBound(mention));
+  const isDiscounted = ({prefix}: AmountMention) =>
+    mentions.length > 1 && LIST_PRICE_PREFIX.test(prefix);
+  const exactMentions = mentions.filter(mention => !readBound(mention) && !isDiscounted(mention));
   if (exactMentions.length === 0) return mentions[0] ? readBound(mentions[0]) : null;
 
   return {amountYen: computeTaxInclusivePriceYen(text, exactMentions), kind: 'unit'};

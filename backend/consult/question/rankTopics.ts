@@ -29,6 +29,8 @@ const GENERIC_TOPIC_WEIGHT = 0.4;
 /** Lifts a `modifier` above an ordinary topic's `focus`. */
 const DECISIVE_TOPIC_WEIGHT = 2.5;
 const CONTEXT_LENGTH = 30;
+/** The trade in ペットシッターです。… */
+const SELF_INTRODUCTION = /^[^、。]*(?:シッター|士|ント)(?=です。.)/;
 const ASSET_PURCHASE =
   /^(?!.*(?:返済|利息|金利|元[本金]|タイヤ|住宅ローン)).*(?:買い[替換]え(?![ずなる])|新しく買|新調|ローン(?:で|を組んで))/;
 
@@ -44,7 +46,7 @@ const PROPOSED_ACCOUNT = new RegExp(
 /** Tested against the text after a term. The first match decides. */
 const JAPANESE_ROLES: [RegExp, Role][] = [
   [
-    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^開業|^(?:[屋店師家業院]|農家|作家|講師|教室|職人|ライター|インストラクター)(?:です|で、|。|を|として)/u,
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^開業|^の?(?:[屋店師士家業院]|農家|作家|講師|教室|職人|ライター|カメラマン|インストラクター)(?:です|で、|。|を|として)/u,
     'unrelated',
   ],
   [/^[代費料]?(?:じゃなく|ではなく|でなく|以外|とは別|は別として)/, 'unrelated'],
@@ -63,7 +65,7 @@ const JAPANESE_ROLES: [RegExp, Role][] = [
     'subject',
   ],
   [
-    /^(?:専?用|向け|のため|に備え|の(?:確定)?申告|に(?:聞|言)|込|抜|みたい|のよう|代わり|業者|屋|として|中|先|時|[でに](?:使|置|飾|着|履|出す|必要)|に(?:付|つ|取り付)け|を(?:入れ|運ぶ|置く|作る|撮る|送る|包む|保管|収納))/,
+    /^(?:専?用|向け|のため|に備え|の(?:確定)?申告|に(?:聞|言)|込|抜|控除|記念|から(?:差し)?引|して払|[はを]持って[いまる]|した[a-zァ-ヶ]|みたい|のよう|代わり|業者|屋|として|中|先|時|[でに](?:使|置|飾|着|履|出す|必要)|に(?:付|つ|取り付)け|を(?:入れ|運ぶ|置く|作る|撮る|送る|包む|保管|収納))/,
     'purpose',
   ],
   [/^[にへ](?:行|通|乗|泊|入|加入|参加|出|頼|依頼|お願い|相談|払|支払)/, 'destination'],
@@ -83,6 +85,7 @@ function getJapaneseRole(text: string, {startIndex, endIndex}: Mention): Role {
   );
   if (isProposedAccount) return 'purpose';
   const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+  if (endIndex === SELF_INTRODUCTION.exec(text)?.[0].length) return 'unrelated';
   const role = JAPANESE_ROLES.find(([pattern]) => pattern.test(suffix))?.[1] ?? 'subject';
   if (role !== 'subject') return role;
   if (/[代費料]/.test(text.charAt(endIndex - 1))) return 'focus';

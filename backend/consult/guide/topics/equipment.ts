@@ -472,7 +472,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     verdict: 'asset',
     accountId: 'equipment',
     isVerdictFixed: true,
-    variants: {vehicle: 'car'},
+    isGeneric: true,
     proof: 'purchase',
     ja: {
       title: '私物の事業への転用',

@@ -324,7 +324,7 @@ export const GENERAL_TOPICS: readonly Topic[] = [
     proof: 'works',
     ja: {
       title: '工事（一般的なルール）',
-      terms: '工事、工事費、工事代',
+      terms: '工事、工事費、工事代、リニューアル',
       reason:
         '店や事務所を元の状態に戻す工事は修繕費です。設備を新しく付ける工事は、10万円以上なら資産にします。',
     },

@@ -11,6 +11,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
       family: 'privateMeal',
       staff: 'staffMeal',
       alone: 'ownMeal',
+      unaccompanied: 'ownMeal',
       meeting: 'meetingMeal',
       client: 'clientMeal',
       peer: 'peerMeal',
@@ -166,12 +167,13 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     accountId: 'meetings',
     variants: {
       family: 'privateMeal',
+      alone: 'cafeWork',
+      unaccompanied: 'cafeWork',
       meeting: 'meetingMeal',
       guests: 'refreshments',
       client: 'meetingMeal',
       staff: 'staffMeal',
       friend: 'privateMeal',
-      alone: 'cafeWork',
       business: 'cafeWork',
     },
     proof: 'attendees',
@@ -216,6 +218,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
       resale: 'merchandise',
       gift: 'gift',
       guests: 'refreshments',
+      unaccompanied: 'ownSnacks',
       meeting: 'meetingMeal',
       staff: 'staffMeal',
       crew: 'refreshments',
@@ -232,7 +235,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     ja: {
       title: '飲み物・お菓子',
       terms:
-        'コーヒー、コーヒー代、珈琲、缶コーヒー、紅茶、お茶、飲み物、飲み物代、飲料、ドリンク、ジュース、水、ミネラルウォーター、スポーツドリンク、お菓子、菓子、おやつ、軽食、ケーキ、スイーツ、ガム、のど飴、チョコ、ビール、ワイン、日本酒、塩飴、経口補水液、カフェラテ、パン代、アイス代',
+        'コーヒー、コーヒー代、珈琲、缶コーヒー、紅茶、お茶、飲み物、飲み物代、飲料、ドリンク、ジュース、水、ミネラルウォーター、スポーツドリンク、お菓子、菓子、おやつ、軽食、ケーキ、スイーツ、ガム、のど飴、チョコ、ビール、ワイン、日本酒、塩飴、経口補水液、カフェラテ、パン代、アイス代、スポドリ',
       reason:
         '自分で飲んだり食べたりするものは、仕事中でも生活費です。来客や打ち合わせに出すものは経費になります。',
     },
@@ -334,7 +337,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     accountId: 'ownerDrawings',
     ja: {
       title: '家族・友人への贈り物や慶弔',
-      terms: 'お年玉、母の日、父の日、入学祝い、内祝い',
+      terms: 'お年玉、母の日、父の日、入学祝い、内祝い、自分の結婚式、私の結婚式',
       reason: '家族・親戚・友人への贈り物やご祝儀・香典は、個人のお付き合いの支出です。',
     },
     en: {

@@ -9,7 +9,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     proof: 'area',
     ja: {
       title: '家賃',
-      terms: '家賃、賃料、賃借料、部屋代、共益費、管理費、賃貸料、賃貸',
+      terms: '家賃、賃料、賃借料、部屋代、共益費、管理費、賃貸料、賃貸マンション、賃貸アパート',
       reason:
         '家賃は、仕事に使っている部分が経費です。住まいを兼ねるなら、床面積や使用時間で分けます。',
     },

@@ -250,7 +250,8 @@ export const SERVICES_TOPICS: readonly Topic[] = [
     },
     en: {
       title: 'Exhibiting',
-      terms: 'booth, exhibitor fee, stall fee, stall, market stall, competition entry',
+      terms:
+        'exhibition booth, booth fee, exhibitor fee, stall fee, stall, market stall, competition entry',
       reason: 'Fees for showing or selling your work at an event count.',
     },
   },

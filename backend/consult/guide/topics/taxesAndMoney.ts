@@ -578,12 +578,13 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
       title: '手付金・前払い',
       terms: '手付金、手付、内金、前金、前払金、予約金',
       reason:
-        '品物やサービスを受け取る前に払ったお金は前払金です。受け取ったときに経費や資産へ振り替えます。',
+        '品物やサービスを受け取る前に払ったお金は前払金です。受け取ったときに経費や資産へ振り替えます。家賃や保険のように続くサービスの1年以内の前払いは、毎年同じ処理なら払った年の経費にできます。',
     },
     en: {
       title: 'Advance payments',
       terms: 'advance payment, down payment',
-      reason: 'Money paid before you receive the goods or service is a prepayment until you do.',
+      reason:
+        'Money paid before you receive the goods or service is a prepayment until you do. Up to a year of a continuing service, such as rent or insurance, may be expensed when paid if you do so every year.',
     },
   },
   {
