@@ -38,6 +38,7 @@ function FindingList({report, check}: {report: CheckReport; check: CheckId}) {
       }
     >
       <FlashList
+        keyboardShouldPersistTaps="handled"
         data={findings}
         keyExtractor={finding => finding.key}
         ListEmptyComponent={PassedState}

@@ -1,4 +1,5 @@
 import {Button} from '@/components/ui/Button';
+import {CardListItem} from '@/components/ui/CardListItem';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
@@ -10,7 +11,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ImportOutcome} from '../domain/importSteps';
-import {CardListItem} from './CardListItem';
 import {StatementRowContent} from './StatementRowContent';
 
 export function ResultStep({outcome: {draftCount, unprocessedRows}}: {outcome: ImportOutcome}) {

@@ -1,3 +1,4 @@
+import {CardListItem} from '@/components/ui/CardListItem';
 import {Notice} from '@/components/ui/Notice';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
@@ -8,7 +9,6 @@ import {FlashList} from '@shopify/flash-list';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {CardListItem} from '../CardListItem';
 import {OmittedLineRow} from '../OmittedLineRow';
 import {PreviewRowItem} from './PreviewRowItem';
 import type {RowSelection} from './useRowSelection';
@@ -78,6 +78,7 @@ export function PreviewList({statement, rows, selection, children}: PreviewListP
   );
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={items}
       extraData={selection}
       maintainVisibleContentPosition={{disabled: true}}

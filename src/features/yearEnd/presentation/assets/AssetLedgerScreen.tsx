@@ -1,5 +1,5 @@
 import {Button} from '@/components/ui/Button';
-import {ListCard} from '@/components/ui/Card';
+import {CardListItem} from '@/components/ui/CardListItem';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
@@ -12,12 +12,14 @@ import {useBooks, useSelectedYear} from '@/store/hooks';
 import {listFixedAssets} from '@aotoji/books/closing/assets';
 import {computeYearSchedule, differsOnFilingSite} from '@aotoji/books/closing/schedule';
 import {planStep, postStep} from '@aotoji/books/closing/steps';
-import type {ScheduleRow} from '@aotoji/books/records/fixedAsset';
+import type {FixedAsset, ScheduleRow} from '@aotoji/books/records/fixedAsset';
 import {getYearState} from '@aotoji/books/years';
 import {formatYen} from '@aotoji/books/yen';
+import {FlashList} from '@shopify/flash-list';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {getGuidedStatus} from '../../domain/guidedStatus';
 import {PostStepButton} from '../PostStepButton';
 import {StepBadge} from '../StepBadge';
@@ -25,6 +27,11 @@ import {StepEntries} from '../StepEntries';
 import {StepSummary} from '../StepSummary';
 import {getAssetIcon} from './assetIcons';
 import {LedgerNotices} from './LedgerNotices';
+
+type LedgerItem =
+  | {kind: 'heldAsset'; row: ScheduleRow; index: number}
+  | {kind: 'posting'}
+  | {kind: 'otherAsset'; asset: FixedAsset; index: number};
 
 function HeldAssetRow({row}: {row: ScheduleRow}) {
   const {t} = useTranslation();
@@ -49,48 +56,46 @@ function HeldAssetRow({row}: {row: ScheduleRow}) {
   );
 }
 
+function OtherAssetRow({asset}: {asset: FixedAsset}) {
+  const {formatYearMonth, joinParts} = useFormatters();
+  const navigation = useMainNavigation();
+  return (
+    <ListRow
+      icon={getAssetIcon(asset.accountId)}
+      tone="neutral"
+      title={asset.name}
+      subtitle={joinParts(formatYearMonth(asset.acquiredOn), formatYen(asset.costYen))}
+      numberOfLines={2}
+      onPress={() => navigation.navigate('FixedAssetDetail', {assetId: asset.id})}
+    />
+  );
+}
+
 export function AssetLedgerScreen({navigation}: ScreenProps<'FixedAssets'>) {
   const {t} = useTranslation();
-  const {formatYearMonth, joinParts} = useFormatters();
   const books = useBooks();
   const year = useSelectedYear();
   const isOpen = getYearState(books, year) === 'open';
   const plan = planStep(books, year, 'depreciation');
   const rows = computeYearSchedule(books, year);
-  const otherAssets = listFixedAssets(books).filter(
-    ({id}) => !rows.some(row => row.assetId === id),
-  );
+  const heldAssetIds = new Set(rows.map(row => row.assetId));
+  const otherAssets = listFixedAssets(books).filter(({id}) => !heldAssetIds.has(id));
+  const items: LedgerItem[] = [
+    ...rows.map((row, index): LedgerItem => ({kind: 'heldAsset', row, index})),
+    {kind: 'posting'},
+    ...otherAssets.map((asset, index): LedgerItem => ({kind: 'otherAsset', asset, index})),
+  ];
 
-  return (
-    <Screen
-      title={t('yearEnd.steps.depreciation.title')}
-      headerRight={<StepBadge status={getGuidedStatus(books, year, 'depreciation', plan.status)} />}
-      footer={
-        isOpen && (
-          <PostStepButton
-            status={plan.status}
-            buildWrites={(currentBooks, {now}) => postStep(currentBooks, year, 'depreciation', now)}
-          />
-        )
-      }
-    >
+  const header = (
+    <View className="gap-3 px-5 pb-3 pt-1">
       <StepSummary step="depreciation" year={year} plan={plan} />
       {isOpen && <LedgerNotices year={year} />}
-      {rows.length === 0 ? (
+      {rows.length === 0 && (
         <EmptyState
           icon={Laptop}
           title={t('yearEnd.ledger.emptyTitle')}
           message={t('yearEnd.ledger.emptyMessage')}
         />
-      ) : (
-        <>
-          <SectionHeader title={t('yearEnd.ledger.title', {year})} />
-          <ListCard>
-            {rows.map(row => (
-              <HeldAssetRow key={row.assetId} row={row} />
-            ))}
-          </ListCard>
-        </>
       )}
       {isOpen && (
         <Button
@@ -101,28 +106,58 @@ export function AssetLedgerScreen({navigation}: ScreenProps<'FixedAssets'>) {
           onPress={() => navigation.navigate('FixedAssetForm')}
         />
       )}
-      {rows.some(differsOnFilingSite) && (
-        <Notice tone="neutral" message={t('yearEnd.ledger.roundingNotice')} />
-      )}
-      <StepEntries plan={plan} />
-      {otherAssets.length > 0 && (
-        <>
-          <SectionHeader title={t('yearEnd.ledger.otherYears')} />
-          <ListCard>
-            {otherAssets.map(asset => (
-              <ListRow
-                key={asset.id}
-                icon={getAssetIcon(asset.accountId)}
-                tone="neutral"
-                title={asset.name}
-                subtitle={joinParts(formatYearMonth(asset.acquiredOn), formatYen(asset.costYen))}
-                numberOfLines={2}
-                onPress={() => navigation.navigate('FixedAssetDetail', {assetId: asset.id})}
-              />
-            ))}
-          </ListCard>
-        </>
-      )}
+      {rows.length > 0 && <SectionHeader title={t('yearEnd.ledger.title', {year})} />}
+    </View>
+  );
+
+  function renderItem({item}: {item: LedgerItem}) {
+    switch (item.kind) {
+      case 'heldAsset':
+        return (
+          <CardListItem index={item.index} itemCount={rows.length}>
+            <HeldAssetRow row={item.row} />
+          </CardListItem>
+        );
+      case 'posting':
+        return (
+          <View className="gap-3 px-5 pb-3">
+            {rows.some(differsOnFilingSite) && (
+              <Notice tone="neutral" message={t('yearEnd.ledger.roundingNotice')} />
+            )}
+            <StepEntries plan={plan} />
+            {otherAssets.length > 0 && <SectionHeader title={t('yearEnd.ledger.otherYears')} />}
+          </View>
+        );
+      case 'otherAsset':
+        return (
+          <CardListItem index={item.index} itemCount={otherAssets.length}>
+            <OtherAssetRow asset={item.asset} />
+          </CardListItem>
+        );
+    }
+  }
+
+  return (
+    <Screen
+      title={t('yearEnd.steps.depreciation.title')}
+      headerRight={<StepBadge status={getGuidedStatus(books, year, 'depreciation', plan.status)} />}
+      isScrollable={false}
+      footer={
+        isOpen && (
+          <PostStepButton
+            status={plan.status}
+            buildWrites={(currentBooks, {now}) => postStep(currentBooks, year, 'depreciation', now)}
+          />
+        )
+      }
+    >
+      <FlashList
+        data={items}
+        getItemType={item => item.kind}
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={header}
+        renderItem={renderItem}
+      />
     </Screen>
   );
 }
