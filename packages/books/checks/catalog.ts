@@ -13,6 +13,7 @@ import {checkLikelyFixedAsset} from './expenses/likelyFixedAsset';
 import {checkLoanPrincipal} from './expenses/loanPrincipal';
 import {checkMissingMonth} from './expenses/missingMonth';
 import {checkOddAccount} from './expenses/oddAccount';
+import {checkPaymentAsExpense} from './expenses/paymentAsExpense';
 import {checkPrivateExpense} from './expenses/privateExpense';
 import {checkTopUpExpensed} from './expenses/topUpExpensed';
 import {checkNetOfWithholding} from './sales/netOfWithholding';
@@ -47,6 +48,7 @@ export const CHECKS = {
   wrongSide: checkWrongSide,
   oldReceivable: checkOldReceivable,
   openSuspense: checkOpenSuspense,
+  paymentAsExpense: checkPaymentAsExpense,
   privateExpense: checkPrivateExpense,
   loanPrincipal: checkLoanPrincipal,
   depositExpensed: checkDepositExpensed,
@@ -69,6 +71,7 @@ export type CheckId = keyof typeof CHECKS;
 export const CHECK_IDS = Object.keys(CHECKS) as CheckId[];
 
 const NOT_AN_EXPENSE: readonly CheckId[] = [
+  'paymentAsExpense',
   'privateExpense',
   'loanPrincipal',
   'depositExpensed',
@@ -80,6 +83,7 @@ const NOT_AN_EXPENSE: readonly CheckId[] = [
 export const SUPERSEDING_CHECKS: Partial<Record<CheckId, readonly CheckId[]>> = {
   oldReceivable: ['paymentAsSale'],
   netOfWithholding: ['paymentAsSale', 'nonBusinessIncome'],
+  paymentAsExpense: ['duplicate'],
   cardBillExpensed: ['privateExpense', 'topUpExpensed'],
   digitSlip: [...NOT_AN_EXPENSE, 'receiptMismatch', 'paymentAsSale'],
   oddAccount: NOT_AN_EXPENSE,

@@ -35,6 +35,7 @@ export type Cause =
   | 'taxRefundAsRevenue'
   | 'privateIncomeAsRevenue'
   | 'loanAsRevenue'
+  | 'paymentAsExpense'
   | 'privateTax'
   | 'staffTax'
   | 'fine'

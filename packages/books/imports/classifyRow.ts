@@ -150,7 +150,12 @@ export function classifyRow(
       payee: getPayeeName(books, row) || row.description,
       direction: direction === 'in' ? 'out' : 'in',
     });
-    return {category: 'refund', paymentAccountId, accountId: original?.accountId};
+    return {
+      category: 'refund',
+      paymentAccountId,
+      accountId: original?.accountId,
+      isUncertain: original?.reason === 'common',
+    };
   }
   return {category: 'ordinary', paymentAccountId, isUncertain: row.kind === 'unnamedPurchase'};
 }

@@ -158,6 +158,41 @@ describe('a deposit', () => {
   });
 });
 
+describe('a payment', () => {
+  const books = buildBooks([
+    ['2026-02-28 挿絵 | 外注工賃 55,000 / 買掛金 55,000', {counterparty: '山田工房'}],
+    ['2026-02-27 家賃 | 地代家賃 55,000 / 普通預金 55,000', {counterparty: 'みなと不動産'}],
+  ]);
+
+  test('settles its supplier’s open bill once', () => {
+    expect(previewFile(books, BANK, Array(2).fill('2026/3/31,山田工房,55000,')).entries).toEqual([
+      '買掛金 55000 / 普通預金 55000',
+      '外注工賃 55000 / 普通預金 55000',
+    ]);
+  });
+
+  test.each([
+    ['2026/3/31,振込 山田工房,55000,', 'accountsPayable', []],
+    ['2026/3/31,振込 ﾔﾏﾀﾞｺｳﾎﾞｳ,55000,', 'accountsPayable', ['needsReview']],
+    ['2026/3/27,みなと不動産,55000,', 'rent', []],
+    ['2026/1/30,山田工房,55000,', 'outsourcing', []],
+  ])('"%s" goes to %s with the flags %j', (line, accountId, flags) => {
+    expect(previewFile(books, BANK, [line]).rows).toMatchObject([{accountId, importRow: {flags}}]);
+  });
+
+  test('does not settle a bill that a draft already settles', () => {
+    const {savedBooks} = previewFile(books, BANK, ['2026/3/31,山田工房,55000,']);
+    expect(previewFile(savedBooks, BANK, ['2026/4/30,山田工房,55000,']).rows[0].category).toBe(
+      'ordinary',
+    );
+  });
+});
+
+test('a refund from an unknown shop needs review', () => {
+  const [row] = previewFile(buildBooks(), CARD, ['2026/3/2,ｶｸｳ,,2200']).rows;
+  expect(row.importRow.flags).toEqual(['needsReview']);
+});
+
 test('two identical rows are two new drafts, neither flagged', () => {
   const {exclusions, savedBooks} = previewFile(buildBooks(), 'cash', [
     '2026/01/06,バス,210,',

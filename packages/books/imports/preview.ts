@@ -1,4 +1,3 @@
-import {ACCOUNT_ID} from '../accounts/defaultChart';
 import type {ImportRow} from '../api/imports';
 import {type Books, getAccount} from '../books';
 import {getYear} from '../dates';
@@ -9,6 +8,7 @@ import type {Entry} from '../records/entry';
 import type {ImportBatch} from '../records/importBatch';
 import {compareText} from '../text';
 import {listClosedYears} from '../years';
+import {createBillPaymentFinder} from './billPayments';
 import {classifyRow, getPayeeName, type RowClassification} from './classifyRow';
 import {createCounterpartFinder, findRepricedToll} from './counterparts';
 import {createImportDraft, deriveRowKey, getRowFingerprint, type ImportSource} from './importDraft';
@@ -52,8 +52,8 @@ function buildImportRow(
     ...accounts,
     payee: hasPayee ? getPayeeName(books, row) : '',
     ...(settlement && {
-      accountId: ACCOUNT_ID.accountsReceivable,
-      payee: settlement.customerName,
+      accountId: settlement.accountId,
+      payee: settlement.counterpartyName,
       deductions: settlement.deductions,
     }),
     flags: row.isDoubtful || isUncertain || settlement?.isUncertain ? ['needsReview'] : [],
@@ -72,7 +72,10 @@ export function* previewRows(
   const {accountId} = source;
   const kind = getAccount(books, accountId).paymentKind ?? source.issuerKind;
   const lastClosedYear = listClosedYears(books).pop() ?? 0;
-  const findSettlement = createSettlementFinder(books);
+  const settlementFinders = {
+    in: createSettlementFinder(books),
+    out: createBillPaymentFinder(books),
+  };
   const findCounterpart = createCounterpartFinder(books, source);
   const occurrenceCounts = new Map<string, number>();
 
@@ -84,9 +87,8 @@ export function* previewRows(
     const isRepeat = books.entries.has(rowKey);
 
     const classification = classifyRow(books, row, {accountId, kind});
-    const isNewDeposit =
-      !isRepeat && row.direction === 'in' && classification.category === 'ordinary';
-    const settlement = isNewDeposit ? findSettlement(row) : null;
+    const canSettle = !isRepeat && classification.category === 'ordinary';
+    const settlement = canSettle ? settlementFinders[row.direction](row) : null;
     const importRow = {
       ...buildImportRow(books, row, classification, settlement),
       occurrenceIndex,

@@ -3,18 +3,40 @@ import type {Books} from '../books';
 import {getCounterpartyName} from '../counterparties';
 import {listDraftProposals} from '../drafts/proposal';
 import {ComparableText} from '../duplicates/entryText';
-import {type Deposit, type InvoiceMatch, listOpenInvoices, matchOpenInvoice} from '../receivables';
+import {
+  type Deposit,
+  type InvoiceMatch,
+  listOpenInvoices,
+  matchOpenInvoice,
+  type OpenInvoice,
+} from '../receivables';
 import type {EntryLine} from '../records/entry';
 import type {StatementRow} from './readStatement';
 
 const MIN_NAME_LENGTH = 2;
 
 export interface Settlement {
-  /** The invoiced customer, or "" for an invoice that names none. */
-  customerName: string;
+  /** 売掛金 or 買掛金. */
+  accountId: string;
+  /** The customer or supplier, or "" for an invoice that names none. */
+  counterpartyName: string;
   deductions: EntryLine[];
-  /** Only the amount matches, and only after assumed deductions. */
+  /** Only the amount matches; for a deposit, only after assumed deductions. */
   isUncertain: boolean;
+}
+
+/** Returns a function that finds which of the invoices' counterparties a description names. */
+export function createNamedCounterpartyFinder(books: Books, invoices: readonly OpenInvoice[]) {
+  const counterparties = [...new Set(invoices.map(invoice => invoice.counterpartyId))]
+    .map(counterpartyId => ({
+      counterpartyId,
+      foldedName: new ComparableText(getCounterpartyName(books, {counterpartyId})).folded,
+    }))
+    .filter(({foldedName}) => foldedName.length >= MIN_NAME_LENGTH);
+  return (description: string) => {
+    const {folded} = new ComparableText(description);
+    return counterparties.find(({foldedName}) => folded.includes(foldedName))?.counterpartyId;
+  };
 }
 
 /**
@@ -35,23 +57,16 @@ export function createSettlementFinder(books: Books): (deposit: StatementRow) =>
       claimInvoice({amountYen, counterpartyId: entry.counterpartyId, date: entry.date});
   }
 
-  const customers = [...new Set(invoices.map(invoice => invoice.counterpartyId))]
-    .map(counterpartyId => ({
-      counterpartyId,
-      foldedName: new ComparableText(getCounterpartyName(books, {counterpartyId})).folded,
-    }))
-    .filter(({foldedName}) => foldedName.length >= MIN_NAME_LENGTH);
+  const findNamedCustomerId = createNamedCounterpartyFinder(books, invoices);
 
   return ({description, amountYen, date}) => {
     // A bank writes the payer in kana, so many deposits are matched by their amount alone.
-    const {folded} = new ComparableText(description);
-    const counterpartyId = customers.find(({foldedName}) =>
-      folded.includes(foldedName),
-    )?.counterpartyId;
+    const counterpartyId = findNamedCustomerId(description);
     const match = claimInvoice({amountYen, counterpartyId, date});
     return (
       match && {
-        customerName: getCounterpartyName(books, match.invoice),
+        accountId: ACCOUNT_ID.accountsReceivable,
+        counterpartyName: getCounterpartyName(books, match.invoice),
         deductions: match.deductions,
         isUncertain: match.deductions.length > 0 && match.invoice.counterpartyId !== counterpartyId,
       }

@@ -42,6 +42,7 @@ export const check: typeof ja = {
     paymentAsSale: 'Sale counted twice',
     netOfWithholding: 'Sale net of withholding',
     nonBusinessIncome: 'Not business income',
+    paymentAsExpense: 'Expense counted twice',
     privateExpense: 'Not a business expense',
     loanPrincipal: 'Loan repayment expensed',
     depositExpensed: 'Deposit expensed',
@@ -187,6 +188,11 @@ export const check: typeof ja = {
     loanAsRevenue: {
       problem: 'A loan of {{amount}} is in {{account}}.',
       advice: 'Borrowed money is not income and is not taxed. Move it to {{expectedAccount}}.',
+    },
+    paymentAsExpense: {
+      problem: 'A {{amount}} payment of a bill was booked to {{account}} again.',
+      advice:
+        'The expense is counted twice, so more tax falls due later. Move it to {{expectedAccount}}.',
     },
     privateTax: {
       problem: 'Personal tax of {{amount}} is in {{account}}.',

@@ -40,6 +40,7 @@ export const check = {
     paymentAsSale: '売上の二重計上',
     netOfWithholding: '手取り額で記帳した売上',
     nonBusinessIncome: '事業の収入ではない入金',
+    paymentAsExpense: '経費の二重計上',
     privateExpense: '経費にならない支払い',
     loanPrincipal: '経費にした借入の返済',
     depositExpensed: '経費にした敷金・保証金',
@@ -187,6 +188,11 @@ export const check = {
     loanAsRevenue: {
       problem: '借りたお金 {{amount}} が{{account}}に入っています。',
       advice: '返すお金は収入ではなく、税金もかかりません。「{{expectedAccount}}」に直します。',
+    },
+    paymentAsExpense: {
+      problem: '記帳済みの請求書の支払い {{amount}} が、もう一度{{account}}になっています。',
+      advice:
+        '経費が二重になり、あとで追加の税金がかかります。「{{expectedAccount}}」の支払いに直します。',
     },
     privateTax: {
       problem: '個人の税金 {{amount}} が{{account}}に入っています。',

@@ -109,7 +109,7 @@ export const imports = {
     save: '下書きを{{count}}件作る',
     keepForLater: '未処理として残す',
   },
-  categories: {transfer: '振替', refund: '返金', personal: '個人分', settlement: '請求の入金'},
+  categories: {transfer: '振替', refund: '返金', personal: '個人分', settlement: '請求の精算'},
   exclusions: {
     imported: '取込済み',
     alreadyBooked: '別の記録にあります',

@@ -48,6 +48,7 @@ export const CHECK_ICONS: Record<CheckId, IconComponent> = {
   paymentAsSale: CopyPlus,
   netOfWithholding: Scissors,
   nonBusinessIncome: PiggyBank,
+  paymentAsExpense: CopyPlus,
   privateExpense: User,
   loanPrincipal: Landmark,
   depositExpensed: KeyRound,
