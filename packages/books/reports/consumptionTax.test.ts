@@ -209,3 +209,18 @@ describe('a closed year', () => {
     expect(summarizeYear(books).ownResult.creditYen).toBe(7_800);
   });
 });
+
+test('the simplified method deducts each rate’s returns before its deemed credit', () => {
+  const books = buildBooks(
+    [
+      '2026-03-01 売上 | 現金 8,740,000 / 売上高 5,500,000 + 売上高 3,240,000 taxable8',
+      '2026-04-01 返品 | 売上高 110,000 + 売上高 54,000 taxable8 / 現金 164,000',
+    ],
+    {taxStatus: 'simplified', simplifiedCategory: 2},
+  );
+  expect(summarizeYear(books).ownResult).toMatchObject({
+    creditYen: 453_024,
+    nationalYen: 113_200,
+    localYen: 31_900,
+  });
+});
