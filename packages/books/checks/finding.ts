@@ -14,6 +14,7 @@ export type Cause =
   | 'fareWithoutEvidence'
   | 'similarEntries'
   | 'sameDocument'
+  | 'copyOfClosedEntry'
   | 'unpostedDrafts'
   | 'unbalancedEntry'
   | 'lostChange'

@@ -2,6 +2,7 @@ import {listAccounts} from '../accounts/accounts';
 import {ACCOUNT_ID, isDefaultAccountId} from '../accounts/defaultChart';
 import type {Books} from '../books';
 import type {Account} from '../records/account';
+import type {Entry} from '../records/entry';
 import type {FixedAsset} from '../records/fixedAsset';
 import {compareText} from '../text';
 
@@ -61,6 +62,10 @@ export function listAssetAccounts(books: Books): Account[] {
     if (!isDefaultAccountId(id)) return type === 'asset' && paymentKind === null;
     return LEDGER_ACCOUNT_IDS.includes(id) || DEFERRED_ACCOUNT_IDS.includes(id);
   });
+}
+
+export function isAssetPurchase({lines}: Entry): boolean {
+  return lines.some(line => line.side === 'debit' && LEDGER_ACCOUNT_IDS.includes(line.accountId));
 }
 
 export function isIntangibleAccount({id, name}: Account): boolean {

@@ -1,4 +1,5 @@
-import type {Books} from '../books';
+import {type Books, getAccount} from '../books';
+import {isAssetPurchase} from '../closing/assets';
 import {memoizeByIdentity} from '../collections';
 import {isTransactionEntry} from '../entries/entries';
 import type {Entry, EntryLine, Side} from '../records/entry';
@@ -87,6 +88,19 @@ function describesSameTransaction(
     : sharesAccount(left, right, 'debit') || sharesAccount(left, right, 'credit');
 }
 
+/** The ledger's entry names the asset and a receipt or statement the shop, so their texts differ. */
+function isAssetAlsoExpensed(books: Books, left: Entry, right: Entry): boolean {
+  if (isAssetPurchase(left) === isAssetPurchase(right)) return false;
+  const [purchase, other] = isAssetPurchase(left) ? [left, right] : [right, left];
+  return (
+    purchase.counterpartyId === null &&
+    purchase.importBatchId === null &&
+    other.lines.some(
+      line => line.side === 'debit' && getAccount(books, line.accountId).type === 'expense',
+    )
+  );
+}
+
 /** For two entries of one amount whose dates are close. */
 function isDuplicate(index: DuplicateIndex, candidate: IndexedEntry, saved: IndexedEntry): boolean {
   const left = candidate.entry;
@@ -122,7 +136,7 @@ export function findDuplicates(
     if (duplicates.includes(entry)) continue;
     const isMatch = sameOriginItems.includes(saved)
       ? !isFollowUp(candidate, entry)
-      : isDuplicate(index, item, saved);
+      : isDuplicate(index, item, saved) || isAssetAlsoExpensed(books, candidate, entry);
     if (isMatch) duplicates.push(entry);
   }
   return duplicates;

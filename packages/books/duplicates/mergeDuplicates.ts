@@ -1,11 +1,13 @@
 import {type Books, getRecord} from '../books';
+import {isAssetPurchase} from '../closing/assets';
 import type {Entry, EntryLine} from '../records/entry';
 import {compareText} from '../text';
 
-/** The older entry is kept, except that a posted entry is never voided in favour of a draft. */
+/** A posted entry is kept before a draft, then an asset purchase before an expense, then the older. */
 export function compareMergePriority(left: Entry, right: Entry): number {
   return (
     Number(left.status === 'draft') - Number(right.status === 'draft') ||
+    Number(isAssetPurchase(right)) - Number(isAssetPurchase(left)) ||
     compareText(left.createdAt, right.createdAt) ||
     compareText(left.id, right.id)
   );

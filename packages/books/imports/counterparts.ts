@@ -1,5 +1,6 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
 import type {Books} from '../books';
+import {getDisposalEntryId} from '../closing/depreciation';
 import {groupBy, memoizeByIdentity} from '../collections';
 import {toEpochDay} from '../dates';
 import {listDraftProposals} from '../drafts/proposal';
@@ -51,9 +52,24 @@ const indexMovements = memoizeByIdentity((books: Books) => {
   return groupBy(movements, movement => movement.key);
 });
 
+/** The asset ledger's sale entries that already book this deposit. */
+function listAssetSaleEntries(books: Books, {date, lines}: Entry): Entry[] {
+  const deposit = lines.find(line => line.side === 'debit');
+  return [...books.fixedAssets.values()]
+    .filter(
+      ({sale, disposedOn}) =>
+        sale !== null &&
+        sale.priceYen === deposit?.amountYen &&
+        sale.paymentAccountId === deposit.accountId &&
+        DAY_OFFSETS.includes(toEpochDay(date ?? '') - toEpochDay(disposedOn ?? '')),
+    )
+    .flatMap(asset => books.entries.get(getDisposalEntryId(asset.id)) ?? [])
+    .filter(isPosted);
+}
+
 /**
- * Returns a function that finds the entry which already books a row's transfer or toll, from
- * another statement or typed by hand. Each entry is found for one row at most.
+ * Returns a function that finds the entry which already books a row's transfer, toll or asset sale,
+ * from another statement or typed by hand. Each entry is found for one row at most.
  */
 export function createCounterpartFinder(
   books: Books,
@@ -65,12 +81,18 @@ export function createCounterpartFinder(
     origin?.accountId === rowOrigin.accountId &&
     (origin.format === 'toll') === (rowOrigin.format === 'toll');
 
-  return candidate => {
+  function listMatchingEntries(candidate: Entry): Entry[] {
     const movementKey = getMovementKey(books, candidate, rowOrigin);
-    if (movementKey === null) return null;
-    const counterpart = DAY_OFFSETS.flatMap(
+    if (movementKey === null) return listAssetSaleEntries(books, candidate);
+    return DAY_OFFSETS.flatMap(
       dayOffset => indexMovements(books).get(getIndexKey(movementKey, candidate, dayOffset)) ?? [],
-    ).find(({entry, origin}) => !claimedEntries.has(entry) && !isSameSeries(origin))?.entry;
+    )
+      .filter(({origin}) => !isSameSeries(origin))
+      .map(({entry}) => entry);
+  }
+
+  return candidate => {
+    const counterpart = listMatchingEntries(candidate).find(entry => !claimedEntries.has(entry));
     if (counterpart) claimedEntries.add(counterpart);
     return counterpart ?? null;
   };

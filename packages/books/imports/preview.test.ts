@@ -1,9 +1,12 @@
+import {postAllSteps} from '../../../dev/inspect/books/yearEnd';
 import {buildBooks, formatLines} from '../../../test/support/books';
+import {applyFix, listFindings} from '../../../test/support/checks';
 import {readCsv, readFixture} from '../../../test/support/statements';
+import {buildAsset, saveAssets} from '../../../test/support/yearEnd';
 import {applyWrites} from '../books';
 import {proposeEntry} from '../drafts/proposal';
 import {confirmDrafts, isReadyToConfirm, listDraftReviews} from '../drafts/review';
-import {toEntryWrite, voidEntry} from '../entries/entries';
+import {listJournalEntries, toEntryWrite, voidEntry} from '../entries/entries';
 import {createImportDraft, deriveRowKey, getRowFingerprint} from './importDraft';
 import {applyQuota, previewRows} from './preview';
 
@@ -285,6 +288,55 @@ describe('a movement on two statements', () => {
       'alreadyBooked',
     ]);
   });
+});
+
+describe('one purchase on a card file and a bank file', () => {
+  function importAndMerge(initialBooks, amountYen) {
+    const cardBooks = previewFile(initialBooks, CARD, [
+      `2026/7/2,ﾋﾞｯｸｶﾒﾗ,${amountYen},`,
+    ]).savedBooks;
+    const draftBooks = previewFile(cardBooks, BANK, [
+      `2026/8/27,ｻﾝﾌﾟﾙｶ-ﾄﾞ (ｶ,${amountYen},`,
+    ]).savedBooks;
+    const postedBooks = applyWrites(
+      draftBooks,
+      confirmDrafts(draftBooks, listDraftReviews(draftBooks)),
+    );
+    const books = applyFix(postedBooks, listFindings(postedBooks, 'duplicate')[0]);
+    return listJournalEntries(books, 2026).map(entry => formatLines(books, entry.lines));
+  }
+
+  test('is expensed once beside its receipt', () => {
+    const books = buildBooks([
+      ['2026-07-01 ビックカメラ | 消耗品費 88,000 / 現金 88,000', {source: 'ocr'}],
+    ]);
+    expect(importAndMerge(books, 88_000)).toEqual([
+      '消耗品費 88000 / 未払金 88000',
+      '未払金 88000 / 普通預金 88000',
+    ]);
+  });
+
+  test('is not expensed beside its fixed asset', () => {
+    const books = saveAssets(
+      buildBooks(),
+      buildAsset({origin: {kind: 'purchase', paymentAccountId: CARD}}),
+    );
+    expect(importAndMerge(books, 300_000)).toEqual([
+      '工具器具備品 300000 / 未払金 300000',
+      '未払金 300000 / 普通預金 300000',
+    ]);
+  });
+});
+
+test('the deposit for an asset sold in the ledger is left out', () => {
+  const asset = buildAsset({
+    disposedOn: '2026-11-10',
+    sale: {priceYen: 200_000, paymentAccountId: BANK},
+  });
+  const books = postAllSteps(saveAssets(buildBooks(), asset), 2026);
+  expect(previewFile(books, BANK, ['2026/11/11,振込 ｶｸｳ,,200000']).exclusions).toEqual([
+    'alreadyBooked',
+  ]);
 });
 
 test('a transfer on a private statement is left out', () => {

@@ -91,6 +91,11 @@ export const check: typeof ja = {
       problem: 'Two entries come from the same photo or file.',
       advice: 'If they are one transaction, it is counted twice. Merging keeps all evidence.',
     },
+    copyOfClosedEntry: {
+      problem: 'A closed year seems to hold the same transaction.',
+      advice:
+        'A closed entry cannot be merged. If they are the same, open this year’s and delete it.',
+    },
     unpostedDrafts: {
       problem: 'Drafts waiting: {{total}}.',
       advice: 'A draft is in no total. Post or discard each one.',

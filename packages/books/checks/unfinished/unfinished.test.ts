@@ -9,6 +9,7 @@ import {
   listFindings,
   startYear,
 } from '../../../../test/support/checks';
+import {closeYears} from '../../../../test/support/yearEnd';
 import {createRevision} from '../../revisions/revision';
 import {toEntryWrite} from '../../entries/entries';
 
@@ -161,4 +162,14 @@ describe('receipt mismatch', () => {
     const reading = buildReading({fieldConfidence: {date: 0.9, amountYen: 0.4, shop: 0.9}});
     expect(describeFindings(addEvidence(books, 'photo', reading), 'receiptMismatch')).toEqual([]);
   });
+});
+
+test('a duplicate of a closed year’s entry offers no merge', () => {
+  const books = buildBooks([
+    '2026-12-30 みなと文具店 | 消耗品費 1,320 / 事業主借 1,320',
+    '2027-01-02 みなと文具店 | 消耗品費 1,320 / 事業主借 1,320',
+  ]);
+  expect(listFindings(closeYears(books, 2026), 'duplicate', {year: 2027})).toMatchObject([
+    {cause: 'copyOfClosedEntry', fix: null},
+  ]);
 });

@@ -34,6 +34,10 @@ export function useFindingLinks(finding: ReportedFinding, year: number): Finding
     switch (check) {
       case 'noEvidence':
         return createLink('attach', () => navigate('MissingEvidence', {entryIds: listEntryIds()}));
+      case 'duplicate': {
+        const [, copy] = entries;
+        return copy ? createLink('review', () => openEntry(copy)) : null;
+      }
       case 'unpostedDrafts':
         return createLink('drafts', () => navigate('DraftList'));
       case 'wrongSide':
