@@ -258,6 +258,8 @@ export const yearEnd: typeof ja = {
     total: 'Total closing stock',
     totalHint:
       'At purchase cost with tax, not at selling price. Enter 0 if nothing is left. Keep your count sheet for seven years.',
+    itemsHint:
+      'Count each kind of goods or materials left on December 31. With no stock, enter 0 under “One total”.',
     addItem: 'Add an item',
     editItem: 'Edit item',
     copyItems: 'Copy last year’s items, with quantity 0',

@@ -19,7 +19,7 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
   const {t} = useTranslation();
   const {problem, advice} = useFindingText(finding);
   const {remedy, context} = useFindingLinks(finding, actions.year);
-  const {check, entries, fix} = finding;
+  const {check, cause, entries, fix} = finding;
 
   const entryLackingEvidence = check === 'noEvidence' && entries.length === 1 && entries[0];
   const mainAction = fix
@@ -31,6 +31,11 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
     check === 'duplicate'
       ? {label: t('check.resolve.notDuplicate'), onPress: () => actions.markDistinct(finding)}
       : {label: t('check.resolve.action'), onPress: () => actions.openResolve([finding])};
+  // Trains and buses issue no receipt, so resolving is the usual answer.
+  const [firstAction, lastAction] =
+    cause === 'fareWithoutEvidence' && mainAction && actions.canFix && !entryLackingEvidence
+      ? [resolveAction, mainAction]
+      : [mainAction, resolveAction];
 
   return (
     <>
@@ -45,8 +50,8 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
         <AttachToEntryButtons key={entryLackingEvidence.id} entryId={entryLackingEvidence.id} />
       )}
       <View className="flex-row flex-wrap gap-2">
-        {actions.canFix && !entryLackingEvidence && mainAction && (
-          <Button size="compact" className="max-w-full grow-[2] basis-[45%]" {...mainAction} />
+        {actions.canFix && !entryLackingEvidence && firstAction && (
+          <Button size="compact" className="max-w-full grow-[2] basis-[45%]" {...firstAction} />
         )}
         {context && (
           <Button variant="secondary" size="compact" className="max-w-full grow" {...context} />
@@ -55,7 +60,7 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
           variant={isResolveOnOwnRow ? 'text' : 'secondary'}
           size="compact"
           className={isResolveOnOwnRow ? '-mb-2 -mt-1 w-full' : 'max-w-full grow'}
-          {...resolveAction}
+          {...lastAction}
         />
       </View>
     </>

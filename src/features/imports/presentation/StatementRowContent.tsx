@@ -28,7 +28,7 @@ export function StatementRowContent({
         <Text variant="label" color={color} numberOfLines={2} className="flex-1">
           {row.description || t('imports.noDescription')}
         </Text>
-        <Text variant="label" color={isIn && !isMuted ? 'success' : color}>
+        <Text variant="label" color={isIn && !isMuted ? 'success' : color} numberOfLines={1}>
           {(isIn ? '+' : '−') + formatYen(row.amountYen)}
         </Text>
       </View>

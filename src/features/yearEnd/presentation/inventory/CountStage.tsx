@@ -85,6 +85,11 @@ function CountControls({
   }
   return (
     <>
+      {values.items.length === 0 && (
+        <Text variant="secondary" color="label">
+          {t('yearEnd.inventory.itemsHint')}
+        </Text>
+      )}
       {values.items.length < MAX_INVENTORY_ITEMS ? (
         <Button
           variant="secondary"
