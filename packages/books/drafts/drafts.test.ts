@@ -122,6 +122,28 @@ test('the payment method confirmed for a card receipt is proposed for the next o
   ).toBe('ownerContributions');
 });
 
+test.each([
+  [undefined, ['needsReview']],
+  ['supplies', []],
+])(
+  'a statement row of an unknown payee with account %s has the flags %j',
+  (accountId, expectedFlags) => {
+    const draft = createEntry({
+      id: 'row',
+      status: 'draft',
+      source: 'import',
+      date: '2026-12-18',
+      description: 'ズズズ',
+      createdAt,
+      draftFields: {amountYen: 5000, accountId},
+    });
+
+    const [review] = listDraftReviews(applyWrites(buildBooks(), [toEntryWrite(draft)]));
+
+    expect(review.entry.flags).toEqual(expectedFlags);
+  },
+);
+
 test('confirming the same proposal twice writes nothing the second time', () => {
   const books = addReceipt(buildBooks(), buildReading());
 

@@ -27,6 +27,8 @@ export interface DraftProposal extends AmountSplit {
   accountId: string;
   paymentAccountId: string;
   suggestions: AccountSuggestion[];
+  /** A statement row whose account is only the fallback suggestion. */
+  isAccountGuessed: boolean;
   /** Fields that were neither typed nor read with confidence. */
   doubtfulFields: ReadingField[];
 }
@@ -65,17 +67,23 @@ export function proposeEntry(books: Books, draft: Entry): DraftProposal {
   const account =
     books.accounts.get(fields.accountId ?? '') ??
     getAccount(books, suggestions[0]?.accountId ?? ACCOUNT_ID.miscellaneous);
+  const isAccountGuessed =
+    draft.source === 'import' &&
+    !hasOwnLines &&
+    fields.accountId === undefined &&
+    (suggestions[0]?.reason ?? 'common') === 'common';
   const paymentAccountId =
     books.accounts.get(fields.paymentAccountId ?? '')?.id ??
     suggestPaymentAccountId(books, payee, reading?.payment ?? null);
   const {parts, isSplitUnconfirmed} = splitAmount(amountYen, account, fields, reading);
+  const needsReview = doubtfulFields.length > 0 || isSplitUnconfirmed || isAccountGuessed;
 
   const entry: Entry = {
     ...draft,
     date: draft.date ?? reading?.date ?? null,
     description: draft.description || payee,
     counterpartyId: findCounterpartyByName(books, payee)?.id ?? null,
-    flags: deriveFlags(draft, doubtfulFields.length > 0 || isSplitUnconfirmed, amountYen),
+    flags: deriveFlags(draft, needsReview, amountYen),
     lines: hasOwnLines
       ? draft.lines
       : buildDraftLines({
@@ -97,6 +105,7 @@ export function proposeEntry(books: Books, draft: Entry): DraftProposal {
     parts,
     isSplitUnconfirmed,
     suggestions,
+    isAccountGuessed,
     doubtfulFields,
   };
 }

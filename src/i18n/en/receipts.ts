@@ -50,6 +50,7 @@ export const receipts: typeof ja = {
     notePlaceholder: 'What it was for (optional)',
     purposeOut: 'What was it for?',
     purposeIn: 'What is this money?',
+    accountGuessed: 'This account is only a guess. Choose what it was for.',
     askAi: 'Ask AI',
     otherAccount: 'Other…',
     mixedRates: 'Mixed rates',

@@ -122,7 +122,6 @@ export function DraftListScreen({navigation}: ScreenProps<'DraftList'>) {
         readyReviews.length > 0 && (
           <Button
             className="flex-1"
-            icon={CheckCheck}
             label={t('receipts.list.confirmAll', {count: readyReviews.length})}
             isLoading={confirmReadyDrafts.isPending}
             onPress={confirmReadyDrafts.run}

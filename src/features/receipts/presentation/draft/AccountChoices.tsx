@@ -1,5 +1,6 @@
 import {AccountPicker} from '@/components/books/AccountPicker';
 import {Chip, ChipRow} from '@/components/ui/Chip';
+import {Notice} from '@/components/ui/Notice';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {Text} from '@/components/ui/Text';
 import {useSheet} from '@/hooks/useSheet';
@@ -18,7 +19,7 @@ export function AccountChoices({form}: {form: DraftForm}) {
   const navigation = useMainNavigation();
   const books = useBooks();
   const picker = useSheet();
-  const {entry, direction, suggestions, accountId} = form.review;
+  const {entry, direction, suggestions, accountId, isAccountGuessed} = form.review;
   const account = getAccount(books, accountId);
   const offeredAccountIds = new Set([
     ...suggestions.map(suggestion => suggestion.accountId),
@@ -38,6 +39,7 @@ export function AccountChoices({form}: {form: DraftForm}) {
           onPress: () => navigation.navigate('Consult', {draftId: entry.id}),
         }}
       />
+      {isAccountGuessed && <Notice tone="warning" message={t('receipts.detail.accountGuessed')} />}
       <ChipRow>
         {[...offeredAccountIds].map(id => (
           <Chip
