@@ -153,6 +153,25 @@ test('a counterparty can be added as an unregistered supplier', async ({
   await expectAccessible(page);
 });
 
+test('an unregistered supplier can be given a later registration date', async ({
+  page,
+  backend,
+  openHome,
+}) => {
+  const user = await openHome();
+  await openSetting(page, /^取引先/);
+  await tapButton(page, '取引先を追加');
+  await fillField(page, '名前', '山田イラスト工房');
+  await page.getByRole('switch', {name: /インボイス未登録/}).click();
+
+  await page.getByRole('switch', {name: '途中から登録した'}).click();
+  await fillField(page, '登録日', '2026-10-01');
+  const {counterparties} = await saveAndLoadBooks(page, backend, user);
+
+  expect([...counterparties.values()]).toMatchObject([{registeredOn: '2026-10-01'}]);
+  await expect(getButton(page, /2026年10月1日からインボイス登録/)).toBeVisible();
+});
+
 test('a renamed counterparty keeps its entries', async ({page, backend, openHome}) => {
   const books = buildBooks([
     ['2026-12-01 用紙 | 消耗品費 880 / 現金 880', {counterparty: 'みなと文具'}],

@@ -1,7 +1,7 @@
-import {useAction} from '@/hooks/useAction';
+import {useOpenYearEnd} from '@/hooks/useOpenYearEnd';
 import {useMainNavigation} from '@/navigation/routes';
 import {getToday} from '@/services/today';
-import {useBooks, useSelectYear} from '@/store/hooks';
+import {useBooks} from '@/store/hooks';
 import {getYear} from '@aotoji/books/dates';
 import {canStartYear, getYearState, listOpenYears} from '@aotoji/books/years';
 import {useTranslation} from 'react-i18next';
@@ -12,12 +12,8 @@ export function YearNotice({date}: {date: string}) {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
   const books = useBooks();
-  const selectYear = useSelectYear();
   const year = getYear(date);
-  const openYearEnd = useAction(async () => {
-    await selectYear(year);
-    navigation.navigate('YearEnd');
-  });
+  const openYearEnd = useOpenYearEnd(year);
 
   const yearState = getYearState(books, year);
   if (yearState === 'open') return null;
@@ -26,7 +22,7 @@ export function YearNotice({date}: {date: string}) {
       <Notice
         tone="warning"
         message={t('common.years.closedNotice', {year})}
-        action={{label: t('common.years.openYearEnd'), onPress: openYearEnd.run}}
+        action={openYearEnd}
       />
     );
   }

@@ -76,6 +76,11 @@ export const settings: typeof ja = {
     emptyTitle: 'No counterparties yet',
     emptyMessage: 'Shops and customers appear here as you post receipts and entries.',
     unregistered: 'Not an invoice issuer',
+    registeredLater: 'Registered later',
+    registrationDate: 'Registration date',
+    registrationDateHint:
+      'Purchases from this day earn the full credit. Earlier ones stay unregistered.',
+    registeredFrom: 'Invoice issuer from {{date}}',
     unregisteredHint:
       'Their receipts have no registration number starting with “T”. Under the general method you can deduct less tax, in past years’ summaries too.',
   },

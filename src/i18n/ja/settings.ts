@@ -71,6 +71,10 @@ export const settings = {
     emptyTitle: '取引先はまだありません',
     emptyMessage: 'レシートや取引を記帳すると、お店や相手の名前がここに並びます。',
     unregistered: 'インボイス未登録',
+    registeredLater: '途中から登録した',
+    registrationDate: '登録日',
+    registrationDateHint: 'この日からの仕入れは全額を控除します。それより前は未登録のままです。',
+    registeredFrom: '{{date}}からインボイス登録',
     unregisteredHint:
       '領収書に「T」で始まる登録番号がない支払先です。一般課税では、差し引ける消費税が減ります。過去の年の集計にも反映されます。',
   },

@@ -1,8 +1,10 @@
+import {DateField} from '@/components/form/DateField';
 import {TextField} from '@/components/form/TextField';
 import {Card, ListCard} from '@/components/ui/Card';
 import {SwitchRow} from '@/components/ui/ListRow';
 import {validateText} from '@/i18n/validation';
 import type {ScreenProps} from '@/navigation/routes';
+import {getToday} from '@/services/today';
 import {useBooks} from '@/store/hooks';
 import {applyWrites, type Books, getRecord, type RecordWrite} from '@aotoji/books/books';
 import {ensureCounterparty, findCounterpartyByName} from '@aotoji/books/counterparties';
@@ -10,10 +12,11 @@ import {LIMITS} from '@aotoji/books/limits';
 import type {Counterparty} from '@aotoji/books/records/counterparty';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {RecordFormScreen} from './RecordFormScreen';
 import {useEdits} from './useEdits';
 
-const EMPTY_FIELDS = {name: '', isUnregisteredSupplier: false, archived: false};
+const EMPTY_FIELDS = {name: '', isUnregisteredSupplier: false, registeredOn: null, archived: false};
 
 function findOrCreateCounterparty(books: Books, name: string): Counterparty {
   const {counterpartyId, writes} = ensureCounterparty(books, name);
@@ -59,8 +62,27 @@ export function CounterpartyFormScreen({route}: ScreenProps<'CounterpartyForm'>)
           title={t('settings.counterparties.unregistered')}
           subtitle={t('settings.counterparties.unregisteredHint')}
           isOn={fields.isUnregisteredSupplier}
-          onChange={isUnregisteredSupplier => applyEdits({isUnregisteredSupplier})}
+          onChange={isUnregisteredSupplier =>
+            applyEdits({isUnregisteredSupplier, registeredOn: null})
+          }
         />
+        {fields.isUnregisteredSupplier && (
+          <SwitchRow
+            title={t('settings.counterparties.registeredLater')}
+            isOn={fields.registeredOn !== null}
+            onChange={isOn => applyEdits({registeredOn: isOn ? getToday() : null})}
+          />
+        )}
+        {fields.registeredOn !== null && (
+          <View className="py-3">
+            <DateField
+              label={t('settings.counterparties.registrationDate')}
+              hint={t('settings.counterparties.registrationDateHint')}
+              value={fields.registeredOn}
+              onChange={registeredOn => applyEdits({registeredOn})}
+            />
+          </View>
+        )}
         {id !== undefined && (
           <SwitchRow
             title={t('settings.archive')}

@@ -5,6 +5,7 @@ import {EmptyState} from '@/components/ui/EmptyState';
 import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
+import {useFormatters} from '@/i18n/useFormatters';
 import type {ScreenProps} from '@/navigation/routes';
 import {useBooks} from '@/store/hooks';
 import type {Books} from '@aotoji/books/books';
@@ -29,11 +30,16 @@ function sortCounterparties(counterparties: Books['counterparties']) {
 
 export function CounterpartyListScreen({navigation}: ScreenProps<'Counterparties'>) {
   const {t} = useTranslation();
+  const {formatFullDate} = useFormatters();
   const {counterparties} = useBooks();
   const [query, setQuery] = useState('');
   const foldedQuery = foldText(query);
   const sortedCounterparties = useMemo(() => sortCounterparties(counterparties), [counterparties]);
   const isEmpty = counterparties.size === 0;
+  const describeRegistration = (registeredOn: string | null) =>
+    registeredOn
+      ? t('settings.counterparties.registeredFrom', {date: formatFullDate(registeredOn)})
+      : t('settings.counterparties.unregistered');
   return (
     <Screen
       title={t('settings.counterparties.title')}
@@ -70,12 +76,10 @@ export function CounterpartyListScreen({navigation}: ScreenProps<'Counterparties
             <Notice tone="neutral" message={t('accounts.picker.noMatch')} />
           )
         }
-        renderRow={({id, name, archived, isUnregisteredSupplier}) => (
+        renderRow={({id, name, archived, isUnregisteredSupplier, registeredOn}) => (
           <ListRow
             title={name}
-            subtitle={
-              isUnregisteredSupplier ? t('settings.counterparties.unregistered') : undefined
-            }
+            subtitle={isUnregisteredSupplier ? describeRegistration(registeredOn) : undefined}
             numberOfLines={2}
             trailing={archived && <Badge label={t('settings.archived')} />}
             onPress={() => navigation.navigate('CounterpartyForm', {counterpartyId: id})}
