@@ -16,7 +16,7 @@ interface SearchFieldProps {
 export function SearchField(props: SearchFieldProps) {
   const {t} = useTranslation();
   return (
-    <View className="min-h-12 flex-row items-center gap-2 rounded-xl border border-outline bg-card pl-3 pr-1">
+    <View className="min-h-12 flex-row items-center gap-1 rounded-xl border border-outline bg-card pl-2.5">
       <Icon icon={Search} color="muted" size={18} />
       <BareInput
         aria-label={props.placeholder}

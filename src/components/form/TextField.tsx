@@ -1,6 +1,6 @@
 import {useColors} from '@/theme/colors';
 import {type ReactNode, type Ref, useState} from 'react';
-import {TextInput, type TextInputProps, View} from 'react-native';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {MAX_FONT_SCALE} from '../ui/Text';
 import {type FieldText, FormField, getFieldBoxClass} from './FormField';
 
@@ -16,13 +16,14 @@ interface BareInputProps extends TextInputProps {
 }
 
 /** A themed input without a label or border. Give it an aria-label. */
-export function BareInput({variant = 'body', ...props}: BareInputProps) {
+export function BareInput({variant = 'body', style, ...props}: BareInputProps) {
   const colors = useColors();
   return (
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       className={`min-h-11 min-w-0 flex-1 px-0 py-2 text-ink outline-none ${FONT_CLASSES[variant]}`}
+      style={[styles.input, style]}
       {...props}
     />
   );
@@ -65,3 +66,6 @@ export function TextField({
     </FormField>
   );
 }
+
+// Android pads to the font's bounding box, which is 2.9 em for Noto Sans JP.
+const styles = StyleSheet.create({input: {includeFontPadding: false, textAlignVertical: 'center'}});

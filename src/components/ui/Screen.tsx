@@ -1,4 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
+import {useHardwareBack} from '@/navigation/useHardwareBack';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -27,6 +28,8 @@ function ScreenHeader({
 }: Pick<ScreenProps, 'title' | 'headerRight' | 'onBack'>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useHardwareBack(isFocused ? onBack : undefined);
   return (
     <View className="min-h-16 flex-row items-center gap-1 py-2 pl-2 pr-5">
       <IconButton

@@ -35,7 +35,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{color: colors[color]}, style]}
+      // Android would pad to the font's bounding box, which is 2.9 em for Noto Sans JP.
+      style={[{color: colors[color], includeFontPadding: false}, style]}
       {...props}
     />
   );

@@ -61,7 +61,7 @@ export function ToastHost() {
       testID="toast"
       className="absolute left-5 right-5 min-h-14 flex-row items-center gap-3 rounded-2xl border border-hero-track bg-hero py-1.5 pl-4 pr-2"
       style={[
-        {bottom: Math.max(insets.bottom, keyboardHeight) + FOOTER_CLEARANCE},
+        {bottom: insets.bottom + keyboardHeight + FOOTER_CLEARANCE},
         !action && styles.passThrough,
       ]}
     >

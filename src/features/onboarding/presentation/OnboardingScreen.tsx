@@ -9,6 +9,7 @@ import {Text} from '@/components/ui/Text';
 import {useSignOut} from '@/features/auth/presentation/useSignOut';
 import {showErrorToast} from '@/hooks/useAction';
 import {validateText} from '@/i18n/validation';
+import {useHardwareBack} from '@/navigation/useHardwareBack';
 import {getToday} from '@/services/today';
 import {useUserRuntime} from '@/store/hooks';
 import {DEFAULT_ACCOUNTS} from '@aotoji/books/accounts/defaultChart';
@@ -72,6 +73,8 @@ export function OnboardingScreen() {
   const isLastStep = step === 'opening';
   const stepLabel = t('onboarding.step', {step: stepIndex + 1, stepCount: STEPS.length});
   const nameError = validateText(name, LIMITS.nameLength);
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+  useHardwareBack(stepIndex > 0 ? showPreviousStep : undefined);
 
   function goForward() {
     setHasTriedNext(true);
@@ -92,11 +95,7 @@ export function OnboardingScreen() {
       footer={
         <>
           {stepIndex > 0 && (
-            <Button
-              variant="secondary"
-              label={t('common.back')}
-              onPress={() => setStepIndex(stepIndex - 1)}
-            />
+            <Button variant="secondary" label={t('common.back')} onPress={showPreviousStep} />
           )}
           <Button
             className="flex-1"

@@ -1,4 +1,5 @@
 import {Button} from '@/components/ui/Button';
+import {useHardwareBack} from '@/navigation/useHardwareBack';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CodeStep} from '../../data/signInSteps';
@@ -16,6 +17,7 @@ interface CodeScreenProps {
 export function CodeScreen({step, email, onBack, ...handlers}: CodeScreenProps) {
   const {t} = useTranslation();
   const [isRecovering, setIsRecovering] = useState(false);
+  useHardwareBack(onBack);
   const isTotp = step.method === 'totp';
   const usualCodeKind = isTotp ? 'authenticator' : 'sent';
   const codeKind = isRecovering ? 'recovery' : usualCodeKind;
