@@ -1,7 +1,10 @@
 import {computeBalancesOn, computeMovements, computeProfitYen} from './balances';
 import {type Books, getAccount} from './books';
 import {getMonth, getMonthRange, getYear, getYearRange} from './dates';
+import {compareEntries, listPostedEntries} from './entries/entries';
 import type {PaymentKind} from './records/account';
+import type {PostedEntry} from './records/entry';
+import {compareText} from './text';
 import {sumYen} from './yen';
 
 export interface Overview {
@@ -28,4 +31,16 @@ export function computeOverview(books: Books, year: number, today: string): Over
     cashYen: sumBalances('cash'),
     depositsYen: sumBalances('bank'),
   };
+}
+
+/** The year's entries that were entered last, whatever their dates; newest first. */
+export function listRecentEntries(books: Books, year: number, entryCount: number): PostedEntry[] {
+  // Entries are stored almost in this order, so the sort is close to one pass.
+  return listPostedEntries(books, year)
+    .filter(entry => entry.source !== 'opening')
+    .sort(
+      (left, right) => compareText(left.createdAt, right.createdAt) || compareEntries(left, right),
+    )
+    .slice(-entryCount)
+    .reverse();
 }

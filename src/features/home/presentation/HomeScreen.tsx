@@ -12,13 +12,12 @@ import type {ScreenProps} from '@/navigation/routes';
 import {getToday} from '@/services/today';
 import {useBooks, useSelectedYear} from '@/store/hooks';
 import {getBusiness} from '@aotoji/books/books';
-import {listJournalEntries} from '@aotoji/books/entries/entries';
-import {computeOverview} from '@aotoji/books/overview';
+import {computeOverview, listRecentEntries} from '@aotoji/books/overview';
 import {formatYen} from '@aotoji/books/yen';
 import Camera from 'lucide-react-native/icons/camera';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {InputShortcuts, SectionShortcuts} from './Shortcuts';
@@ -37,14 +36,15 @@ function toHeroFigure(amountYen: number) {
 export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
-  const books = useBooks();
-  const year = useSelectedYear();
+  // Home stays mounted under other screens, whose own update after a save should paint first.
+  const books = useDeferredValue(useBooks());
+  const year = useDeferredValue(useSelectedYear());
   const today = getToday();
   const overview = useMemo(() => computeOverview(books, year, today), [books, year, today]);
-  const recentEntries = listJournalEntries(books, year)
-    .slice(-RECENT_ENTRY_COUNT)
-    .filter(entry => entry.source !== 'opening')
-    .reverse();
+  const recentEntries = useMemo(
+    () => listRecentEntries(books, year, RECENT_ENTRY_COUNT),
+    [books, year],
+  );
 
   return (
     <Screen
