@@ -42,7 +42,7 @@ const QUANTITY =
   /(?<![\d,.])(\d{1,3}) ?(?:[台個脚本点枚着]|つ)(?!目)|\b(?:bought|buy) (\d{1,3}) [a-z]/;
 const SET = /セット|一式|一緒に使|組み合わせて|\b(?:set|kit)\b/;
 const INCIDENTAL_COST =
-  /送料|配送|設置|取り?付|工事費|設定費|\b(?:delivery|shipping|installation|setup)\b/;
+  /送料|配送|運送[費料]|運搬費|搬入|設置|据え?付|組み?立て?[費料代]|取り?付|工事[費代]|設定[費料]|初期設定|\b(?:delivery|shipping|installation|setup)\b/;
 
 /** Parses "16万5千", "1.5万", "十二万", "98,000", "150k" and "1.2 million". */
 function parseNumeral(numeral: string): number {

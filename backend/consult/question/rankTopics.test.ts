@@ -11,6 +11,7 @@ for (const [behavior, text, expectedId] of [
   ['a proposed account is not the subject', '保育料、福利厚生費で落とせる？', 'childcare'],
   ['a decisive topic outranks an item', '住宅ローンを家賃と同じく経費に', 'mortgage'],
   ['an opening phrase outranks its description', '月極駐車場、車は兼用です', 'monthlyParking'],
+  ['a described noun is no heading', '兼用の車、タイヤを買った', 'vehicleUpkeep'],
   ['an excluded item is no topic', '敷金ではなく家賃', 'rent'],
   ['営業 does not name the asker’s trade', '軽自動車を営業用に', 'car'],
   ['代 does not split the term before it', 'ペットホテル代', 'pet'],

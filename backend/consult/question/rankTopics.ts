@@ -17,7 +17,7 @@ const ROLE_WEIGHTS = {
   /** Describes the circumstances: 仕事にも使う車です. */
   background: 0.8,
   subject: 1,
-  /** Ends the opening phrase, and the rest describes it: 月極駐車場、車は兼用です. */
+  /** Opens the question, and the rest describes it: 月極駐車場、車は兼用です. */
   heading: 1.1,
   /** Names a cost, or carries the price or the question: 駐車場代, 車検で12万, 家賃は経費？ */
   focus: 1.2,
@@ -31,6 +31,7 @@ const DECISIVE_TOPIC_WEIGHT = 2.5;
 const CONTEXT_LENGTH = 30;
 /** The trade in ペットシッターです。… */
 const SELF_INTRODUCTION = /^[^、。]*(?:シッター|士|ント)(?=です。.)/;
+const SHARED_USE_PREFIX = /(?:[兼共]用の|半々の|\d割の|乗る|も使(?:う|ってい?る))$/;
 const ASSET_PURCHASE =
   /^(?!.*(?:返済|利息|金利|元[本金]|タイヤ|住宅ローン)).*(?:買い[替換]え(?![ずなる])|新しく買|新調|ローン(?:で|を組んで))/;
 
@@ -89,6 +90,8 @@ function getJapaneseRole(text: string, {startIndex, endIndex}: Mention): Role {
   const role = JAPANESE_ROLES.find(([pattern]) => pattern.test(suffix))?.[1] ?? 'subject';
   if (role !== 'subject') return role;
   if (/[代費料]/.test(text.charAt(endIndex - 1))) return 'focus';
+  const prefix = text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
+  if (SHARED_USE_PREFIX.test(prefix)) return 'background';
   return endIndex === text.indexOf('、') ? 'heading' : role;
 }
 

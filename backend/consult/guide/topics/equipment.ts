@@ -296,7 +296,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
     proof: 'purchase',
     ja: {
       title: 'エアコン',
-      terms: 'エアコン、クーラー、空調、冷暖房機',
+      terms: 'エアコン、クーラー、冷暖房機',
       reason:
         '店や仕事部屋のエアコンは、取付工事費を含めた税込価格で扱いが決まります。生活する部屋のものは入りません。耐用年数は6年です。',
     },

@@ -62,7 +62,12 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     id: 'groceries',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {resale: 'merchandise', research: 'researchMeal', premises: 'ingredients'},
+    variants: {
+      resale: 'merchandise',
+      gift: 'gift',
+      research: 'researchMeal',
+      premises: 'ingredients',
+    },
     ja: {
       title: 'ふだんの食費',
       terms: '食費、食料品、食品、おせち、惣菜',
@@ -300,7 +305,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     ja: {
       title: '贈り物',
       terms:
-        'プレゼント、贈り物、ギフト、お土産、おみやげ、土産、お祝い、祝い、誕生日プレゼント、出産祝い、結婚祝い、花束、お礼の品、お返し、バレンタイン、お見舞い、見舞金、餞別',
+        'プレゼント、贈り物、ギフト、お土産、おみやげ、土産、お祝い、祝い、誕生日プレゼント、出産祝い、結婚祝い、花束、お礼の品、お返し、バレンタイン、お見舞い、見舞金、餞別、入院見舞い、見舞い',
       reason:
         '贈り物は、相手で決まります。取引先やお客さまへのものは経費で、家族や友人へのものは入りません。',
     },
@@ -437,7 +442,7 @@ export const HOSPITALITY_TOPICS: readonly Topic[] = [
     ja: {
       title: 'ゴルフ・観戦',
       terms:
-        'ゴルフ、ゴルフ代、プレー代、プレー費、ゴルフコンペ、コンペ、観戦、キャバクラ、スナック',
+        'ゴルフ、ゴルフ代、プレー代、プレー費、ゴルフコンペ、コンペ、観戦、キャバクラ、スナック、年間シート、プロ野球、大相撲',
       reason: 'ゴルフや観戦は、取引先の接待なら経費です。自分の楽しみや練習は入りません。',
     },
     en: {

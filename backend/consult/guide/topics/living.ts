@@ -30,7 +30,9 @@ export const LIVING_TOPICS: readonly Topic[] = [
       branded: 'workwear',
       workwear: 'workwear',
       performance: 'costume',
+      creator: 'costume',
       exclusive: 'costume',
+      gift: 'gift',
     },
     ja: {
       title: 'ふだんの服・靴',
@@ -69,7 +71,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'accessories',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {resale: 'merchandise', gift: 'gift', performance: 'costume'},
+    variants: {resale: 'merchandise', gift: 'gift', performance: 'costume', creator: 'costume'},
     ja: {
       title: '腕時計・アクセサリー',
       terms:
@@ -105,6 +107,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     accountId: 'ownerDrawings',
     variants: {
       performance: 'appearanceStyling',
+      creator: 'appearanceStyling',
       treatment: 'salonSupplies',
       business: 'appearanceStyling',
       trade: 'appearanceStyling',
@@ -132,6 +135,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
       guests: 'salonSupplies',
       premises: 'salonSupplies',
       performance: 'appearanceCosmetics',
+      creator: 'appearanceCosmetics',
       research: 'appearanceCosmetics',
       business: 'appearanceCosmetics',
     },
@@ -195,7 +199,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     ja: {
       title: '健康診断・予防接種',
       terms:
-        '健康診断、健診、検診、人間ドック、予防接種、ワクチン、インフルエンザ、pcr検査、脳ドック、歯科検診、がん検診、インフル、血液検査',
+        '健康診断、健診、検診、人間ドック、予防接種、ワクチン、インフルエンザ、pcr検査、脳ドック、歯科検診、がん検診、インフル、血液検査、胃カメラ、大腸カメラ、内視鏡検査',
       reason:
         '事業主本人の健康診断や予防接種は経費になりません。従業員に受けさせるものは福利厚生費です。',
     },
@@ -211,7 +215,7 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'massage',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {forStaff: 'staffHealth', research: 'competitorVisit'},
+    variants: {forStaff: 'staffHealth', research: 'competitorVisit', creator: 'competitorVisit'},
     ja: {
       title: 'マッサージ・整体',
       terms:
@@ -247,7 +251,12 @@ export const LIVING_TOPICS: readonly Topic[] = [
     id: 'gym',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {forStaff: 'staffHealth', instructor: 'competitorVisit', research: 'competitorVisit'},
+    variants: {
+      forStaff: 'staffHealth',
+      instructor: 'competitorVisit',
+      research: 'competitorVisit',
+      creator: 'competitorVisit',
+    },
     ja: {
       title: 'ジム・運動',
       terms:

@@ -435,7 +435,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     ja: {
       title: '内装・設備工事',
       terms:
-        '内装、内装工事、改装、改装工事、リフォーム、リノベーション、改修、電気工事、配管工事、給排水工事、防音工事、設備工事、空調工事、造作、間仕切り、居抜き、自動ドア、太陽光パネル、給排水、給湯器、照明工事、床工事、外構工事、シャッター、店舗工事、増設工事、バリアフリー工事、ソーラーパネル、舗装、フェンス、ウッドデッキ、カーポート、蓄電池、太陽光発電、エレベーター、床暖房、二重窓、ガス工事、水道工事、消防設備、照明の工事、電気の工事、配線工事、下水工事、トイレ工事、電気設備、空調設備、換気設備、店舗リニューアル、店のリニューアル',
+        '内装、内装工事、改装、改装工事、リフォーム、リノベーション、改修、電気工事、配管工事、給排水工事、防音工事、設備工事、空調工事、造作、間仕切り、居抜き、給排水、照明工事、床工事、外構工事、店舗工事、増設工事、バリアフリー工事、舗装、ガス工事、水道工事、照明の工事、電気の工事、配線工事、下水工事、トイレ工事、店舗リニューアル、店のリニューアル',
       reason:
         '価値を高めたり用途を変えたりする工事は資産です。元の状態に戻すだけの工事は修繕費にできます。',
     },
@@ -445,6 +445,27 @@ export const PREMISES_TOPICS: readonly Topic[] = [
         'fit-out, renovation, remodel, remodeling, refurbishment, interior work, electrical work, soundproofing',
       reason:
         'Work that adds value or changes the use is an asset. Work that only restores is a repair.',
+    },
+  },
+  {
+    id: 'buildingFixtures',
+    verdict: 'asset',
+    accountId: 'supplies',
+    assetAccountId: 'buildingFixtures',
+    variants: {restoring: 'restoringRepair'},
+    proof: 'works',
+    ja: {
+      title: '建物に付ける設備',
+      terms:
+        '自動ドア、太陽光パネル、給湯器、シャッター、ソーラーパネル、フェンス、ウッドデッキ、カーポート、蓄電池、太陽光発電、エレベーター、床暖房、二重窓、消防設備、電気設備、空調設備、換気設備、ダクト、空調',
+      reason:
+        '店や事務所の建物に取り付ける設備は、工事費を含めた税込価格で扱いが決まります。住まいの分は入りません。',
+    },
+    en: {
+      title: 'Building fixtures',
+      terms: 'automatic door, water heater, solar panel, shutter, ventilation',
+      reason:
+        'A fixture for a shop or office is treated by its price with tax and fitting. One for your living space does not count.',
     },
   },
   {
