@@ -23,6 +23,7 @@ import {View} from 'react-native';
 import {InputShortcuts, SectionShortcuts} from './Shortcuts';
 import {StatusCard} from './StatusCard';
 import {SyncStatus} from './SyncStatus';
+import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 const RECENT_ENTRY_COUNT = 8;
 
@@ -39,6 +40,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   // Home stays mounted under other screens, whose own update after a save should paint first.
   const books = useDeferredValue(useBooks());
   const year = useDeferredValue(useSelectedYear());
+  const isNarrow = useIsNarrowScreen();
   const today = getToday();
   const overview = useMemo(() => computeOverview(books, year, today), [books, year, today]);
   const recentEntries = useMemo(
@@ -60,7 +62,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
       <View className="mt-2 flex-row items-center gap-2">
         <View className="flex-1">
           <SyncStatus />
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text role="heading" variant={isNarrow ? 'bodyStrong' : 'title'} numberOfLines={1}>
             {getBusiness(books).name}
           </Text>
         </View>

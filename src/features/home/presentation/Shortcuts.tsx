@@ -11,6 +11,7 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 const INPUT_SHORTCUTS = [
   {labelKey: 'home.simpleEntry', icon: PencilLine, screen: 'SimpleEntry'},
@@ -29,6 +30,7 @@ const SECTION_SHORTCUTS = [
 export function InputShortcuts() {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className="flex-row gap-2">
       {INPUT_SHORTCUTS.map(({labelKey, icon, screen}) => (
@@ -39,7 +41,7 @@ export function InputShortcuts() {
           className="flex-1 items-center gap-1.5 rounded-2xl border border-border bg-card py-3 active:opacity-60"
         >
           <IconDisc icon={icon} size={36} />
-          <Text variant="label" className="text-center">
+          <Text variant={isNarrow ? 'captionStrong' : 'label'} className="text-center">
             {t(labelKey)}
           </Text>
         </Pressable>

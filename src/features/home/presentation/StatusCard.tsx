@@ -13,6 +13,7 @@ import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 function QuotaRow() {
   const {t} = useTranslation();
@@ -49,10 +50,12 @@ export function StatusCard({year}: {year: number}) {
     [entries],
   );
   const findingCount = useOpenFindingCount(year);
+  const hasChevron = !useIsNarrowScreen();
   const checkTone = findingCount ? 'warning' : 'success';
   return (
     <ListCard>
       <ListRow
+        hasChevron={hasChevron}
         icon={ReceiptJapaneseYen}
         title={t('home.drafts')}
         trailing={
@@ -67,6 +70,7 @@ export function StatusCard({year}: {year: number}) {
         onPress={() => navigation.navigate('DraftList')}
       />
       <ListRow
+        hasChevron={hasChevron}
         icon={ListChecks}
         tone={findingCount === null ? 'neutral' : checkTone}
         title={t('home.check')}
