@@ -1,6 +1,6 @@
 import {useLanguagePreference} from '@/store/languagePreference';
 import type {Language} from '@aotoji/books/language';
-import i18next from 'i18next';
+import i18next, {type PostProcessorModule} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {en} from './en';
 import {ja} from './ja';
@@ -11,6 +11,13 @@ declare module 'i18next' {
   }
 }
 
+/** Without the word joiner a line may break after the sign, and a loss then reads as a gain. */
+const MINUS_SIGN_JOINER: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'minusSignJoiner',
+  process: text => text.replace(/−¥/g, '−\u2060¥'),
+};
+
 export function configureI18n(getDeviceLocale: () => string): void {
   function resolveLanguage(): Language {
     const {language} = useLanguagePreference.getState();
@@ -19,12 +26,16 @@ export function configureI18n(getDeviceLocale: () => string): void {
   }
 
   // Hermes lacks Intl.PluralRules, so no key may use i18next's _one and _other suffixes.
-  void i18next.use(initReactI18next).init({
-    lng: resolveLanguage(),
-    resources: {ja: {translation: ja}, en: {translation: en}},
-    initAsync: false,
-    // React escapes text itself.
-    interpolation: {escapeValue: false},
-  });
+  void i18next
+    .use(initReactI18next)
+    .use(MINUS_SIGN_JOINER)
+    .init({
+      lng: resolveLanguage(),
+      resources: {ja: {translation: ja}, en: {translation: en}},
+      initAsync: false,
+      postProcess: MINUS_SIGN_JOINER.name,
+      // React escapes text itself.
+      interpolation: {escapeValue: false},
+    });
   useLanguagePreference.subscribe(() => i18next.changeLanguage(resolveLanguage()));
 }

@@ -266,3 +266,11 @@ test('a closed year shows its findings without their fixes', async ({page, openH
   await expect(page.getByTestId('check-privateExpense')).toBeVisible();
   await expect(getButton(page, '科目を直す')).toBeHidden();
 });
+
+test('a sentence cannot break between a minus sign and its amount', async ({page, openHome}) => {
+  await openHome({books: buildBooks(['2026-12-19 画材 | 消耗品費 6,401 / 現金 6,401'])});
+
+  await tapButton(page, /申告前チェック/);
+
+  await expect(page.getByTestId('check-negativeBalance')).toContainText('−\u2060¥6,401');
+});
