@@ -30,6 +30,8 @@ export interface PreviewRow {
   category: RowClassification['category'];
   /** The account that the draft proposes opposite the payment account. */
   accountId: string;
+  /** The draft will need review until its account is chosen or its payee has a history. */
+  isAccountGuessed: boolean;
   exclusionReason: ExclusionReason | null;
   /** An entry that records, or may record, the same transaction. */
   duplicate: Entry | null;
@@ -120,6 +122,7 @@ export function* previewRows(
       importRow: {...importRow, flags: [...flags]},
       category: settlement ? 'settlement' : classification.category,
       accountId: proposal.accountId,
+      isAccountGuessed: proposal.isAccountGuessed,
       exclusionReason,
       duplicate,
     };

@@ -5,6 +5,7 @@ export const imports: typeof ja = {
   rowCount: '{{count}} imported',
   unprocessed: 'Not processed',
   unprocessedCount: '{{count}} not processed',
+  accountGuessed: 'Account guessed',
   noDescription: '(No description)',
   lineReason: 'Line {{line}}: {{reason}}',
   directions: {out: 'Money out', in: 'Money in'},

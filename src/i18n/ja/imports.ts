@@ -3,6 +3,7 @@ export const imports = {
   rowCount: '{{count}}件',
   unprocessed: '未処理',
   unprocessedCount: '未処理 {{count}}件',
+  accountGuessed: '科目は仮',
   noDescription: '（内容なし）',
   lineReason: '{{line}}行目：{{reason}}',
   directions: {out: '出金', in: '入金'},

@@ -25,10 +25,10 @@ export function StatementRowContent({
   return (
     <View className="flex-1 gap-0.5">
       <View className="flex-row gap-3">
-        <Text variant="label" color={color} numberOfLines={2} className="flex-1">
+        <Text variant="label" color={color} numberOfLines={2} className="min-w-0 flex-1">
           {row.description || t('imports.noDescription')}
         </Text>
-        <Text variant="label" color={isIn && !isMuted ? 'success' : color} numberOfLines={1}>
+        <Text variant="label" color={isIn && !isMuted ? 'success' : color} className="shrink-0">
           {(isIn ? '+' : '−') + formatYen(row.amountYen)}
         </Text>
       </View>

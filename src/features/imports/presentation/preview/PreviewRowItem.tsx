@@ -26,6 +26,7 @@ export function PreviewRowItem({row, isChosen, isDeferred, onChange}: PreviewRow
   const books = useBooks();
   const {importRow, category, exclusionReason, duplicate} = row;
   const flags = exclusionReason ? [] : importRow.flags;
+  const isAccountGuessed = row.isAccountGuessed && !exclusionReason;
   return (
     <Pressable
       role="checkbox"
@@ -47,10 +48,11 @@ export function PreviewRowItem({row, isChosen, isDeferred, onChange}: PreviewRow
           formatAccount(getAccount(books, row.accountId)),
         )}
       >
-        {(exclusionReason || isDeferred || flags.length > 0) && (
+        {(exclusionReason || isDeferred || isAccountGuessed || flags.length > 0) && (
           <View className="flex-row flex-wrap gap-1 pt-0.5">
             {exclusionReason && <Badge label={t(`imports.exclusions.${exclusionReason}`)} />}
             {isDeferred && <Badge label={t('imports.unprocessed')} />}
+            {isAccountGuessed && <Badge tone="warning" label={t('imports.accountGuessed')} />}
             {flags.map(flag => (
               <Badge key={flag} tone="warning" label={t(`common.flags.${flag}`)} />
             ))}
