@@ -321,7 +321,7 @@ export const check: typeof ja = {
     },
   },
   steps: {
-    apportion: 'Apportionment',
+    apportion: 'The household share',
     depreciation: 'Depreciation',
     inventory: 'Inventory',
   },

@@ -2,10 +2,11 @@ import {useOpenEntry} from '@/components/books/EntryRow';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
-import {useBooks} from '@/store/hooks';
+import {useBooks, useSelectedYear} from '@/store/hooks';
 import type {CheckId} from '@aotoji/books/checks/catalog';
 import type {ReportedFinding} from '@aotoji/books/checks/report';
 import {getCounterpartyName} from '@aotoji/books/counterparties';
+import {getYear} from '@aotoji/books/dates';
 import {isYearEndEntry} from '@aotoji/books/entries/entries';
 import {getEntryAmountYen} from '@aotoji/books/entries/lines';
 import type {Entry} from '@aotoji/books/records/entry';
@@ -34,8 +35,11 @@ function getOrigin(entry: Entry) {
 /** Where an entry came from, its date, its description and its amount. */
 export function EntryFacts({entry}: {entry: Entry}) {
   const {t} = useTranslation();
-  const {formatMonthDay, joinParts} = useFormatters();
+  const {formatMonthDay, formatFullDate, joinParts} = useFormatters();
   const books = useBooks();
+  const year = useSelectedYear();
+  const formatDate = (date: string) =>
+    getYear(date) === year ? formatMonthDay(date) : formatFullDate(date);
   const amountYen = getEntryAmountYen(entry);
   const title = entry.description || getCounterpartyName(books, entry);
   return (
@@ -43,7 +47,7 @@ export function EntryFacts({entry}: {entry: Entry}) {
       <Text variant="caption" color="muted">
         {joinParts(
           t(`check.origins.${getOrigin(entry)}`),
-          entry.date ? formatMonthDay(entry.date) : t('common.noDate'),
+          entry.date ? formatDate(entry.date) : t('common.noDate'),
           entry.status !== 'posted' && t(`common.statuses.${entry.status}`),
         )}
       </Text>

@@ -51,7 +51,7 @@ export function FindingDetails({finding, actions}: FindingDetailsProps) {
       )}
       <View className="flex-row flex-wrap gap-2">
         {actions.canFix && !entryLackingEvidence && firstAction && (
-          <Button size="compact" className="max-w-full grow-[2] basis-[45%]" {...firstAction} />
+          <Button size="compact" className="max-w-full grow-[2]" {...firstAction} />
         )}
         {context && (
           <Button variant="secondary" size="compact" className="max-w-full grow" {...context} />

@@ -32,7 +32,7 @@ export function StepRow({step: {id, status, detail, open}}: {step: YearEndStep})
     >
       <IconDisc icon={STEP_ICONS[id]} tone={STATUS_TONES[status]} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="max-w-full">
+        <View className="shrink grow basis-36">
           <Text variant="bodyStrong">{t(`yearEnd.steps.${id}.title`)}</Text>
           <Text variant="caption" color="muted">
             {detail ?? t(`yearEnd.steps.${id}.summary`)}
