@@ -118,7 +118,11 @@ export function BarChart({title, categories, series}: BarChartProps) {
         <Text role="heading" aria-level={2} variant="label" className="grow">
           {title}
         </Text>
-        {series.length > 1 && <Legend series={series} />}
+        {series.length > 1 && (
+          <View className="max-w-full flex-row flex-wrap gap-x-3">
+            <Legend series={series} />
+          </View>
+        )}
       </View>
       <View accessible role="img" aria-label={spokenValues.join('; ')} className="flex-row gap-2">
         <View className="justify-between" style={{height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT}}>

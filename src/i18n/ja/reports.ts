@@ -305,7 +305,7 @@ export const reports = {
     layoutNote:
       '番号は令和7年分の青色申告決算書（一般用）のものです。書き写すときは科目名も確かめてください。',
     mergedNote: '空欄の6行に入りきらないため、次の科目は雑費に含めています：{{accounts}}。',
-    stepsNotice: '決算の記帳が済んでいないため、数字はまだ変わります：{{steps}}',
+    stepsNotice: '{{steps}}の記帳が済んでいないため、数字はまだ変わります。',
     steps: {
       apportion: '家事按分',
       depreciation: '減価償却',

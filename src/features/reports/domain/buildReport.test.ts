@@ -61,6 +61,16 @@ test('sales of ¥99,000 and ¥66,000 are ¥150,000 plus ¥15,000 of tax', () => 
   ).toEqual([['課税10%', '売上', null, 165_000, 150_000, 15_000]]);
 });
 
+test('the consumption tax summary warns while apportionment is not posted', () => {
+  const books = buildBooks(['2026-06-01 回線 | 通信費 132,000 / 現金 132,000'], {
+    taxStatus: 'general',
+    businessUse: {通信費: 60},
+  });
+  expect(buildTestReport(books, 'consumptionTax').notices).toMatchObject([
+    {message: expect.stringContaining('家事按分')},
+  ]);
+});
+
 test('an entry that debits one account twice raises its ledger by the two lines', () => {
   const books = buildBooks([
     '2026-03-01 文具 | 消耗品費 1,100 + 消耗品費 540 taxable8 / 現金 1,640',

@@ -1,3 +1,5 @@
+import {listAssetSales} from '@aotoji/books/closing/assetTax';
+import type {PostingStep} from '@aotoji/books/closing/plannedEntry';
 import {TAX_CATEGORIES} from '@aotoji/books/records/fields';
 import {
   computeConsumptionTaxSummary,
@@ -14,6 +16,7 @@ import {FULL_CREDIT_PERCENT} from '@aotoji/books/tax/creditRates';
 import {isTaxable} from '@aotoji/books/tax/rates';
 import type {Headline, Report, ReportNotice, Row, Section} from '../report';
 import {linkToEntries, type ReportContext} from '../reportContext';
+import {listStepNotices} from './stepNotices';
 
 const RETURN_LINES = [
   'taxBaseYen',
@@ -144,9 +147,19 @@ function createHeadline(
   };
 }
 
-function listNotices({request, t}: ReportContext, summary: ConsumptionTaxSummary): ReportNotice[] {
+/** Apportionment lowers the general method's credit, and depreciation posts asset sales. */
+function listStepsAffectingTax(
+  {books, year}: ReportContext,
+  {method}: MethodResult,
+): PostingStep[] {
+  const steps: PostingStep[] = method.name === 'general' ? ['apportion'] : [];
+  return listAssetSales(books, year).length > 0 ? [...steps, 'depreciation'] : steps;
+}
+
+function listNotices(context: ReportContext, summary: ConsumptionTaxSummary): ReportNotice[] {
+  const {request, t} = context;
   if (request.month) return [{tone: 'accent', message: t('reports.consumptionTax.monthNotice')}];
-  const notices: ReportNotice[] = [];
+  const notices = listStepNotices(context, listStepsAffectingTax(context, summary.ownResult));
   if (summary.isCreditRestricted)
     notices.push({tone: 'danger', message: t('reports.consumptionTax.restrictedNotice')});
   if (summary.totals.some(({kind}) => kind === 'openingStock' || kind === 'closingStock'))

@@ -1,34 +1,17 @@
 import {POSTING_STEPS} from '@aotoji/books/closing/plannedEntry';
-import {planStep} from '@aotoji/books/closing/steps';
 import {getYearRange} from '@aotoji/books/dates';
 import {listIncomeLines} from '@aotoji/books/reports/blueReturn/incomeLines';
 import {computeProfitAndLoss} from '@aotoji/books/reports/profitAndLoss';
-import {getYearSettings, getYearState} from '@aotoji/books/years';
-import type {Report, ReportNotice, ReportPage, Section} from '../../report';
+import {getYearSettings} from '@aotoji/books/years';
+import type {Report, ReportPage, Section} from '../../report';
 import type {ReportContext} from '../../reportContext';
+import {listStepNotices} from '../stepNotices';
 import {listBalanceSections} from './balanceSections';
 import {listAllowanceSections, buildDeductionSection, buildIncomeSection} from './incomeSections';
 import {listPayeeSections} from './payeeSections';
 import {listScheduleSections} from './scheduleSection';
 import {buildMonthlySection, listCounterpartySections} from './tradeSections';
 import {buildWithholdingSection} from './withholdingSection';
-
-function listStepNotices({books, year, t}: ReportContext): ReportNotice[] {
-  if (getYearState(books, year) === 'closed') return [];
-  const stepNames = POSTING_STEPS.filter(step =>
-    ['todo', 'outOfDate'].includes(planStep(books, year, step).status),
-  ).map(step => t(`reports.blueReturn.steps.${step}`));
-  if (stepNames.length === 0) return [];
-  return [
-    {
-      tone: 'accent',
-      message: t('reports.blueReturn.stepsNotice', {
-        steps: stepNames.join(t('common.formats.separator')),
-      }),
-      action: {label: t('common.years.openYearEnd'), link: {kind: 'screen', name: 'YearEnd'}},
-    },
-  ];
-}
 
 /** The form's four pages, then the withheld tax that the return itself asks for. */
 export function buildBlueReturn(context: ReportContext): Report {
@@ -46,7 +29,7 @@ export function buildBlueReturn(context: ReportContext): Report {
   });
   return {
     banner: t('reports.blueReturn.banner'),
-    notices: isWholeYear ? listStepNotices(context) : [],
+    notices: isWholeYear ? listStepNotices(context, POSTING_STEPS) : [],
     headline: {
       label: t('reports.blueReturn.income'),
       amountYen: statement.profitYen - income.deductionYen,
