@@ -144,6 +144,21 @@ test.each([
   },
 );
 
+test('the description of a statement row suggests an account that its payee does not', () => {
+  const draft = createEntry({
+    id: 'row',
+    status: 'draft',
+    source: 'import',
+    description: 'タクシー代',
+    createdAt,
+    draftFields: {payee: 'ズズズ'},
+  });
+
+  const [review] = listDraftReviews(applyWrites(buildBooks(), [toEntryWrite(draft)]));
+
+  expect(review).toMatchObject({accountId: 'travel', isAccountGuessed: false});
+});
+
 test('confirming the same proposal twice writes nothing the second time', () => {
   const books = addReceipt(buildBooks(), buildReading());
 

@@ -1,4 +1,5 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
+import {findKeywordAccountIds} from '../accounts/keywords';
 import {type Books, getAccount} from '../books';
 import {memoizeByIdentity} from '../collections';
 import {applyKnownShop, findCounterpartyByName, getCounterpartyName} from '../counterparties';
@@ -62,7 +63,7 @@ export function proposeEntry(books: Books, draft: Entry): DraftProposal {
   const suggestions = suggestAccounts(books, {
     payee: payee || draft.description,
     direction,
-    keywordAccountIds: reading?.keywordAccountIds,
+    keywordAccountIds: reading?.keywordAccountIds ?? findKeywordAccountIds(draft.description),
   });
   const account =
     books.accounts.get(fields.accountId ?? '') ??
