@@ -7,8 +7,14 @@ import {canStartYear, getYearState, listOpenYears} from '@aotoji/books/years';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../ui/Notice';
 
+interface YearNoticeProps {
+  date: string;
+  /** Replaces the closed-year message where the user cannot change the date. */
+  closedMessage?: string;
+}
+
 /** Explains a date outside the open years and offers the remedy. Renders nothing otherwise. */
-export function YearNotice({date}: {date: string}) {
+export function YearNotice({date, closedMessage}: YearNoticeProps) {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
   const books = useBooks();
@@ -21,7 +27,7 @@ export function YearNotice({date}: {date: string}) {
     return (
       <Notice
         tone="warning"
-        message={t('common.years.closedNotice', {year})}
+        message={closedMessage ?? t('common.years.closedNotice', {year})}
         action={openYearEnd}
       />
     );
