@@ -68,6 +68,16 @@ test('a closed year’s tax status is read-only', async ({page, openHome}) => {
   await expect(page.getByRole('radio')).toHaveText(['2026年', '2027年']);
 });
 
+test('a closed year’s notice leads to Year-end for that year', async ({page, openHome}) => {
+  await closeFirstYear(page, await openHome());
+  await openSetting(page, /開始残高/);
+
+  await tapButton(page, '決算を開く');
+
+  await expect(page.getByRole('heading', {name: '決算', exact: true})).toBeVisible();
+  await expect(getVisibleText(page, /^2026年$/)).toBeVisible();
+});
+
 test('a closed year’s opening balances are read-only', async ({page, openHome}) => {
   await closeFirstYear(page, await openHome({books: buildBooks([], {opening: {現金: 10_000}})}));
 

@@ -232,3 +232,15 @@ test('leaving with typed input asks first', async ({page, openHome}) => {
 
   await expect(getField(page, '金額')).toHaveValue('1,200');
 });
+
+test('a toast does not cover a sheet that is opened after it', async ({page, openHome}) => {
+  await openHome();
+  await tapButton(page, 'かんたん入力');
+  await tapButton(page, '記帳する');
+  await expect(page.getByTestId('toast')).toBeVisible();
+
+  await tapButton(page, /^支払い/);
+
+  // Shorter than the toast's own duration.
+  await expect(page.getByTestId('toast')).toBeHidden({timeout: 3_000});
+});
