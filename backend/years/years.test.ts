@@ -2,6 +2,7 @@ import {closeYearEndpoint} from '@aotoji/books/api/years';
 import {computeOpeningBalances} from '@aotoji/books/balances';
 import {saveInventoryCount} from '@aotoji/books/closing/inventory';
 import {postStep} from '@aotoji/books/closing/steps';
+import {ensureCounterparty} from '@aotoji/books/counterparties';
 import {getYearState} from '@aotoji/books/years';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
@@ -55,6 +56,21 @@ test('closing stores the balances and the schedule that the backend computed', a
     schedule.map(row => [row.name, row.expenseYen, row.closingYen]),
     [['パソコン', 37_500, 262_500]],
   );
+});
+
+test('closing stores the unregistered suppliers', async () => {
+  const device = await openDevice(await createUser());
+  const [{record}] = ensureCounterparty(device.getBooks(), '山田工房').writes;
+  await device.saveWrites({
+    collection: 'counterparties',
+    record: {...record, isUnregisteredSupplier: true},
+  });
+
+  await requestClose(device, 2026);
+
+  assert.deepEqual(device.getBooks().yearClosings.get('2026').taxFacts.unregisteredSuppliers, [
+    {id: record.id, registeredOn: null},
+  ]);
 });
 
 test('closing the only year starts the next one with the same ratios', async () => {

@@ -83,6 +83,7 @@ export function ReportTables({page, isCopyable, header, nextPage}: ReportTablesP
 
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       ref={listRef}
       testID="report-tables"
       data={items}

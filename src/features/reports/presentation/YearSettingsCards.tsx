@@ -9,6 +9,7 @@ import {useBooks, useSaveChange} from '@/store/hooks';
 import {filingRouteSchema, type YearSettings} from '@aotoji/books/records/yearSettings';
 import {getBlueDeductionLimitYen} from '@aotoji/books/tax/blueDeduction';
 import {findSpecialRule} from '@aotoji/books/tax/creditRates';
+import {getTaxFacts} from '@aotoji/books/tax/taxFacts';
 import {getYearSettings, getYearState} from '@aotoji/books/years';
 import {formatYen} from '@aotoji/books/yen';
 import {useTranslation} from 'react-i18next';
@@ -85,9 +86,7 @@ export function ConsumptionTaxSettings({year}: {year: number}) {
   const changeSettings = useChangeYearSettings(year);
   const settings = getYearSettings(books, year);
   const specialRule = findSpecialRule(year);
-  const unregisteredSuppliers = [...books.counterparties.values()].filter(
-    counterparty => counterparty.isUnregisteredSupplier,
-  );
+  const {unregisteredSuppliers} = getTaxFacts(books, year);
   return (
     <ListCard>
       <ListRow
