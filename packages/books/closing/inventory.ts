@@ -2,6 +2,7 @@ import {ACCOUNT_ID} from '../accounts/defaultChart';
 import {computeOpeningBalances} from '../balances';
 import {applyWrites, type Books, type RecordWrite} from '../books';
 import {listPostedEntries} from '../entries/entries';
+import type {PostedEntry} from '../records/entry';
 import type {InventoryCount, InventoryItem} from '../records/inventoryCount';
 import {prorateYen, sumYen} from '../yen';
 import {adjustOpeningBalance, getFirstYear} from './openingAdjustment';
@@ -26,15 +27,20 @@ export function computeOpeningStockYen(books: Books, year: number): number {
   return Math.max(computeOpeningBalances(books, year).get(ACCOUNT_ID.merchandise) ?? 0, 0);
 }
 
-/** What the year's inventory entries moved into and out of 仕入高. Both are 0 until posted. */
-export function computePostedStock(books: Books, year: number): Stock {
-  const lines = listPostedEntries(books, year)
+/** What the inventory entries among `entries` moved into and out of 仕入高. */
+export function sumStockTransfers(entries: readonly PostedEntry[]): Stock {
+  const lines = entries
     .filter(entry => entry.source === 'inventory')
     .flatMap(entry => entry.lines.filter(line => line.accountId === ACCOUNT_ID.purchases));
   return {
     openingYen: sumYen(lines, line => (line.side === 'debit' ? line.amountYen : 0)),
     closingYen: sumYen(lines, line => (line.side === 'credit' ? line.amountYen : 0)),
   };
+}
+
+/** Both amounts are 0 until the year's inventory is posted. */
+export function computePostedStock(books: Books, year: number): Stock {
+  return sumStockTransfers(listPostedEntries(books, year));
 }
 
 export function planInventoryEntry(books: Books, year: number): PlannedEntry {

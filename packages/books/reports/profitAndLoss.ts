@@ -2,8 +2,9 @@ import {listAccounts} from '../accounts/accounts';
 import {ACCOUNT_ID} from '../accounts/defaultChart';
 import {listMovementEntries, sumEntries} from '../balances';
 import type {Books} from '../books';
+import {sumStockTransfers} from '../closing/inventory';
 import {type DateRange, getYearRange} from '../dates';
-import type {PostedEntry, Side} from '../records/entry';
+import type {PostedEntry} from '../records/entry';
 import {type AccountAmount, listAccountAmounts, sumAmounts} from './accountAmounts';
 import {splitEntriesByMonth} from './period';
 
@@ -24,15 +25,6 @@ export interface ProfitAndLoss {
   profitYen: number;
 }
 
-function sumStockTransfers(entries: readonly PostedEntry[], purchasesSide: Side): number {
-  return sumAmounts(
-    entries
-      .filter(entry => entry.source === 'inventory')
-      .flatMap(entry => entry.lines)
-      .filter(line => line.accountId === ACCOUNT_ID.purchases && line.side === purchasesSide),
-  );
-}
-
 export function summarizeProfitAndLoss(
   books: Books,
   entries: readonly PostedEntry[],
@@ -50,8 +42,7 @@ export function summarizeProfitAndLoss(
   const revenueYen = sumAmounts(revenues);
   const expensesYen = sumAmounts(expenses);
   const costOfSalesYen = movements.get(ACCOUNT_ID.purchases) ?? 0;
-  const openingStockYen = sumStockTransfers(entries, 'debit');
-  const closingStockYen = sumStockTransfers(entries, 'credit');
+  const {openingYen: openingStockYen, closingYen: closingStockYen} = sumStockTransfers(entries);
   return {
     revenues,
     revenueYen,
