@@ -5,6 +5,7 @@ import {expect, expectAccessible, test} from '../support/browser';
 import {chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
 import {createPdf} from '../support/pdf';
 import {readFixture} from '../support/statements';
+import {closeYears} from '../support/yearEnd';
 
 const BANK_HEADER = '年月日,お引出し,お預入れ,お取り扱い内容,残高';
 
@@ -129,6 +130,14 @@ test('a file without a year asks for it before anything is previewed', async ({p
   await page.getByRole('radio', {name: '2026年'}).click();
   await tapButton(page, '次へ');
   await expect(getVisibleText(page, '2026年4月3日 〜 2026年4月21日')).toBeVisible();
+});
+
+test('the preview explains why a closed year’s rows are left out', async ({page, openHome}) => {
+  await openHome({books: closeYears(buildBooks(), 2026)});
+  await tapButton(page, '明細の取込');
+  await chooseCsv(page, [BANK_HEADER, '2026/12/28,500,,文具,', '2027/1/5,800,,切手,']);
+  await expect(getVisibleText(page, /^2026年は締め済みのため/)).toBeVisible();
+  await expect(getButton(page, '下書きを1件作る')).toBeVisible();
 });
 
 test('an unreadable line is listed with its number and cause', async ({page, openHome}) => {

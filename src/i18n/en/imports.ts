@@ -99,6 +99,7 @@ export const imports: typeof ja = {
     duplicates: 'Rows that may already be in your books: {{count}}.',
     excludeDuplicates: 'Leave out possible duplicates',
     duplicateOf: 'In your books: {{summary}}',
+    closedYear: '{{year}} is closed, so its rows are left out. Reopen the year to post them.',
     alreadyImported:
       'Rows imported before and left out: {{count}}. Choosing one creates another draft.',
     unread:

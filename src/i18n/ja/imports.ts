@@ -99,6 +99,8 @@ export const imports = {
     duplicates: '帳簿にある取引と重なっていそうな行が{{count}}件あります。',
     excludeDuplicates: '重複していそうな行を外す',
     duplicateOf: '帳簿の記録：{{summary}}',
+    closedYear:
+      '{{year}}年は締め済みのため、その年の行は外してあります。記帳するには締めを解除してください。',
     alreadyImported: '取込済みの{{count}}件は外してあります。選ぶと、もう一度下書きを作ります。',
     unread:
       '読めない行が{{count}}件あります。「読めない」で確かめて、ファイルを直すか手で入力してください。',

@@ -30,6 +30,8 @@ export function PreviewSummary({file, rows, selection, accountField}: PreviewSum
   const dates = useMemo(() => rows.map(row => row.importRow.date).sort(), [rows]);
   const firstDate = dates[0] ?? '';
   const lastDate = dates.at(-1) ?? '';
+  const noticeDates =
+    getYear(lastDate) === getYear(firstDate) ? [firstDate] : [firstDate, lastDate];
   const duplicateRows = [...chosenRows].filter(row => row.duplicate !== null);
   const importedCount = rows.filter(row => row.exclusionReason === 'imported').length;
 
@@ -85,8 +87,13 @@ export function PreviewSummary({file, rows, selection, accountField}: PreviewSum
       {importedCount > 0 && (
         <Notice message={t('imports.preview.alreadyImported', {count: importedCount})} />
       )}
-      <YearNotice date={firstDate} />
-      {getYear(lastDate) !== getYear(firstDate) && <YearNotice date={lastDate} />}
+      {noticeDates.map(date => (
+        <YearNotice
+          key={date}
+          date={date}
+          closedMessage={t('imports.preview.closedYear', {year: getYear(date)})}
+        />
+      ))}
     </>
   );
 }
