@@ -1,7 +1,7 @@
 import {ApiError} from '@aotoji/books/api/errors';
 import type {Request} from 'express';
 import type {BackendContext} from '../context';
-import type {Queryable} from '../database/pool';
+import {prepareStatement, type Queryable} from '../database/pool';
 import {createToken, hashToken} from './secrets';
 
 const IDLE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
@@ -37,7 +37,9 @@ export async function authenticateRequest(
   const tokenHash = hashToken(getBearerToken(request));
   const now = getNow();
   const {rows} = await pool.query<{user_id: string; last_used_at: Date}>(
-    'SELECT user_id, last_used_at FROM sessions WHERE token_hash = $1 AND last_used_at > $2',
+    prepareStatement(
+      'SELECT user_id, last_used_at FROM sessions WHERE token_hash = $1 AND last_used_at > $2',
+    ),
     [tokenHash, getIdleCutoff(now)],
   );
   const [session] = rows;

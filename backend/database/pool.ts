@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
@@ -41,13 +42,18 @@ export async function runTransaction<Result>(
   }
 }
 
+/** A statement that each connection parses and plans once. For those that every sync runs. */
+export function prepareStatement(text: string): pg.QueryConfig {
+  return {name: hash('sha1', text), text};
+}
+
 /** For statements that always return a row. */
 export async function queryOne<Row extends pg.QueryResultRow>(
   database: Queryable,
-  sql: string,
+  statement: string | pg.QueryConfig,
   parameters: unknown[],
 ): Promise<Row> {
-  const {rows} = await database.query<Row>(sql, parameters);
-  if (!rows[0]) throw new Error(`Query returned no row: ${sql}`);
+  const {rows} = await database.query<Row>(statement, parameters);
+  if (!rows[0]) throw new Error(`Query returned no row: ${JSON.stringify(statement)}`);
   return rows[0];
 }

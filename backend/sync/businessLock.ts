@@ -1,5 +1,5 @@
 import type {BackendContext} from '../context';
-import {queryOne, runTransaction, type Transaction} from '../database/pool';
+import {prepareStatement, queryOne, runTransaction, type Transaction} from '../database/pool';
 
 /** Exclusive write access to one user's books, held until the transaction ends. */
 export interface BusinessLock {
@@ -19,9 +19,9 @@ export function withBusinessLock<Result>(
     // The no-op update locks the row when it already exists.
     const counters = await queryOne<{lastSequence: number; lastEntryNumber: number}>(
       transaction,
-      `INSERT INTO businesses (user_id) VALUES ($1)
+      prepareStatement(`INSERT INTO businesses (user_id) VALUES ($1)
        ON CONFLICT (user_id) DO UPDATE SET last_sequence = businesses.last_sequence
-       RETURNING last_sequence AS "lastSequence", last_entry_number AS "lastEntryNumber"`,
+       RETURNING last_sequence AS "lastSequence", last_entry_number AS "lastEntryNumber"`),
       [userId],
     );
     return run({transaction, userId, now: getNow(), ...counters});

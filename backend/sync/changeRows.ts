@@ -1,6 +1,6 @@
 import type {AcceptedRevision} from '@aotoji/books/api/sync';
 import type {Change} from '@aotoji/books/revisions/revision';
-import {queryOne} from '../database/pool';
+import {prepareStatement, queryOne} from '../database/pool';
 import type {BusinessLock} from './businessLock';
 import {replaceEntryRows} from './entryRows';
 
@@ -17,8 +17,8 @@ export async function findStoredIds(
 ) {
   const {changeIds, revisionIds} = await queryOne<{changeIds: string[]; revisionIds: string[]}>(
     transaction,
-    `SELECT ARRAY(SELECT id FROM changes WHERE id = ANY($2) AND user_id = $1) AS "changeIds",
-            ARRAY(SELECT id FROM revisions WHERE id = ANY($3) AND user_id = $1) AS "revisionIds"`,
+    prepareStatement(`SELECT ARRAY(SELECT id FROM changes WHERE id = ANY($2) AND user_id = $1) AS "changeIds",
+            ARRAY(SELECT id FROM revisions WHERE id = ANY($3) AND user_id = $1) AS "revisionIds"`),
     [
       userId,
       changes.map(change => change.id),
@@ -40,9 +40,8 @@ export async function insertChanges(
   const revisionRows = changes.flatMap(({sequence, revisions}) =>
     revisions.map((revision, position) => ({...revision, sequence, position})),
   );
-  await lock.transaction.query({
-    name: 'insert-changes',
-    text: `WITH updated_counters AS (
+  await lock.transaction.query(
+    prepareStatement(`WITH updated_counters AS (
        UPDATE businesses SET last_sequence = $2, last_entry_number = $3 WHERE user_id = $1
      ), inserted_changes AS (
        INSERT INTO changes (user_id, received_at, id, sequence, revision_count)
@@ -52,8 +51,8 @@ export async function insertChanges(
        parent_id, action, at, device_id, device_name, snapshot, entry_number)
      SELECT $1, * FROM json_to_recordset($6) AS (id text, sequence int, position int,
        collection text, "recordId" text, version int, "parentId" text, action text, at timestamptz,
-       "deviceId" text, "deviceName" text, snapshot json, "entryNumber" int)`,
-    values: [
+       "deviceId" text, "deviceName" text, snapshot json, "entryNumber" int)`),
+    [
       lock.userId,
       lock.lastSequence,
       lock.lastEntryNumber,
@@ -61,25 +60,24 @@ export async function insertChanges(
       JSON.stringify(changeRows),
       JSON.stringify(revisionRows),
     ],
-  });
+  );
 }
 
 export async function updateCurrentRecords(
   lock: BusinessLock,
   revisions: readonly AcceptedRevision[],
 ): Promise<void> {
-  await lock.transaction.query({
-    name: 'update-current-records',
-    text: `INSERT INTO records (user_id, collection, record_id, revision_id)
+  await lock.transaction.query(
+    prepareStatement(`INSERT INTO records (user_id, collection, record_id, revision_id)
      SELECT $1, * FROM unnest($2::text[], $3::text[], $4::text[])
-     ON CONFLICT (user_id, collection, record_id) DO UPDATE SET revision_id = excluded.revision_id`,
-    values: [
+     ON CONFLICT (user_id, collection, record_id) DO UPDATE SET revision_id = excluded.revision_id`),
+    [
       lock.userId,
       revisions.map(revision => revision.collection),
       revisions.map(revision => revision.recordId),
       revisions.map(revision => revision.id),
     ],
-  });
+  );
   await replaceEntryRows(
     lock,
     revisions.filter(revision => revision.collection === 'entries'),

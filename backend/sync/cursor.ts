@@ -1,6 +1,6 @@
 import {ApiError} from '@aotoji/books/api/errors';
 import type {Cursor} from '@aotoji/books/api/sync';
-import type {Queryable} from '../database/pool';
+import {prepareStatement, type Queryable} from '../database/pool';
 
 /** Throws cursor_mismatch if the device has seen a history that this database does not hold. */
 export async function assertCursorMatches(
@@ -10,7 +10,9 @@ export async function assertCursorMatches(
 ): Promise<void> {
   if (cursor === null) return;
   const {rowCount} = await database.query(
-    'SELECT FROM changes WHERE user_id = $1 AND sequence = $2::bigint AND cursor_token::text = $3',
+    prepareStatement(
+      'SELECT FROM changes WHERE user_id = $1 AND sequence = $2::bigint AND cursor_token::text = $3',
+    ),
     [userId, cursor.sequence, cursor.token],
   );
   if (rowCount === 0)

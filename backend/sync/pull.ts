@@ -1,5 +1,5 @@
 import type {AcceptedRevision, Cursor, PullPage} from '@aotoji/books/api/sync';
-import type {Queryable} from '../database/pool';
+import {prepareStatement, type Queryable} from '../database/pool';
 import {assertCursorMatches} from './cursor';
 import {REVISION_COLUMNS} from './revisionRows';
 
@@ -33,8 +33,8 @@ export async function readPullPage(
   await assertCursorMatches(database, userId, cursor);
   const afterSequence = cursor?.sequence ?? 0;
   const {rows: changeRows} = await database.query<ChangeRow>(
-    `SELECT id, sequence, cursor_token, revision_count, received_at FROM changes
-     WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence`,
+    prepareStatement(`SELECT id, sequence, cursor_token, revision_count, received_at FROM changes
+     WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence`),
     [userId, afterSequence, afterSequence + PAGE_REVISION_COUNT + 1],
   );
   const pageRows = takePage(changeRows);
@@ -42,8 +42,8 @@ export async function readPullPage(
   if (!lastRow) return {changes: [], cursor, hasMore: false};
 
   const {rows: revisions} = await database.query<AcceptedRevision>(
-    `SELECT ${REVISION_COLUMNS} FROM revisions
-     WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence, position`,
+    prepareStatement(`SELECT ${REVISION_COLUMNS} FROM revisions
+     WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence, position`),
     [userId, afterSequence, lastRow.sequence],
   );
   return {

@@ -7,7 +7,7 @@ import {
   EMPTY_BOOKS,
 } from '@aotoji/books/books';
 import {toRecordWrite} from '@aotoji/books/revisions/revision';
-import type {Queryable} from '../database/pool';
+import {prepareStatement, type Queryable} from '../database/pool';
 
 /** Selects a row of `revisions` as an AcceptedRevision. */
 export const REVISION_COLUMNS = `
@@ -31,9 +31,8 @@ export async function loadCurrentRevisions(
 ): Promise<AcceptedRevision[]> {
   // LATERAL with LIMIT forces index lookups. After a bulk insert the statistics are stale, and
   // the planner would otherwise scan all of a user's rows once per key.
-  const {rows} = await database.query<AcceptedRevision>({
-    name: 'load-current-revisions',
-    text: `SELECT ${REVISION_COLUMNS}
+  const {rows} = await database.query<AcceptedRevision>(
+    prepareStatement(`SELECT ${REVISION_COLUMNS}
      FROM (
        SELECT revision_id FROM records WHERE user_id = $1 AND collection = ANY($2)
        UNION
@@ -44,14 +43,14 @@ export async function loadCurrentRevisions(
          ) AS record
      ) AS selected,
        LATERAL (SELECT * FROM revisions WHERE id = selected.revision_id AND user_id = $1 LIMIT 1)
-       AS revisions`,
-    values: [
+       AS revisions`),
+    [
       userId,
       collections,
       records.map(record => record.collection),
       records.map(record => record.recordId),
     ],
-  });
+  );
   return rows;
 }
 
