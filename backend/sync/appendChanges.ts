@@ -15,7 +15,7 @@ import {
 } from '@aotoji/books/revisions/validation';
 import {randomUUID} from 'node:crypto';
 import type {BusinessLock} from './businessLock';
-import {findStoredIds, insertChanges, updateCurrentRecords} from './changeRows';
+import {findStoredIds, storeChanges} from './changeRows';
 import {loadCurrentRevisions} from './revisionRows';
 
 function getKey(revision: Revision): string {
@@ -82,8 +82,7 @@ export async function appendChanges(
   }
 
   if (acceptedChanges.length > 0) {
-    await insertChanges(lock, acceptedChanges);
-    await updateCurrentRecords(lock, [...newCurrentRevisions.values()]);
+    await storeChanges(lock, acceptedChanges, [...newCurrentRevisions.values()]);
   }
   return rejections;
 }

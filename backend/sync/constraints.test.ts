@@ -2,7 +2,7 @@ import {onboardingEndpoint} from '@aotoji/books/api/onboarding';
 import {pullEndpoint} from '@aotoji/books/api/sync';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createTestUser, startTestBackend} from '../../test/support/backend';
+import {createTestUser, queryPostedLines, startTestBackend} from '../../test/support/backend';
 import {buildExpenseWrite} from '../../test/support/device';
 import {saveWrites} from './appendChanges';
 import {withBusinessLock} from './businessLock';
@@ -76,5 +76,24 @@ test('of two concurrent onboardings, one is accepted', async () => {
   assert.deepEqual(results.map(result => result.reason?.code).sort(), [
     'already_onboarded',
     undefined,
+  ]);
+});
+
+test('an edit that removes a line removes its row', async () => {
+  const user = await createTestUser(backend);
+  const [debitLine, creditLine] = buildExpenseWrite('taxi', 600).record.lines;
+  const saveWrite = write =>
+    withBusinessLock(backend.context, user.id, lock => saveWrites(lock, [write]));
+  await saveWrite(
+    buildExpenseWrite('taxi', 1200, {
+      lines: [debitLine, debitLine, {...creditLine, amountYen: 1200}],
+    }),
+  );
+
+  await saveWrite(buildExpenseWrite('taxi', 900));
+
+  assert.deepEqual(await queryPostedLines(backend, user), [
+    '2026-12-01 debit travel 900',
+    '2026-12-01 credit cash 900',
   ]);
 });
