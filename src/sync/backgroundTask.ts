@@ -49,5 +49,3 @@ export function createBackgroundTask(task: (stopSignal: AbortSignal) => Promise<
 
   return {store, run, schedule, stop};
 }
-
-export type BackgroundTask = ReturnType<typeof createBackgroundTask>;

@@ -85,4 +85,3 @@ export const consultHistoryEndpoint = {
   /** Newest first. */
   response: z.object({exchanges: z.array(exchangeSchema), hasMore: z.boolean()}),
 } satisfies Endpoint;
-export type HistoryPage = z.infer<typeof consultHistoryEndpoint.response>;

@@ -36,7 +36,6 @@ const acceptedChangeSchema = z.object({
   // Validated when accepted. Validating again would let a stricter later schema block a pull.
   revisions: z.array(z.custom<AcceptedRevision>(value => typeof value === 'object')),
 });
-export type AcceptedChange = z.infer<typeof acceptedChangeSchema>;
 
 export const pullEndpoint = {
   method: 'post',

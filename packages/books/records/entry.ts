@@ -25,7 +25,6 @@ export const ENTRY_SOURCES = [
   'opening',
 ] as const;
 export const ENTRY_FLAGS = ['needsReview', 'amountUnconfirmed', 'duplicateSuspect'] as const;
-export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 export type EntrySource = (typeof ENTRY_SOURCES)[number];
 export type EntryFlag = (typeof ENTRY_FLAGS)[number];
 

@@ -22,4 +22,3 @@ export const yearClosingSchema = z.object({
   taxFacts: taxFactsSchema.default({unregisteredSuppliers: [], isNextYearExempt: false}),
   reopenReason: descriptionSchema.optional(),
 });
-export type YearClosing = z.infer<typeof yearClosingSchema>;

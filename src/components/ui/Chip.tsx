@@ -17,7 +17,7 @@ export function Chip({label, onPress, isSelected, trailingIcon}: ChipProps) {
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-3xl border px-3.5 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-3xl border px-3 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
     >
       <Text variant={isSelected ? 'label' : 'secondary'} color={color} className="shrink">
         {label}
