@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {create} from 'zustand';
 import {Button} from './Button';
@@ -56,7 +56,15 @@ export function DialogHost() {
       backdropTransitionOutTiming={120}
       backdropOpacity={0.45}
       statusBarTranslucent
-      onBackdropPress={cancelDialog}
+      // The library's own backdrop reads element.ref, which React 19 reports as an error.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={cancelDialog}
+          className="flex-1 bg-viewer"
+        />
+      }
       onBackButtonPress={cancelDialog}
       onModalHide={settleDialog}
     >
