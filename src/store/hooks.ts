@@ -1,5 +1,5 @@
 import type {ApiClient} from '@/api/client';
-import type {BuildWrites, LocalBooksState} from '@/sync/localBooks';
+import type {LocalBooks, LocalBooksState} from '@/sync/localBooks';
 import {type Books, getBusiness} from '@aotoji/books/books';
 import {getYearState} from '@aotoji/books/years';
 import {createContext, use, useCallback} from 'react';
@@ -30,9 +30,12 @@ export function useBooks(): Books {
 }
 
 /** The one way to write. Resolves once the change is on disk; sync follows in the background. */
-export function useSaveChange(): (buildWrites: BuildWrites) => Promise<void> {
+export function useSaveChange(): LocalBooks['saveChange'] {
   const {localBooks} = useUserRuntime();
-  return useCallback(buildWrites => localBooks.saveChange(buildWrites), [localBooks]);
+  return useCallback(
+    (buildWrites, onSaved) => localBooks.saveChange(buildWrites, onSaved),
+    [localBooks],
+  );
 }
 
 /** The fiscal year chosen with <YearSwitch>. Its entries are loaded. */

@@ -84,14 +84,17 @@ export class LocalBooks {
     return this.store.getState();
   }
 
-  /** Saves one change atomically. Rejects with ChangeRejectedError or StorageWriteError. */
-  saveChange(buildWrites: BuildWrites): Promise<void> {
+  /**
+   * Saves one change atomically. Rejects with ChangeRejectedError or StorageWriteError. `onSaved`
+   * runs in the same tick as the state update, so a form that it closes is not rendered again.
+   */
+  saveChange(buildWrites: BuildWrites, onSaved?: () => void): Promise<void> {
     return this.runWrite(stored => {
       if (!stored.manifest.hasCompletedFirstPull)
         throw new Error('saveChange called before the first pull completed');
       const author = this.createAuthor(stored);
       return applyLocalWrites(stored, buildWrites(stored.shards.getBooks(), author), author);
-    });
+    }, onSaved);
   }
 
   /** A record's revisions in order of arrival, lost and rejected ones included. */
@@ -171,7 +174,10 @@ export class LocalBooks {
     });
   }
 
-  private runWrite(mutate: (stored: StoredBooks) => void | Promise<void>): Promise<void> {
+  private runWrite(
+    mutate: (stored: StoredBooks) => void | Promise<void>,
+    onCommitted?: () => void,
+  ): Promise<void> {
     return this.runRead(async stored => {
       try {
         await mutate(stored);
@@ -184,6 +190,7 @@ export class LocalBooks {
         throw error;
       }
       this.store.setState(toState(stored));
+      onCommitted?.();
     });
   }
 }

@@ -29,8 +29,10 @@ export function EditEntry({entry}: {entry: Entry}) {
 
   const saveEntry = useAction(async () => {
     if (!state.validate()) return;
-    await saveChange(currentBooks => buildEditWrites(currentBooks, state.values, original));
-    state.closeScreen();
+    await saveChange(
+      currentBooks => buildEditWrites(currentBooks, state.values, original),
+      state.closeScreen,
+    );
     await showPostedToast([state.values.date], t('common.saved'));
   });
 

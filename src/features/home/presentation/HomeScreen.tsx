@@ -8,16 +8,16 @@ import {Screen} from '@/components/ui/Screen';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
-import type {ScreenProps} from '@/navigation/routes';
+import {useMainNavigation} from '@/navigation/routes';
 import {getToday} from '@/services/today';
 import {useBooks, useSelectedYear} from '@/store/hooks';
-import {getBusiness} from '@aotoji/books/books';
+import {type Books, getBusiness} from '@aotoji/books/books';
 import {computeOverview, listRecentEntries} from '@aotoji/books/overview';
 import {formatYen} from '@aotoji/books/yen';
 import Camera from 'lucide-react-native/icons/camera';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
-import {useDeferredValue, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {InputShortcuts, SectionShortcuts} from './Shortcuts';
@@ -34,14 +34,19 @@ function toHeroFigure(amountYen: number) {
   } as const;
 }
 
-export function HomeScreen({navigation}: ScreenProps<'Home'>) {
+const HomeContent = memo(function HomeContent({
+  books,
+  year,
+  today,
+}: {
+  books: Books;
+  year: number;
+  today: string;
+}) {
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
-  // Home stays mounted under other screens, whose own update after a save should paint first.
-  const books = useDeferredValue(useBooks());
-  const year = useDeferredValue(useSelectedYear());
+  const navigation = useMainNavigation();
   const isNarrow = useIsNarrowScreen();
-  const today = getToday();
   const overview = useMemo(() => computeOverview(books, year, today), [books, year, today]);
   const recentEntries = useMemo(
     () => listRecentEntries(books, year, RECENT_ENTRY_COUNT),
@@ -91,7 +96,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
         />
       </HeroCard>
       <InputShortcuts />
-      <StatusCard year={year} />
+      <StatusCard entries={books.entries} year={year} />
       <SectionShortcuts />
       <SectionHeader
         title={t('home.recent')}
@@ -112,4 +117,11 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
       )}
     </Screen>
   );
+});
+
+export function HomeScreen() {
+  // Home stays mounted under other screens, whose own update after a save should paint first.
+  const books = useDeferredValue(useBooks());
+  const year = useDeferredValue(useSelectedYear());
+  return <HomeContent books={books} year={year} today={getToday()} />;
 }

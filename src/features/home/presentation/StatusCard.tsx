@@ -5,8 +5,8 @@ import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Text} from '@/components/ui/Text';
 import {useOpenFindingCount} from '@/features/check/presentation/useOpenFindingCount';
 import {useMainNavigation} from '@/navigation/routes';
-import {useBooks} from '@/store/hooks';
 import {usePlan} from '@/store/usePlan';
+import type {Books} from '@aotoji/books/books';
 import {formatNumber} from '@aotoji/books/yen';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
@@ -41,10 +41,9 @@ function QuotaRow() {
 }
 
 /** What is waiting for the user: drafts, pre-filing findings and the month's quota. */
-export function StatusCard({year}: {year: number}) {
+export function StatusCard({entries, year}: {entries: Books['entries']; year: number}) {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
-  const {entries} = useBooks();
   const draftCount = useMemo(
     () => [...entries.values()].filter(entry => entry.status === 'draft').length,
     [entries],

@@ -53,11 +53,11 @@ export function PostButtons({state, identity, duplicate, onContinue}: PostButton
 
   const postEntry = useAction(async (onPosted: () => void) => {
     if (!state.validate() || (duplicate && !(await confirmDuplicate(duplicate)))) return;
-    await saveChange((currentBooks, {now}) =>
-      buildPostWrites(currentBooks, state.values, identity, now),
+    await saveChange(
+      (currentBooks, {now}) => buildPostWrites(currentBooks, state.values, identity, now),
+      onPosted,
     );
     const amount = formatYen(getEntryAmountYen({lines: readFormLines(transaction)}));
-    onPosted();
     await showPostedToast([date], t('entry.posted', {date: formatFullDate(date), amount}), {
       label: t('common.undo'),
       onPress: undoPosting,
