@@ -29,6 +29,7 @@ export async function spawnBackendProcess(backend: LocalBackend, nodeOptions: st
   });
   return {
     url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
     logLines,
     /** Resolves to the exit code. */
     async kill(signal: NodeJS.Signals = 'SIGKILL') {
