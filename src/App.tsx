@@ -18,7 +18,7 @@ import type {Services} from './services/types';
 /** An entry point calls this once, before it renders <App>. */
 export function configureApp(services: Services): void {
   configureNetworkMonitor(services.apiBaseUrl);
-  configureI18n(services.getDeviceLocale);
+  configureI18n(services);
 }
 
 export function App({services}: {services: Services}) {

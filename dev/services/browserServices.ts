@@ -12,6 +12,7 @@ export const browserServices: Services = {
   apiBaseUrl: `${location.origin}/api`,
   deviceName: 'Browser',
   getDeviceLocale: () => navigator.language,
+  watchDeviceLocale: listener => window.addEventListener('languagechange', listener),
   createId: () => crypto.randomUUID(),
   openSystemSettings: async () => window.alert('Allow the camera in the browser’s site settings.'),
   camera: browserCamera,

@@ -1,3 +1,4 @@
+import type {Services} from '@/services/types';
 import {useLanguagePreference} from '@/store/languagePreference';
 import type {Language} from '@aotoji/books/language';
 import i18next, {type PostProcessorModule} from 'i18next';
@@ -18,11 +19,19 @@ const MINUS_SIGN_JOINER: PostProcessorModule = {
   process: text => text.replace(/−¥/g, '−\u2060¥'),
 };
 
-export function configureI18n(getDeviceLocale: () => string): void {
+export function configureI18n({
+  getDeviceLocale,
+  watchDeviceLocale,
+}: Pick<Services, 'getDeviceLocale' | 'watchDeviceLocale'>): void {
   function resolveLanguage(): Language {
     const {language} = useLanguagePreference.getState();
     if (language !== 'device') return language;
     return getDeviceLocale().startsWith('ja') ? 'ja' : 'en';
+  }
+
+  function updateLanguage(): void {
+    const language = resolveLanguage();
+    if (language !== i18next.language) void i18next.changeLanguage(language);
   }
 
   // Hermes lacks Intl.PluralRules, so no key may use i18next's _one and _other suffixes.
@@ -37,5 +46,6 @@ export function configureI18n(getDeviceLocale: () => string): void {
       // React escapes text itself.
       interpolation: {escapeValue: false},
     });
-  useLanguagePreference.subscribe(() => i18next.changeLanguage(resolveLanguage()));
+  useLanguagePreference.subscribe(updateLanguage);
+  watchDeviceLocale(updateLanguage);
 }

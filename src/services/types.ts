@@ -130,6 +130,8 @@ export interface Services {
   deviceName: string;
   /** A BCP 47 tag such as "ja-JP". */
   getDeviceLocale: () => string;
+  /** Calls `listener` whenever the device's locale may have changed. */
+  watchDeviceLocale: (listener: () => void) => void;
   /** A random UUID. */
   createId: () => string;
   openSystemSettings: () => Promise<void>;

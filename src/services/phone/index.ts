@@ -1,6 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import {getLocales} from 'expo-localization';
-import {Linking, Platform} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 import Config from 'react-native-config';
 import type {Services} from '../types';
 import {phoneCamera} from './camera';
@@ -17,6 +17,8 @@ export const phoneServices: Services = {
   apiBaseUrl: Config.API_BASE_URL.replace(/\/$/, ''),
   deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
   getDeviceLocale: () => getLocales()[0].languageTag,
+  // Android keeps the JavaScript runtime alive across a locale change.
+  watchDeviceLocale: listener => AppState.addEventListener('change', listener),
   createId: randomUUID,
   openSystemSettings: () => Linking.openSettings(),
   camera: phoneCamera,
