@@ -2,7 +2,8 @@ import {LIMITS} from '@aotoji/books/limits';
 import sharp from 'sharp';
 import {renderReceipt} from '../../dev/receipts/renderReceipt';
 import {queryPostedLines} from '../support/backend';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {CAFE, MIXED_RATES, photographReceipts, STATIONERY, TAXI, UNDATED} from '../support/camera';
 import {blockApi, chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
 import {createBlankJpeg} from '../support/receipts';
@@ -51,7 +52,7 @@ test('@acceptance 2: after three readings on Free, shooting is blocked', async (
   await expect(getVisibleText(page, '今月の自動仕訳を使い切りました')).toBeVisible();
   await expect(getButton(page, 'シャッター')).toBeDisabled();
   await expect(page.getByTestId('quota-usage')).toHaveText('3 / 3件');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'camera/state-1');
   await tapButton(page, 'プランを見る');
   await expect(page.getByRole('heading', {name: 'プラン', exact: true})).toBeVisible();
 });
@@ -134,7 +135,7 @@ test('with the camera denied, a receipt can be added from the photo library', as
   await openHome();
   await tapButton(page, 'レシートを撮る');
   await expect(getButton(page, '設定を開く')).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'camera/state-2');
 
   await chooseFile(page, '写真から選ぶ', {
     name: 'receipt.jpg',

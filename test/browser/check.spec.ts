@@ -2,7 +2,8 @@ import {applyWrites} from '@aotoji/books/books';
 import {closeYear} from '@aotoji/books/closing/closeYear';
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, expectSynced, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {repeatMonthly} from '../support/checks';
 import {blockApi, chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
 import {createBlankJpeg} from '../support/receipts';
@@ -63,12 +64,12 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
   await tapButton(page, /申告前チェック.*10件/);
   await expect(page.getByTestId('readiness')).toHaveText('あと10件で準備完了');
   await expect(getVisibleText(page, '申告期限 3月15日まで 66日')).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'check/state-1');
 
   await applyFix(page, 'negativeBalance', '個人のお金に直す');
   await applyFix(page, 'duplicate', '1件にまとめる', async () => {
     await expect(page.getByTestId('profit-change')).toHaveText('+¥8,980');
-    await expectAccessible(page);
+    await expectFinishedScreen(page, 'check/state-2');
   });
   await applyFix(page, 'privateExpense', '科目を直す');
   await applyFix(page, 'netOfWithholding', '請求額に直す');
@@ -84,7 +85,7 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
 
   await tapButton(page, /^証憑なし/);
   await expect(page.getByTestId('finding')).toHaveCount(2);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'check/state-3');
   await chooseFile(page, 'ファイル', {
     name: 'rent.jpg',
     mimeType: 'image/jpeg',
@@ -166,7 +167,7 @@ test('a group resolved on one device can be reopened on another', async ({
   await tapButton(secondPage, /申告前チェック/);
   await tapButton(secondPage, /^対応済み.*2件/);
   await expect(getVisibleText(secondPage, '理由：青いファイルに保管')).toHaveCount(2);
-  await expectAccessible(secondPage);
+  await expectFinishedScreen(secondPage, 'check/state-4');
   await getButton(secondPage, '未対応に戻す').first().click();
   await tapButton(secondPage, '戻る');
 
@@ -184,7 +185,7 @@ test('a payee’s entries take their evidence one by one', async ({page, openHom
   await tapButton(page, /^証憑なし/);
   await tapButton(page, '証憑を添付する');
   await expect(getButton(page, 'ファイル')).toHaveCount(2);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'check/state-5');
 
   await chooseFile(page, 'ファイル', {
     name: 'stamps.jpg',

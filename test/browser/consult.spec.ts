@@ -1,5 +1,6 @@
 import {queryPostedLines} from '../support/backend';
-import {expect, expectAccessible, expectSynced, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {reviewReceipt, STATIONERY} from '../support/camera';
 import {getButton, getVisibleText, tapButton} from '../support/page';
 
@@ -29,7 +30,7 @@ test('the account suggested for a draft is applied and posted', async ({
 
   await sendQuestion(page, 'プレゼントを買いました');
   await expect(getLastAnswer(page)).toContainText('条件によります');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'consult/state-1');
   await tapButton(page, '取引先・お客さま');
   await expect(getLastAnswer(page)).toContainText(/^経費になります.*税務上の助言ではありません/);
   await getButton(page, '下書きにこの科目を使う').last().click();
@@ -49,7 +50,7 @@ test('a starter question and its answer are still there after a restart', async 
   await openHome();
   await tapButton(page, 'AI相談');
   await expect(getVisibleText(page, '質問の例')).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'consult/state-2');
   await tapButton(page, '16万円のパソコンは経費になる？');
   await expect(getLastAnswer(page)).toBeVisible();
 

@@ -1,7 +1,8 @@
 import {FONT_FAMILY} from '../../dev/receipts/renderPhoto';
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
 import {createPdf} from '../support/pdf';
 import {readFixture} from '../support/statements';
@@ -33,14 +34,14 @@ test('@acceptance 6: a row one day from an equal entry at the same shop is flagg
 }) => {
   await openHome({books: buildBooks(['2026-12-10 みなと文具店 | 消耗品費 1,320 / 現金 1,320'])});
   await tapButton(page, '明細の取込');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'imports/state-1');
   await chooseCsv(page, ['日付,店名,金額', '2026/12/11,みなと文具店,1320']);
   await expect(page.getByTestId('sample-rows')).toContainText('みなと文具店');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'imports/state-2');
   await tapButton(page, '次へ');
   await page.getByRole('radio', {name: /事業用カード/}).click();
   await expect(getRow(page, 'みなと文具店')).toContainText('重複の可能性');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'imports/state-3');
   await tapButton(page, '下書きを1件作る');
   await tapButton(page, '下書きを確認する');
   await expect(getButton(page, /みなと文具店.*重複の可能性/)).toBeVisible();
@@ -83,7 +84,7 @@ test('rows past the quota are listed as not processed and resumed after an upgra
   await tapButton(page, '下書きを3件作る');
   await expect(getVisibleText(page, '未処理 3件')).toBeVisible();
   await expect(getVisibleText(page, /利息/)).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'imports/state-4');
 
   await backend.context.pool.query(
     "UPDATE users SET plan_tier = 'standard', plan_source = 'web' WHERE id = $1",
@@ -183,7 +184,7 @@ test('a PDF invoice gives one draft', async ({page, openHome}) => {
   await expect(getVisibleText(page, '1件の領収書・請求書のようです')).toBeVisible({
     timeout: 30_000,
   });
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'imports/state-5');
   await tapButton(page, '下書きを1件作る');
   await expect(getVisibleText(page, '2026年11月30日')).toBeVisible();
 });

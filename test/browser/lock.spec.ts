@@ -1,5 +1,6 @@
 import {createTestUser} from '../support/backend';
-import {expect, expectAccessible, expectSynced, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getVisibleText, tapButton} from '../support/page';
 import {fillField, openSetting} from '../support/settings';
 import {submitSignInForm} from '../support/signIn';
@@ -60,7 +61,7 @@ test('when biometrics fail, the password opens the books without the backend', a
   await page.reload();
   await unlockWithPassword(page, 'a wrong password');
   await expect(page.getByRole('alert')).toContainText('パスワードが違います');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'lock/state-1');
 
   await unlockWithPassword(page, password);
 

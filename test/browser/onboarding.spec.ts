@@ -1,5 +1,6 @@
 import {createTestUser} from '../support/backend';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {getVisibleText, setBrowserDate, tapButton} from '../support/page';
 import {signIn} from '../support/signIn';
 
@@ -11,11 +12,11 @@ test('onboarding with last year creates the books with their opening balances', 
 
   await page.getByLabel('屋号またはお名前').fill('こもれび図案室');
   await page.getByRole('radio', {name: /2026年（昨年）/}).click();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'onboarding/state-1');
   await tapButton(page, '次へ');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'onboarding/state-2');
   await tapButton(page, '次へ');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'onboarding/state-3');
   await page.getByLabel('現金').fill('48200');
   await page.getByLabel('普通預金').fill('１，８６４，３００円');
   await tapButton(page, '帳簿を始める');

@@ -1,4 +1,5 @@
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
 import {openSetting} from '../support/settings';
 
@@ -16,7 +17,7 @@ test('@acceptance 10: a web-managed plan has no purchase buttons', async ({page,
 
   await expect(getVisibleText(page, /Webで管理されています/)).toBeVisible();
   await expect(getButton(page, /購入/)).toHaveCount(0);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'plan/state-1');
 });
 
 test('the screen shows the four tiers, the usage and the reset date', async ({page, openHome}) => {
@@ -27,7 +28,7 @@ test('the screen shows the four tiers, the usage and the reset date', async ({pa
   await expect(page.getByRole('radio')).toHaveText([/月3件/, /月30件/, /月200件/, /月1,000件/]);
   await expect(page.getByTestId('plan-usage')).toHaveText('0 / 3件');
   await expect(page.getByTestId('plan-reset-date')).toHaveText('2月1日');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'plan/state-2');
 });
 
 test('buying a tier raises the limit', async ({page, openHome}) => {

@@ -4,7 +4,8 @@ import {readFile} from 'node:fs/promises';
 import {addYearEndRecords, postAllSteps} from '../../dev/inspect/books/yearEnd';
 import {reports} from '../../src/i18n/ja/reports';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
 
 const BOOKS = postAllSteps(
@@ -55,13 +56,13 @@ test('every report opens offline on the free plan, says what it is for, and is a
   await openHome({books: BOOKS});
   await blockApi(page);
   await tapButton(page, 'レポート');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'reports/state-1');
 
   for (const purpose of Object.values(reports.purposes)) {
     await tapButton(page, new RegExp(purpose));
     await expect(getButton(page, 'PDF')).toBeVisible();
     await expect(getVisibleText(page, purpose)).toBeVisible();
-    await expectAccessible(page);
+    await expectFinishedScreen(page, 'reports/state-2');
     await tapButton(page, '戻る');
   }
 });

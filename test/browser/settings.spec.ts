@@ -2,7 +2,8 @@ import {pullEndpoint} from '@aotoji/books/api/sync';
 import {closeYearEndpoint} from '@aotoji/books/api/years';
 import {loadBooks} from '../../backend/sync/revisionRows';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, expectSynced, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {getButton, getVisibleText, tapButton} from '../support/page';
 import {fillField, openSetting, renameBusiness} from '../support/settings';
 
@@ -27,7 +28,7 @@ test('a new business name shows on Home', async ({page, openHome}) => {
   await openHome();
 
   await renameBusiness(page, 'こもれび図案室');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-1');
   await tapButton(page, '戻る');
 
   await expect(page.getByRole('heading', {name: 'こもれび図案室'})).toBeVisible();
@@ -39,7 +40,7 @@ test('the tax status changes for one year only', async ({page, backend, openHome
 
   await page.getByRole('radio', {name: '2027年'}).click();
   await page.getByRole('radio', {name: /簡易課税/}).click();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-2');
   const {yearSettings} = await saveAndLoadBooks(page, backend, user);
 
   expect(yearSettings.get('2026')).toMatchObject({taxStatus: 'exempt'});
@@ -51,7 +52,7 @@ test('a corrected opening balance reaches Home and keeps the others', async ({pa
   await openSetting(page, /開始残高/);
 
   await fillField(page, '現金', '48200');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-3');
   await tapButton(page, '保存');
 
   await expect(page.getByTestId('cash-total')).toHaveText('¥48,200');
@@ -90,13 +91,13 @@ test('a closed year’s opening balances are read-only', async ({page, openHome}
 test('an added bank account is a payment method', async ({page, backend, openHome}) => {
   const user = await openHome();
   await openSetting(page, /勘定科目・口座/);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-4');
 
   await tapButton(page, '科目・口座を追加');
   await tapButton(page, /^種類/);
   await page.getByRole('radio', {name: /銀行口座/}).click();
   await fillField(page, '名前', 'みなと銀行');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-5');
   const {accounts} = await saveAndLoadBooks(page, backend, user);
 
   expect(findByName(accounts, 'みなと銀行')).toMatchObject({
@@ -154,13 +155,13 @@ test('a counterparty can be added as an unregistered supplier', async ({
   await tapButton(page, '取引先を追加');
   await fillField(page, '名前', '山田イラスト工房');
   await page.getByRole('switch', {name: /インボイス未登録/}).click();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-6');
   const {counterparties} = await saveAndLoadBooks(page, backend, user);
 
   expect([...counterparties.values()]).toMatchObject([
     {name: '山田イラスト工房', isUnregisteredSupplier: true},
   ]);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-7');
 });
 
 test('an unregistered supplier can be given a later registration date', async ({
@@ -211,7 +212,7 @@ test('the chosen language survives a restart', async ({page, openHome}) => {
 test('a library’s licence can be read', async ({page, openHome}) => {
   await openHome();
   await openSetting(page, /ライセンス/);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'settings/state-8');
 
   await tapButton(page, /@babel\/runtime/);
 

@@ -1,6 +1,7 @@
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, expectSynced, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {
   fillExpense,
   getDateField,
@@ -22,7 +23,7 @@ test('@acceptance 1: a simple expense balances and reaches the profit and loss',
   await tapButton(page, 'かんたん入力');
   await fillExpense(page, '旅費交通費', '１，２００円');
   await expect(getButton(page, '支払い: 現金')).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'simpleEntry/state-1');
 
   await tapButton(page, '記帳する');
 
@@ -53,7 +54,7 @@ test('@acceptance 4: an unbalanced manual entry is refused with its difference',
   await tapButton(page, '記帳する');
 
   await expect(page.getByRole('alert')).toContainText('¥100の差があります');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'simpleEntry/state-2');
   await getField(page, '貸方1の金額').fill('1000');
   await tapButton(page, '記帳する');
   await expect
@@ -141,7 +142,7 @@ test('an open invoice is collected net of withholding and a fee', async ({
   await getDateField(page).fill('2026-12-25');
 
   await expect(page.getByTestId('settled-amount')).toHaveText('¥99,350');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'simpleEntry/state-3');
   await tapButton(page, '記帳する');
   await expect
     .poll(async () => (await queryPostedLines(backend, user)).slice(2))

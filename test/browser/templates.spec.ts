@@ -1,6 +1,7 @@
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {getField, openProfitAndLoss, tapOption} from '../support/entryForm';
 import {getButton, getVisibleText, tapButton} from '../support/page';
 
@@ -25,7 +26,7 @@ test('@acceptance 7: five days of a ¥420 route post five entries of ¥2,100 in 
   const days = [1, 2, 3, 4, 7];
   for (const day of days) await page.getByRole('checkbox', {name: `12月${day}日`}).click();
   await expect(page.getByTestId('fare-summary')).toHaveText('5日分¥2,100');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'templates/state-1');
 
   await getButton(page, '記帳する').dblclick();
 
@@ -61,12 +62,12 @@ test('a template saved from an entry prefills simple entry', async ({page, openH
   await tapButton(page, /^事務所の家賃/);
   await tapButton(page, /^ひな形として保存/);
   await expect(getField(page, 'ひな形の名前')).toHaveValue('事務所の家賃');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'templates/state-2');
   await tapButton(page, '保存');
   await expect(getButton(page, '編集')).toBeVisible();
   await tapButton(page, '戻る');
   await tapButton(page, 'ひな形');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'templates/state-3');
 
   await tapButton(page, /^事務所の家賃/);
 

@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {readArchive} from '../support/archive';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {photographReceipts, STATIONERY} from '../support/camera';
 import {blockApi, getVisibleText, tapButton} from '../support/page';
 import {fillField, openSetting, renameBusiness} from '../support/settings';
@@ -47,7 +48,7 @@ test('the export includes work and photos that were not yet synced', async ({pag
   expect(download.suggestedFilename()).toBe('aotoji-2027-01-08.zip');
   expect(files['records/businesses.json'].toString()).toContain('こもれび図案室');
   expect(Object.keys(files).filter(name => name.startsWith('evidence/'))).toHaveLength(1);
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'userData/state-1');
 });
 
 test('offline, the export says why it cannot start', async ({page, openHome}) => {
@@ -69,7 +70,7 @@ test('deletion explains the retention duty and offers the export first', async (
   await openSetting(page, /アカウントの削除/);
 
   await expect(getVisibleText(page, /2027年分は2035年3月末まで/)).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'userData/state-2');
   await tapButton(page, '先にデータを書き出す');
   await expect(page.getByRole('heading', {name: 'データの書き出し'})).toBeVisible();
 });
@@ -80,7 +81,7 @@ test('deletion with a wrong password keeps the books', async ({page, openHome}) 
   await submitDeletion(page, 'a wrong password');
 
   await expect(page.getByRole('alert')).toContainText('パスワードが違います');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'userData/state-3');
   expect(await dumpDeviceStorage(page)).toContain('みなと制作室');
 });
 

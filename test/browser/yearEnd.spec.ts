@@ -1,7 +1,8 @@
 import {postAllSteps} from '../../dev/inspect/books/yearEnd';
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
-import {expect, expectAccessible, expectSynced, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
 import {buildAsset, closeYears, saveAssets} from '../support/yearEnd';
 
@@ -41,11 +42,11 @@ test('@acceptance 8: 60% business use of ¥100,000 moves ¥40,000 to owner’s d
   await getField(page, '通信費 事業で使う割合').fill('60');
   await getField(page, '通信費 割合の根拠').fill('通話時間');
   await expect(page.getByTestId('profit-effect')).toHaveText('+¥40,000');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-1');
   await tapButton(page, '記帳する');
 
   await expect(getButton(page, /^家事按分.* 完了$/)).toBeVisible();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-2');
   await expectPostedLines(page, backend, user, [
     '2026-04-01 debit communication 100000',
     '2026-04-01 credit ownerContributions 100000',
@@ -64,11 +65,11 @@ test('@acceptance 9: a ¥300,000 4-year asset acquired on 1 July posts ¥37,500'
   await tapButton(page, /^種類/);
   await page.getByRole('radio', {name: /^パソコン/}).click();
   await page.getByRole('radio', {name: '普通預金'}).click();
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-3');
   await tapButton(page, '登録する');
 
   await expect(page.getByTestId('profit-effect')).toHaveText('−¥37,500');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-4');
   await tapButton(page, '記帳する');
 
   await expectPostedLines(page, backend, user, [
@@ -192,7 +193,7 @@ test('the schedule says where the filing site shows ¥1 more', async ({page, ope
 
   await expect(page.getByTestId('schedule-2026')).toHaveText(/94,958.*1円多い ¥94,959/);
   await expect(page.getByTestId('schedule-2027')).toHaveText('2027113,950246,892');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-5');
 });
 
 test('selling an asset posts the payment, and the gain as an owner’s contribution', async ({
@@ -208,7 +209,7 @@ test('selling an asset posts the payment, and the gain as an owner’s contribut
   await tapButton(page, '売却・廃棄');
   await getField(page, '売った日').fill('2026-06-15');
   await getField(page, '売った金額（税込）').fill('230,000');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-6');
 
   await tapButton(page, '記帳する');
 
@@ -224,7 +225,7 @@ test('a count by item is posted offline and syncs later', async ({page, backend,
   const unblockApi = await blockApi(page);
   await openStep(page, /^棚卸/);
   await expect(getField(page, '年初の在庫の金額')).toHaveValue('80,000');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-7');
   await tapButton(page, '次へ');
   await tapButton(page, '品目を追加');
   await getField(page, '品名').fill('ジャム');
@@ -232,9 +233,9 @@ test('a count by item is posted offline and syncs later', async ({page, backend,
   await getField(page, '仕入単価').fill('550');
   await tapButton(page, '追加');
   await expect(page.getByTestId('closing-stock')).toHaveText('¥66,000');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-8');
   await tapButton(page, '次へ');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-9');
 
   await tapButton(page, '記帳する');
   await expect(getButton(page, /^棚卸.* 完了$/)).toBeVisible();
@@ -257,7 +258,7 @@ test('closing shows what is still open, then makes the steps read-only', async (
   await openHome({books: buildBooks([PHONE_BILL], {businessUse: {通信費: 60}})});
   await openStep(page, /^年を締める/);
   await expect(page.getByTestId('open-items')).toContainText('家事按分');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-10');
 
   await tapButton(page, '2026年を締める');
   await tapButton(page, '締める');
@@ -287,7 +288,7 @@ test('reopening is listed with its reason', async ({page, openHome}) => {
   await page.getByRole('radio', {name: /^2026年/}).click();
   await openStep(page, /^年を締める/);
   await getField(page, '解除する理由（任意）').fill('領収書の入れ忘れ');
-  await expectAccessible(page);
+  await expectFinishedScreen(page, 'yearEnd/state-11');
 
   await tapButton(page, '締めを解除');
   await tapButton(page, '解除する');

@@ -1,5 +1,4 @@
 import type {Books} from '@aotoji/books/books';
-import {AxeBuilder} from '@axe-core/playwright';
 import {test as base, expect, type Page} from '@playwright/test';
 import {seedBooks} from '../../dev/backend/seedBooks';
 import type {LocalBackend} from '../../dev/backend/startLocalBackend';
@@ -79,19 +78,6 @@ export async function expectSynced(page: Page) {
   await expect(page.getByTestId('sync-status')).toHaveText(/^(同期済み|Synced)$/, {
     timeout: 45_000,
   });
-}
-
-export async function expectAccessible(page: Page) {
-  // Keyboard focus for scroll views does not apply to a touch screen.
-  const {violations} = await new AxeBuilder({page})
-    .disableRules(['scrollable-region-focusable'])
-    .analyze();
-  const seriousViolations = violations.filter(
-    ({impact}) => impact === 'serious' || impact === 'critical',
-  );
-  expect(
-    seriousViolations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`)),
-  ).toEqual([]);
 }
 
 export {expect};

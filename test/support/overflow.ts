@@ -31,3 +31,29 @@ export function listOverflowingTexts(page: Page): Promise<string[]> {
     return texts;
   });
 }
+
+/** Visible yen amounts that wrap onto a second line or are cut off by an ellipsis. */
+export function listBrokenAmounts(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const amounts: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      const block = node.parentElement!.closest('div, h1, h2');
+      if (!block?.checkVisibility({visibilityProperty: true})) continue;
+      for (const amount of (node.textContent ?? '').matchAll(/¥[\d,]*\d/g)) {
+        range.setStart(node, amount.index);
+        range.setEnd(node, amount.index + amount[0].length);
+        const lineCount = new Set([...range.getClientRects()].map(({top}) => top)).size;
+        const {right, top} = range.getBoundingClientRect();
+        const box = block.getBoundingClientRect();
+        const isCutOff =
+          getComputedStyle(block).overflowX !== 'visible' &&
+          (right > box.right + 1 || top >= box.bottom - 1);
+        if (lineCount > 1 || isCutOff) amounts.push(amount[0]);
+      }
+    }
+    return amounts;
+  });
+}

@@ -13,6 +13,14 @@ export async function setBrowserDate(context: BrowserContext, now = TEST_NOW): P
   }`);
 }
 
+/** Changes the device's language while the app is running. */
+export function setBrowserLocale(page: Page, locale: string): Promise<void> {
+  return page.evaluate(value => {
+    Object.defineProperty(navigator, 'language', {value, configurable: true});
+    window.dispatchEvent(new Event('languagechange'));
+  }, locale);
+}
+
 /** A string must be the button's whole name; use a RegExp for part of it. */
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
