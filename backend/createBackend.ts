@@ -4,7 +4,7 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {promisify} from 'node:util';
 import {createAuthRoutes} from './auth/routes';
-import {authenticateRequest} from './auth/sessions';
+import {createRequestAuthenticator} from './auth/sessions';
 import {createConsultRoutes} from './consult/routes';
 import type {BackendContext} from './context';
 import {createEvidenceRoutes} from './evidence/routes';
@@ -19,6 +19,9 @@ import {createPlanRoutes} from './plans/routes';
 import {createSyncRoutes} from './sync/routes';
 import {createUserDataRoutes} from './userData/routes';
 import {createYearRoutes} from './years/routes';
+
+/** A smaller response fits TCP's initial congestion window, so compressing it saves no time. */
+const COMPRESSION_THRESHOLD = '8kb';
 
 const parsePublicBody = promisify(express.json({limit: '16kb'}));
 const parseAuthenticatedBody = promisify(express.json({limit: '32mb'}));
@@ -40,10 +43,15 @@ export function listRoutes(context: BackendContext): Route[] {
 }
 
 export function createBackend(context: BackendContext): Express {
+  const authenticateRequest = createRequestAuthenticator(context);
   const app = express();
   app.set('trust proxy', context.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLog(context.logger), helmet(), compression());
+  app.use(
+    createRequestLog(context.logger),
+    helmet(),
+    compression({threshold: COMPRESSION_THRESHOLD}),
+  );
 
   for (const route of listRoutes(context)) {
     app[route.method](route.path, async (request, response) => {
@@ -53,7 +61,7 @@ export function createBackend(context: BackendContext): Express {
         await route.handle({request, response});
       } else {
         // Authenticating first keeps anonymous callers from making the server buffer large bodies.
-        const userId = await authenticateRequest(context, request);
+        const userId = await authenticateRequest(request);
         await parseAuthenticatedBody(request, response);
         await route.handle({request, response, userId});
       }
