@@ -28,7 +28,8 @@ export async function runTransaction<Result>(
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
-    await client.query('BEGIN');
+    // The planner overestimates statements over JSON arrays; compiling one takes longer than running it.
+    await client.query('BEGIN; SET LOCAL jit = off');
     const result = await run(client);
     await client.query('COMMIT');
     return result;

@@ -1,99 +1,39 @@
-import type {AcceptedRevision, Rejection} from '@aotoji/books/api/sync';
-import {applyWrites, EMPTY_BOOKS, type RecordWrite} from '@aotoji/books/books';
-import {compareRevisions} from '@aotoji/books/revisions/conflicts';
-import {
-  type Change,
-  createRevision,
-  getRecordKey,
-  type Revision,
-  toRecordWrite,
-} from '@aotoji/books/revisions/revision';
-import {
-  assertWritesAllowed,
-  ChangeRejectedError,
-  parseWrite,
-} from '@aotoji/books/revisions/validation';
+import type {Rejection} from '@aotoji/books/api/sync';
+import type {RecordWrite} from '@aotoji/books/books';
+import {createRevision, getRecordKey} from '@aotoji/books/revisions/revision';
+import {ChangeRejectedError, parseWrite} from '@aotoji/books/revisions/validation';
+import assert from 'node:assert';
 import {randomUUID} from 'node:crypto';
+import type {Transaction} from '../database/pool';
+import {acceptChanges, getRevisedRecordKey} from './acceptChanges';
 import type {BusinessLock} from './businessLock';
-import {findStoredIds, storeChanges} from './changeRows';
+import {storeChanges} from './changeRows';
+import {type CursorTokenRow, isCursorValid} from './cursor';
 import {loadCurrentRevisions} from './revisionRows';
+import {loadStoredStates, type Push} from './storedState';
 
-function getKey(revision: Revision): string {
-  return getRecordKey(revision.collection, revision.recordId);
+export interface AppendResult extends CursorTokenRow {
+  rejections: Rejection[];
 }
 
-export function toRejection(changeId: string, error: unknown): Rejection {
-  if (!(error instanceof ChangeRejectedError)) throw error;
-  return {changeId, code: error.code, message: error.message};
-}
-
-function claimRevisionIds({revisions}: Change, usedIds: Set<string>): void {
-  const ids = new Set(revisions.map(revision => revision.id));
-  if (ids.size < revisions.length || revisions.some(revision => usedIds.has(revision.id))) {
-    throw new ChangeRejectedError('invalid_record', 'Change reuses a revision id');
-  }
-  for (const id of ids) usedIds.add(id);
-}
-
-/** Validates and stores changes in order. A change that is already stored is skipped. */
+/**
+ * Validates and stores pushes, each of a different user whose lock `transaction` holds. Returns one
+ * result per push. A push whose cursor is invalid stores nothing.
+ */
 export async function appendChanges(
-  lock: BusinessLock,
-  changes: readonly Change[],
-): Promise<Rejection[]> {
-  const storedIds = await findStoredIds(lock, changes);
-  const loadedRevisions = await loadCurrentRevisions(lock.transaction, lock.userId, {
-    collections: ['yearSettings', 'yearClosings'],
-    records: changes.flatMap(change => change.revisions).flatMap(listRecordsToValidate),
+  transaction: Transaction,
+  pushes: readonly Push[],
+  receivedAt: Date,
+): Promise<AppendResult[]> {
+  const states = await loadStoredStates(transaction, pushes);
+  const acceptances = pushes.map(({userId, cursor, changes}, index) => {
+    const state = states[index];
+    assert(state);
+    const acceptance = acceptChanges(state, isCursorValid(cursor, state) ? changes : []);
+    return {...acceptance, userId, cursorToken: state.cursorToken};
   });
-  const currentRevisions = new Map(loadedRevisions.map(revision => [getKey(revision), revision]));
-  let books = applyWrites(EMPTY_BOOKS, loadedRevisions.map(toRecordWrite));
-  const newCurrentRevisions = new Map<string, AcceptedRevision>();
-
-  function acceptRevision(revision: Revision): AcceptedRevision {
-    const current = currentRevisions.get(getKey(revision));
-    const accepted = {...revision, entryNumber: current?.entryNumber ?? null};
-    if (current && compareRevisions(revision, current) < 0) return accepted;
-    if (revision.collection === 'entries' && revision.snapshot.status === 'posted') {
-      accepted.entryNumber ??= ++lock.lastEntryNumber;
-    }
-    currentRevisions.set(getKey(revision), accepted);
-    newCurrentRevisions.set(getKey(revision), accepted);
-    return accepted;
-  }
-
-  const rejections: Rejection[] = [];
-  const acceptedChanges = [];
-  for (const change of changes) {
-    if (storedIds.changeIds.has(change.id)) continue;
-    try {
-      assertWritesAllowed(books, change.revisions.map(toRecordWrite));
-      claimRevisionIds(change, storedIds.revisionIds);
-    } catch (error) {
-      rejections.push(toRejection(change.id, error));
-      continue;
-    }
-    const revisions = change.revisions.map(acceptRevision);
-    const winners = revisions.filter(
-      revision => currentRevisions.get(getKey(revision)) === revision,
-    );
-    books = applyWrites(books, winners.map(toRecordWrite));
-    storedIds.changeIds.add(change.id);
-    acceptedChanges.push({id: change.id, sequence: ++lock.lastSequence, revisions});
-  }
-
-  if (acceptedChanges.length > 0) {
-    await storeChanges(lock, acceptedChanges, [...newCurrentRevisions.values()]);
-  }
-  return rejections;
-}
-
-/** The record itself and the accounts that its lines use. */
-function listRecordsToValidate(revision: Revision) {
-  const lines = revision.collection === 'entries' ? revision.snapshot.lines : [];
-  return [
-    revision,
-    ...lines.map(line => ({collection: 'accounts' as const, recordId: line.accountId})),
-  ];
+  await storeChanges(transaction, acceptances, receivedAt);
+  return acceptances;
 }
 
 /** Saves writes as one change authored by the backend. Throws ChangeRejectedError if invalid. */
@@ -104,7 +44,7 @@ export async function saveWrites(
   if (writes.length === 0) return;
   const records = writes.map(({collection, record}) => ({collection, recordId: record.id}));
   const parents = await loadCurrentRevisions(lock.transaction, lock.userId, {records});
-  const parentsByKey = new Map(parents.map(revision => [getKey(revision), revision]));
+  const parentsByKey = new Map(parents.map(revision => [getRevisedRecordKey(revision), revision]));
   const author = {
     now: lock.now.toISOString(),
     deviceId: 'server',
@@ -120,6 +60,8 @@ export async function saveWrites(
         author,
       ),
     );
-  const [rejection] = await appendChanges(lock, [{id: randomUUID(), revisions}]);
+  const push = {userId: lock.userId, cursor: null, changes: [{id: randomUUID(), revisions}]};
+  const results = await appendChanges(lock.transaction, [push], lock.now);
+  const [rejection] = results.flatMap(result => result.rejections);
   if (rejection) throw new ChangeRejectedError(rejection.code, rejection.message);
 }

@@ -3,10 +3,9 @@ import type {Change} from '@aotoji/books/revisions/revision';
 import {ChangeRejectedError, parseChange} from '@aotoji/books/revisions/validation';
 import type {BackendContext} from '../context';
 import {defineRoute, type Route} from '../http/route';
-import {appendChanges, toRejection} from './appendChanges';
-import {withBusinessLock} from './businessLock';
-import {assertCursorMatches} from './cursor';
+import {toRejection} from './acceptChanges';
 import {readPullPage} from './pull';
+import {createPushWriter} from './pushWriter';
 
 /**
  * A device pushes a closing only when replaying its history after a restore. The stored balances
@@ -23,8 +22,9 @@ function assertClosesNoYear({revisions}: Change): void {
 }
 
 export function createSyncRoutes(context: BackendContext): Route[] {
+  const writePush = createPushWriter(context);
   return [
-    defineRoute(pushEndpoint, ({input, userId}) => {
+    defineRoute(pushEndpoint, async ({input, userId}) => {
       const changes: Change[] = [];
       const rejections: Rejection[] = [];
       for (const unparsedChange of input.changes) {
@@ -36,10 +36,8 @@ export function createSyncRoutes(context: BackendContext): Route[] {
           rejections.push(toRejection(unparsedChange.id, error));
         }
       }
-      return withBusinessLock(context, userId, async lock => {
-        await assertCursorMatches(lock.transaction, userId, input.cursor);
-        return {rejections: [...rejections, ...(await appendChanges(lock, changes))]};
-      });
+      rejections.push(...(await writePush({userId, cursor: input.cursor, changes})));
+      return {rejections};
     }),
     defineRoute(pullEndpoint, ({input, userId}) =>
       readPullPage(context.pool, userId, input.cursor),

@@ -11,7 +11,7 @@ import type {BackendContext} from '../context';
 import {defineRoute, type Route} from '../http/route';
 import {saveWrites} from '../sync/appendChanges';
 import {type BusinessLock, withBusinessLock} from '../sync/businessLock';
-import {assertCursorMatches} from '../sync/cursor';
+import {assertCursorValid, getCursorSequence, loadCursorToken} from '../sync/cursor';
 import {loadBooks} from '../sync/revisionRows';
 import {loadBooksForClosing} from './loadBooksForClosing';
 
@@ -19,8 +19,8 @@ async function assertDeviceUpToDate(
   lock: BusinessLock,
   {cursor, pendingChangeCount}: YearRequest,
 ): Promise<void> {
-  await assertCursorMatches(lock.transaction, lock.userId, cursor);
-  const sequence = cursor?.sequence ?? 0;
+  assertCursorValid(cursor, await loadCursorToken(lock.transaction, lock.userId, cursor));
+  const sequence = getCursorSequence(cursor);
   if (sequence !== lock.lastSequence || pendingChangeCount > 0) {
     throw new ApiError(
       'device_out_of_date',
