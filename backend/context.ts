@@ -18,6 +18,8 @@ export interface BackendContext {
   mailer: Mailer;
   reader: DocumentReader;
   stores: StoreClients;
+  /** The only users to whom a sandbox or test purchase, which is free, grants a tier. */
+  storeTesterEmails: readonly string[];
   logger: Logger;
   getNow: () => Date;
   /** 32 bytes; the root key for secrets stored in the database. */

@@ -35,6 +35,7 @@ async function runBackend(settings: Settings): Promise<void> {
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     chatEndpoint: getChatEndpoint(settings),
     stores: createStoreClients(settings),
+    storeTesterEmails: settings.STORE_TESTER_EMAILS,
   };
   const server = await startServer(createBackend(context), settings.HOST, settings.PORT);
   logger.info({host: settings.HOST, port: server.port}, 'Listening');

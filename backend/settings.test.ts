@@ -30,3 +30,16 @@ test('incomplete Apple credentials are named', () => {
     /APPLE_ISSUER_ID: Required/,
   );
 });
+
+test('nobody is a store tester by default', () => {
+  assert.deepEqual(parseSettings(REQUIRED_SETTINGS).STORE_TESTER_EMAILS, []);
+});
+
+test('store testers’ addresses are normalized as at sign-up', () => {
+  const settings = parseSettings({
+    ...REQUIRED_SETTINGS,
+    STORE_TESTER_EMAILS: 'Review@Example.com, qa@example.com,',
+  });
+
+  assert.deepEqual(settings.STORE_TESTER_EMAILS, ['review@example.com', 'qa@example.com']);
+});

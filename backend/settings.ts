@@ -1,3 +1,4 @@
+import {emailSchema} from '@aotoji/books/api/auth';
 import {existsSync} from 'node:fs';
 import {z} from 'zod';
 
@@ -9,6 +10,10 @@ const APPLE_SETTING_NAMES = [
 ] as const;
 
 const filePathSchema = z.string().refine(existsSync, {error: 'No such file'});
+const emailListSchema = z
+  .string()
+  .transform(text => text.split(/[,;\s]+/).filter(Boolean))
+  .pipe(z.array(emailSchema));
 
 const settingsSchema = z
   .object({
@@ -29,6 +34,7 @@ const settingsSchema = z
     APPLE_PRIVATE_KEY_FILE: filePathSchema.optional(),
     APPLE_ROOT_CERTIFICATE_FILE: filePathSchema.optional(),
     GOOGLE_SERVICE_ACCOUNT_FILE: filePathSchema.optional(),
+    STORE_TESTER_EMAILS: emailListSchema.default([]),
   })
   .refine(settings => !settings.CHAT_BASE_URL || settings.CHAT_MODEL, {
     path: ['CHAT_MODEL'],

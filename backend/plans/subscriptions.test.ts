@@ -26,6 +26,13 @@ async function subscribeUser(store, subscriptionFields = {}) {
   return {user, subscription, plan: await user.api.call(purchaseEndpoint, subscription)};
 }
 
+async function subscribeTester(store) {
+  const {user, subscription} = await payInStore(store, {isSandbox: true});
+  backend.context.storeTesterEmails = [user.email];
+  await user.api.call(purchaseEndpoint, subscription);
+  return user;
+}
+
 for (const store of ['apple', 'google']) {
   test(`${store}: the store's answer grants the tier`, async () => {
     const {plan} = await subscribeUser(store);
@@ -40,8 +47,16 @@ for (const store of ['apple', 'google']) {
     });
   });
 
-  test(`${store}: a sandbox purchase is accepted`, async () => {
-    assert.equal((await subscribeUser(store, {isSandbox: true})).plan.tier, 'premium');
+  test(`${store}: a test purchase grants nothing by default`, async () => {
+    const {user, subscription} = await payInStore(store, {isSandbox: true});
+
+    await assert.rejects(user.api.call(purchaseEndpoint, subscription), {code: 'purchase_refused'});
+
+    assert.equal(await getTier(user), 'free');
+  });
+
+  test(`${store}: a test purchase grants the tier to a named tester`, async () => {
+    assert.equal(await getTier(await subscribeTester(store)), 'premium');
   });
 
   test(`${store}: an unknown token is refused`, async () => {
@@ -121,6 +136,15 @@ for (const store of ['apple', 'google']) {
     });
   }
 }
+
+test('a user who is no longer a named tester loses the tier at the daily read', async context => {
+  const user = await subscribeTester('apple');
+
+  backend.context.storeTesterEmails = [];
+  setBackendClock(context, backend, {days: 1});
+
+  assert.equal(await getTier(user), 'free');
+});
 
 test('while the store is down, the tier lasts until its stored expiry', async context => {
   const {user} = await subscribeUser('apple');

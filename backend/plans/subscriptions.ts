@@ -6,6 +6,7 @@ import {
   type StoreName,
   type StorePurchase,
 } from '@aotoji/books/api/plan';
+import {getUser} from '../auth/users';
 import type {BackendContext} from '../context';
 import type {Queryable} from '../database/pool';
 import {changePlan} from './changePlan';
@@ -47,6 +48,19 @@ async function readFromStore(
     logger.warn({err: error, store}, 'Subscription read failed');
     throw new ApiError('store_unavailable', `Store "${store}" gave no usable answer`);
   });
+}
+
+/** Removes the access from a test purchase, unless the user is in storeTesterEmails. */
+async function restrictTestPurchase(
+  {pool, storeTesterEmails}: BackendContext,
+  userId: string,
+  subscription: StoreSubscription,
+): Promise<StoreSubscription> {
+  if (!subscription.isTest) return subscription;
+  const {email} = await getUser(pool, userId);
+  return storeTesterEmails.includes(email)
+    ? subscription
+    : {...subscription, accessExpiresAt: null};
 }
 
 /** With `expiredBy`, a subscription that is still paid at that time is left as it is. */
@@ -94,9 +108,9 @@ export async function syncSubscription(
 ): Promise<boolean> {
   const {pool, logger, getNow} = context;
   const {store} = purchase;
-  const subscription = await readFromStore(context, purchase);
+  const storeAnswer = await readFromStore(context, purchase);
   const now = getNow();
-  if (!subscription) {
+  if (!storeAnswer) {
     // A misconfigured store also answers "not found", which must not cut a paid period short.
     await changePlan(pool, userId, now, transaction =>
       endSubscription(transaction, userId, purchase, now),
@@ -104,6 +118,7 @@ export async function syncSubscription(
     return false;
   }
 
+  const subscription = await restrictTestPurchase(context, userId, storeAnswer);
   const isEntitled = findEntitlement(subscription, now) !== null;
   await changePlan(pool, userId, now, async transaction => {
     await upsertSubscription(transaction, userId, store, subscription, now);

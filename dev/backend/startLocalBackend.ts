@@ -27,6 +27,7 @@ export async function startLocalBackend(
     mailer: createSmtpMailer(inbox.smtpUrl, 'Aotoji <no-reply@aotoji.test>'),
     reader: overrides.reader ?? createDocumentReader(),
     stores: store.clients,
+    storeTesterEmails: [],
     logger,
     getNow: () => new Date(),
     secretKey: hash('sha256', 'aotoji local development', 'buffer'),
