@@ -27,6 +27,8 @@ export const plan: typeof ja = {
   cancelInStore:
     'To return to Free, cancel in the store’s subscription settings. You keep your books.',
   purchasesUnavailable: 'Purchases are unavailable in this version of the app.',
+  readingRefused:
+    'You reached this month’s limit, so some receipts were not read. The photos are kept as drafts and are read once you change plan, or next month.',
   stale: 'The server cannot be reached, so these are the last known figures.',
   errors: {
     quota_exceeded: 'You have used this month’s automatic entries. Typing entries is still free.',

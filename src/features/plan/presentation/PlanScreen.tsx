@@ -6,13 +6,14 @@ import {Skeleton} from '@/components/ui/Skeleton';
 import {Text} from '@/components/ui/Text';
 import {showToast} from '@/components/ui/Toast';
 import {useAction} from '@/hooks/useAction';
+import type {ScreenProps} from '@/navigation/routes';
 import {useServices} from '@/services/context';
 import {useUserRuntime} from '@/store/hooks';
 import {PLAN_QUERY_KEY, usePlan} from '@/store/usePlan';
 import {type Plan, planTierSchema} from '@aotoji/books/api/plan';
 import {useQueryClient} from '@tanstack/react-query';
 import Globe from 'lucide-react-native/icons/globe';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createPlanService} from '../data/createPlanService';
 import type {PlanService} from '../domain/planService';
@@ -21,7 +22,13 @@ import {TierList} from './TierList';
 
 const TIERS = planTierSchema.options;
 
-function PurchaseScreen({plan, planService}: {plan: Plan; planService: PlanService}) {
+interface PurchaseScreenProps {
+  plan: Plan;
+  planService: PlanService;
+  summary: ReactNode;
+}
+
+function PurchaseScreen({plan, planService, summary}: PurchaseScreenProps) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const [selectedTier, setSelectedTier] = useState(
@@ -63,7 +70,7 @@ function PurchaseScreen({plan, planService}: {plan: Plan; planService: PlanServi
         )
       }
     >
-      <PlanSummary plan={plan} />
+      {summary}
       <TierList
         currentTier={plan.tier}
         selection={{tier: selectedTier, onChange: setSelectedTier}}
@@ -83,7 +90,7 @@ function PurchaseScreen({plan, planService}: {plan: Plan; planService: PlanServi
   );
 }
 
-export function PlanScreen() {
+export function PlanScreen({route}: ScreenProps<'Plan'>) {
   const {t} = useTranslation();
   const {storeCheckout} = useServices();
   const {api, user} = useUserRuntime();
@@ -96,13 +103,20 @@ export function PlanScreen() {
       </Screen>
     );
   }
+  const summary = (
+    <PlanSummary plan={plan} isReadingRefused={route.params?.isReadingRefused ?? false} />
+  );
   if (storeCheckout && plan.source !== 'web')
     return (
-      <PurchaseScreen plan={plan} planService={createPlanService(api, storeCheckout, user.id)} />
+      <PurchaseScreen
+        plan={plan}
+        planService={createPlanService(api, storeCheckout, user.id)}
+        summary={summary}
+      />
     );
   return (
     <Screen title={t('plan.title')}>
-      <PlanSummary plan={plan} />
+      {summary}
       {plan.source === 'web' ? (
         <Notice icon={Globe} message={t('plan.errors.plan_managed_on_web')} />
       ) : (

@@ -8,13 +8,16 @@ import type {Plan} from '@aotoji/books/api/plan';
 import {formatNumber} from '@aotoji/books/yen';
 import {useTranslation} from 'react-i18next';
 
-export function PlanSummary({plan}: {plan: Plan}) {
+export function PlanSummary({plan, isReadingRefused}: {plan: Plan; isReadingRefused: boolean}) {
   const {t} = useTranslation();
   const {formatMonthDay, formatFullDate} = useFormatters();
-  const {error, refetch} = usePlan();
+  const {remainingCount, error, refetch} = usePlan();
   const usage = t('plan.usage', {used: formatNumber(plan.used), limit: formatNumber(plan.limit)});
   return (
     <>
+      {isReadingRefused && remainingCount === 0 && (
+        <Notice tone="warning" message={t('plan.readingRefused')} />
+      )}
       <HeroCard testID="plan-tier" label={t('plan.current')} value={t(`plan.tiers.${plan.tier}`)}>
         <ProgressBar isOnHero fraction={plan.used / plan.limit} label={t('plan.usageLabel')} />
         <HeroTiles
