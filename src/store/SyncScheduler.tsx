@@ -2,7 +2,7 @@ import {useIsOnline} from '@/api/network';
 import {showToast} from '@/components/ui/Toast';
 import {showErrorToast} from '@/hooks/useAction';
 import {useIsForeground} from '@/hooks/useIsForeground';
-import type {EvidenceJob} from '@/sync/evidenceJob';
+import {isWaitingForQuota} from '@/sync/evidenceJob';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,10 +10,6 @@ import {useUserRuntime} from './hooks';
 import {PLAN_QUERY_KEY, usePlan} from './usePlan';
 
 const POLL_INTERVAL_MS = 30_000;
-
-function isWaitingForQuota(job: EvidenceJob): boolean {
-  return job.errorCode === 'quota_exceeded';
-}
 
 /** Starts a sync at launch, after a save, on reconnecting, on foregrounding and periodically. */
 export function SyncScheduler() {

@@ -52,6 +52,10 @@ export function isReadingNeeded(books: Books, {draftId, evidenceId}: EvidenceJob
   );
 }
 
+export function isWaitingForQuota(job: EvidenceJob): boolean {
+  return job.errorCode === 'quota_exceeded';
+}
+
 export function isJobComplete(books: Books, job: EvidenceJob): boolean {
   const isDiscarded = books.entries.get(job.draftId ?? '')?.status === 'voided';
   return job.isUploaded ? !isReadingNeeded(books, job) : isDiscarded && job.errorCode !== null;

@@ -1,9 +1,10 @@
 import {ApiError, type ApiErrorCode} from '@aotoji/books/api/errors';
 import {extractEndpoint} from '@aotoji/books/api/evidence';
+import {planEndpoint} from '@aotoji/books/api/plan';
 import {getRecord} from '@aotoji/books/books';
 import {type ApiClient, SLOW_REQUEST_TIMEOUT_MS} from '../api/client';
 import type {FileService} from '../services/types';
-import {type EvidenceJob, getEvidencePath, isReadingNeeded} from './evidenceJob';
+import {type EvidenceJob, getEvidencePath, isReadingNeeded, isWaitingForQuota} from './evidenceJob';
 import type {LocalBooks} from './localBooks';
 
 export interface EvidenceJobContext {
@@ -59,6 +60,22 @@ async function runNextStep(
   }
 }
 
+/** Whether all the remaining quota is needed by unread receipts that were queued before `job`. */
+async function isQuotaReserved(
+  {localBooks, api}: EvidenceJobContext,
+  job: EvidenceJob,
+): Promise<boolean> {
+  const {books, evidenceJobs} = localBooks.getState();
+  const reservedCount = evidenceJobs
+    .slice(0, evidenceJobs.indexOf(job))
+    .filter(earlierJob => earlierJob.errorCode === null || isWaitingForQuota(earlierJob))
+    .filter(earlierJob => isReadingNeeded(books, earlierJob)).length;
+  if (reservedCount === 0) return false;
+  const {limit, used} = await api.call(planEndpoint, undefined);
+  // With no quota left, the request is sent so that its refusal is recorded on the job.
+  return used < limit && used + reservedCount >= limit;
+}
+
 /** Receipts come first, because the user is waiting for them. */
 function findNextJob(
   localBooks: LocalBooks,
@@ -76,15 +93,19 @@ function findNextJob(
  * the others, and the run then rejects with the first such error.
  */
 export async function processEvidenceJobs(context: EvidenceJobContext): Promise<void> {
-  const errorsByEvidenceId = new Map<string, unknown>();
+  const skippedEvidenceIds = new Set<string>();
+  const errors: unknown[] = [];
   const findJob = () =>
-    findNextJob(context.localBooks, job => errorsByEvidenceId.has(job.evidenceId));
+    findNextJob(context.localBooks, job => skippedEvidenceIds.has(job.evidenceId));
   for (let job = findJob(); job && !context.signal?.aborted; job = findJob()) {
-    const {evidenceId} = job;
-    await runNextStep(context, job).catch((error: unknown) =>
-      errorsByEvidenceId.set(evidenceId, error),
-    );
+    try {
+      if (job.isUploaded && (await isQuotaReserved(context, job)))
+        skippedEvidenceIds.add(job.evidenceId);
+      else await runNextStep(context, job);
+    } catch (error) {
+      skippedEvidenceIds.add(job.evidenceId);
+      errors.push(error);
+    }
   }
-  const [firstError] = errorsByEvidenceId.values();
-  if (firstError) throw firstError;
+  if (errors.length > 0) throw errors[0];
 }
