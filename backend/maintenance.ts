@@ -2,6 +2,7 @@ import {deleteExpiredChallenges} from './auth/challenges';
 import {deleteExpiredRateLimits} from './auth/rateLimits';
 import {deleteExpiredSessions} from './auth/sessions';
 import type {BackendContext} from './context';
+import {deleteExpiredTemporaryFiles} from './evidence/temporaryFiles';
 import {refreshDueSubscriptions} from './plans/subscriptions';
 
 const INTERVAL_MS = 60_000;
@@ -9,6 +10,7 @@ const TASKS = [
   deleteExpiredChallenges,
   deleteExpiredRateLimits,
   deleteExpiredSessions,
+  deleteExpiredTemporaryFiles,
   refreshDueSubscriptions,
 ];
 

@@ -9,6 +9,7 @@ import type {BackendContext} from '../context';
 import {parseInput, type Route} from '../http/route';
 import {readFile, saveFile} from './fileStore';
 import {identifyFile} from './fileType';
+import {saveTemporaryFile} from './temporaryFiles';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
@@ -29,7 +30,8 @@ function throwMultipartError(error: Error): never {
   throw new ApiError('invalid_request', `Malformed multipart body: ${error.message}`);
 }
 
-export function createEvidenceRoutes({pool}: BackendContext): Route[] {
+export function createEvidenceRoutes(context: BackendContext): Route[] {
+  const {pool} = context;
   return [
     {
       method: 'post',
@@ -43,12 +45,14 @@ export function createEvidenceRoutes({pool}: BackendContext): Route[] {
           throw new ApiError('invalid_request', 'Multipart field "file" is missing');
         const {buffer: content, mimetype} = request.file;
         if (content.length > LIMITS.evidenceBytes) throw createTooLargeError();
-        const {fileKey = randomUUID()} = parseInput(uploadFieldsSchema, {...request.body});
+        const {fileKey = randomUUID(), isTemporary} = parseInput(uploadFieldsSchema, {
+          ...request.body,
+        });
+        const file = {content, mime: await identifyFile(content, mimetype)};
         response.json(
-          await saveFile(pool, userId, fileKey, {
-            content,
-            mime: await identifyFile(content, mimetype),
-          }),
+          isTemporary
+            ? await saveTemporaryFile(context, userId, fileKey, file)
+            : await saveFile(pool, userId, fileKey, file),
         );
       },
     },

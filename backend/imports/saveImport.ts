@@ -11,6 +11,7 @@ import {
 import {LIMITS} from '@aotoji/books/limits';
 import type {Evidence} from '@aotoji/books/records/evidence';
 import type {BackendContext} from '../context';
+import {promoteTemporaryFile} from '../evidence/temporaryFiles';
 import {getCurrentPlan} from '../plans/currentPlan';
 import {chargeQuota} from '../plans/quota';
 import {saveWrites} from '../sync/appendChanges';
@@ -41,6 +42,7 @@ function assertAccountsExist({accounts}: Books, {accountId, rows}: ImportRequest
 
 async function writeImport(lock: BusinessLock, request: ImportRequest): Promise<ImportResult> {
   const {transaction, userId, now} = lock;
+  await promoteTemporaryFile(transaction, userId, request.fileKey);
   const evidence = await describeFile(lock, request);
   const batchId = deriveBatchId(request.accountId, evidence.sha256);
   const source = {...request, batchId, evidenceId: evidence.id, createdAt: now.toISOString()};

@@ -137,6 +137,18 @@ test('returns the positioned text of each PDF page', async () => {
   ]);
 });
 
+test('reports each PDF page that needs OCR', async () => {
+  const reports = [];
+  await reader.readPages(
+    {content: createPdf(() => {}, 2), mime: 'application/pdf'},
+    {onScannedPage: async progress => void reports.push(progress)},
+  );
+  assert.deepEqual(reports, [
+    {pageNumber: 1, pageCount: 2},
+    {pageNumber: 2, pageCount: 2},
+  ]);
+});
+
 test('returns the text of a sideways photo in reading order', async () => {
   const [{spans}] = await reader.readPages({
     content: await sharp(PHOTO).rotate(270).toBuffer(),
@@ -177,7 +189,7 @@ test('rejects only the documents beyond the queue limit with server_busy', async
 
 test('stops reading pages once the signal is aborted', async () => {
   await assert.rejects(
-    reader.readPages({content: PHOTO, mime: 'image/jpeg'}, AbortSignal.abort()),
+    reader.readPages({content: PHOTO, mime: 'image/jpeg'}, {signal: AbortSignal.abort()}),
     {name: 'AbortError'},
   );
 });

@@ -33,8 +33,8 @@ export function createDocumentReader(): DocumentReader {
 
   return {
     readReceipt: file => enqueue(receiptQueue, file, runTask => readReceipt(runTask, file)),
-    readPages: (file, signal) =>
-      enqueue(statementQueue, file, runTask => readPages(runTask, file, signal)),
+    readPages: (file, options) =>
+      enqueue(statementQueue, file, runTask => readPages(runTask, file, options)),
     async close() {
       await Promise.allSettled(jobs);
       await pool?.close();

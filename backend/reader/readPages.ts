@@ -5,7 +5,7 @@ import {DETECTION_AREAS, readImage} from './ocr/readImage';
 import {rereadBox} from './ocr/reread';
 import {hasTextLayer, readPdfText, renderPdfPage} from './pdf/tasks';
 import {getMeanConfidence, type PageText} from './rows';
-import type {DocumentFile, TextPage} from './types';
+import type {DocumentFile, ReadPagesOptions, TextPage} from './types';
 import type {RunTask} from './workerPool';
 
 function toUprightPage({width, height, angle, textBoxes}: PageText): TextPage {
@@ -42,18 +42,19 @@ async function readPageImage(runTask: RunTask, image: GrayImage): Promise<PageTe
 export async function readPages(
   runTask: RunTask,
   {content, mime}: DocumentFile,
-  signal?: AbortSignal,
+  {signal, onScannedPage}: ReadPagesOptions = {},
 ): Promise<TextPage[]> {
   signal?.throwIfAborted();
   if (mime !== 'application/pdf')
     return [toUprightPage(await readPageImage(runTask, await decodeImage(content)))];
-  const pages = [];
-  for (const [pageIndex, page] of (await readPdfText(runTask, content)).entries()) {
+  const pages = await readPdfText(runTask, content);
+  for (const [pageIndex, page] of pages.entries()) {
+    if (hasTextLayer(page)) continue;
     signal?.throwIfAborted();
-    pages.push(
-      hasTextLayer(page)
-        ? page
-        : await readPageImage(runTask, await renderPdfPage(runTask, content, pageIndex)),
+    await onScannedPage?.({pageNumber: pageIndex + 1, pageCount: pages.length});
+    pages[pageIndex] = await readPageImage(
+      runTask,
+      await renderPdfPage(runTask, content, pageIndex),
     );
   }
   return pages.map(toUprightPage);

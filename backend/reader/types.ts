@@ -1,3 +1,4 @@
+import type {PageProgress} from '@aotoji/books/api/imports';
 import type {EvidenceMime} from '@aotoji/books/records/evidence';
 import type {ReceiptReading} from '@aotoji/books/records/receiptReading';
 
@@ -24,6 +25,12 @@ export interface TextPage {
   spans: TextSpan[];
 }
 
+export interface ReadPagesOptions {
+  signal?: AbortSignal;
+  /** Awaited before each PDF page that needs OCR. */
+  onScannedPage?: (progress: PageProgress) => Promise<void>;
+}
+
 /**
  * Reads images and PDFs off the request thread. Both methods reject with an ApiError:
  * file_corrupt, file_unsupported, image_too_large, pdf_too_long, pdf_encrypted or server_busy.
@@ -31,6 +38,6 @@ export interface TextPage {
 export interface DocumentReader {
   readReceipt(file: DocumentFile): Promise<ReceiptReading>;
   /** All text, from the text layer where a page has one and by OCR otherwise. */
-  readPages(file: DocumentFile, signal?: AbortSignal): Promise<TextPage[]>;
+  readPages(file: DocumentFile, options?: ReadPagesOptions): Promise<TextPage[]>;
   close(): Promise<void>;
 }

@@ -88,10 +88,16 @@ export function createApiClient({baseUrl, files, token, onUnauthorized}: ApiClie
       return endpoint.response.parse(parseResponse(response));
     },
 
-    async uploadEvidence(fileKey: string, path: string, mime: string): Promise<void> {
+    async uploadEvidence(
+      fileKey: string,
+      path: string,
+      mime: string,
+      {isTemporary = false} = {},
+    ): Promise<void> {
+      const fields = {fileKey, isTemporary: String(isTemporary)};
       parseResponse(
         await files
-          .uploadFile({url: baseUrl + EVIDENCE_PATH, headers, path, mime, fields: {fileKey}})
+          .uploadFile({url: baseUrl + EVIDENCE_PATH, headers, path, mime, fields})
           .catch(throwNetworkError),
       );
     },

@@ -97,6 +97,11 @@ export class LocalBooks {
     }, onSaved);
   }
 
+  /** The books once every write that has already started has ended. */
+  readBooks(): Promise<Books> {
+    return this.runRead(stored => stored.shards.getBooks());
+  }
+
   /** A record's revisions in order of arrival, lost and rejected ones included. */
   readHistory(reference: RecordReference): Promise<LogRow[]> {
     return this.runRead(async stored => {

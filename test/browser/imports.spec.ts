@@ -1,3 +1,5 @@
+import {listFiles} from '../../backend/evidence/fileStore';
+import {savePageProgress} from '../../backend/imports/pageProgress';
 import {FONT_FAMILY} from '../../dev/receipts/renderPhoto';
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
@@ -24,6 +26,16 @@ function chooseFixture(page, name) {
   return chooseFile(page, 'ファイルを選ぶ', {name, mimeType: 'application/octet-stream', buffer});
 }
 
+/** The browser's file service keeps files in IndexedDB. */
+function countDeviceFiles(page) {
+  return page.evaluate(async () => {
+    const getResult = request =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open('files'));
+    return getResult(database.transaction('files').objectStore('files').count());
+  });
+}
+
 function getRow(page, text) {
   return page.getByRole('checkbox').filter({hasText: text, visible: true});
 }
@@ -34,14 +46,14 @@ test('@acceptance 6: a row one day from an equal entry at the same shop is flagg
 }) => {
   await openHome({books: buildBooks(['2026-12-10 みなと文具店 | 消耗品費 1,320 / 現金 1,320'])});
   await tapButton(page, '明細の取込');
-  await expectFinishedScreen(page, 'imports/state-1');
+  await expectFinishedScreen(page, 'imports/pick');
   await chooseCsv(page, ['日付,店名,金額', '2026/12/11,みなと文具店,1320']);
   await expect(page.getByTestId('sample-rows')).toContainText('みなと文具店');
-  await expectFinishedScreen(page, 'imports/state-2');
+  await expectFinishedScreen(page, 'imports/mapping');
   await tapButton(page, '次へ');
   await page.getByRole('radio', {name: /事業用カード/}).click();
   await expect(getRow(page, 'みなと文具店')).toContainText('重複の可能性');
-  await expectFinishedScreen(page, 'imports/state-3');
+  await expectFinishedScreen(page, 'imports/preview-duplicate');
   await tapButton(page, '下書きを1件作る');
   await tapButton(page, '下書きを確認する');
   await expect(getButton(page, /みなと文具店.*重複の可能性/)).toBeVisible();
@@ -84,7 +96,7 @@ test('rows past the quota are listed as not processed and resumed after an upgra
   await tapButton(page, '下書きを3件作る');
   await expect(getVisibleText(page, '未処理 3件')).toBeVisible();
   await expect(getVisibleText(page, /利息/)).toBeVisible();
-  await expectFinishedScreen(page, 'imports/state-4');
+  await expectFinishedScreen(page, 'imports/result-over-quota');
 
   await backend.context.pool.query(
     "UPDATE users SET plan_tier = 'standard', plan_source = 'web' WHERE id = $1",
@@ -184,7 +196,7 @@ test('a PDF invoice gives one draft', async ({page, openHome}) => {
   await expect(getVisibleText(page, '1件の領収書・請求書のようです')).toBeVisible({
     timeout: 30_000,
   });
-  await expectFinishedScreen(page, 'imports/state-5');
+  await expectFinishedScreen(page, 'imports/single-receipt');
   await tapButton(page, '下書きを1件作る');
   await expect(getVisibleText(page, '2026年11月30日')).toBeVisible();
 });
@@ -212,6 +224,42 @@ test('reading a PDF shows progress and can be cancelled', async ({page, openHome
   await expect(page.getByRole('progressbar', {name: '文字を読み取っています'})).toBeVisible();
   await tapButton(page, 'キャンセル');
   await expect(getButton(page, 'ファイルを選ぶ')).toBeVisible();
+});
+
+test('reading a scanned PDF shows the page that it has reached', async ({
+  page,
+  openHome,
+  backend,
+}) => {
+  const user = await openHome();
+  await page.route('**/api/imports/read', route =>
+    savePageProgress(backend.context.pool, user.id, route.request().postDataJSON().fileKey, {
+      pageNumber: 3,
+      pageCount: 8,
+    }),
+  );
+  await tapButton(page, '明細の取込');
+  await chooseFixture(page, 'pasmo.pdf');
+  await expect(getVisibleText(page, '全8ページのうち3ページ目')).toBeVisible();
+  await expectFinishedScreen(page, 'imports/page-progress');
+});
+
+test('a PDF that is only previewed does not become evidence', async ({page, openHome, backend}) => {
+  const user = await openHome();
+  await tapButton(page, '明細の取込');
+  await chooseFixture(page, 'pasmo.pdf');
+  await expect(getButton(page, '下書きを3件作る')).toBeVisible();
+  expect(await listFiles(backend.context.pool, user.id)).toEqual([]);
+});
+
+test('leaving a preview removes the file from the device', async ({page, openHome}) => {
+  await openHome();
+  await tapButton(page, '明細の取込');
+  await chooseFixture(page, 'mufg.csv');
+  await expect(getButton(page, '下書きを3件作る')).toBeVisible();
+  expect(await countDeviceFiles(page)).toBe(1);
+  await tapButton(page, '戻る');
+  await expect.poll(() => countDeviceFiles(page)).toBe(0);
 });
 
 test('saving again after a lost response creates each draft once', async ({

@@ -1,6 +1,7 @@
 import {askEndpoint} from '@aotoji/books/api/consult';
 import {extractEndpoint} from '@aotoji/books/api/evidence';
 import {purchaseEndpoint} from '@aotoji/books/api/plan';
+import {savePageProgress} from '../../backend/imports/pageProgress';
 import type {LocalBackend} from '../../dev/backend/startLocalBackend';
 import {enableMfa} from './auth';
 import {createTestUser} from './backend';
@@ -16,6 +17,8 @@ export async function createPopulatedUser(backend: LocalBackend, text: string) {
   const photo = Buffer.concat([await createBlankJpeg(), Buffer.from(text)]);
   const fileKey = await user.uploadEvidence(photo);
   await user.api.call(extractEndpoint, {fileKey});
+  await user.api.uploadEvidence('preview', fileKey, 'image/jpeg', {isTemporary: true});
+  await savePageProgress(backend.context.pool, user.id, 'preview', {pageNumber: 1, pageCount: 2});
 
   const device = await openSyncedDevice(user);
   await device.saveWrites(

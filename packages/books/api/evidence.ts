@@ -5,9 +5,13 @@ import {receiptReadingSchema} from '../records/receiptReading';
 import {SUGGESTION_REASONS} from '../suggestions/suggestAccounts';
 import type {Endpoint} from './endpoint';
 
-/** POST takes multipart form data: `file`, and optionally `fileKey`. GET /evidence/:fileKey. */
+/** POST takes multipart form data: `file` and the upload fields. GET /evidence/:fileKey. */
 export const EVIDENCE_PATH = '/evidence';
-export const uploadFieldsSchema = z.object({fileKey: idSchema.optional()});
+export const uploadFieldsSchema = z.object({
+  fileKey: idSchema.optional(),
+  /** The file expires unless it is imported. */
+  isTemporary: z.stringbool().default(false),
+});
 export const uploadResultSchema = z.object({
   fileKey: idSchema,
   mime: evidenceMimeSchema,

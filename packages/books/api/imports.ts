@@ -26,6 +26,15 @@ export const readDocumentEndpoint = {
 } satisfies Endpoint;
 export type DocumentContent = z.infer<typeof readDocumentEndpoint.response>;
 
+/** The scanned page that readDocumentEndpoint is reading in this file, or null. */
+export const pageProgressEndpoint = {
+  method: 'post',
+  path: '/imports/progress',
+  request: z.object({fileKey: idSchema}),
+  response: z.object({progress: z.object({pageNumber: z.int(), pageCount: z.int()}).nullable()}),
+} satisfies Endpoint;
+export type PageProgress = NonNullable<z.infer<typeof pageProgressEndpoint.response>['progress']>;
+
 /** One statement row and the draft that it becomes. */
 const importRowSchema = draftFieldsSchema.extend({
   line: z.int().min(1),

@@ -17,6 +17,7 @@ export const imports: typeof ja = {
     saving: 'Creating the drafts',
     syncing: 'Updating your books',
   },
+  pageProgress: 'Page {{pageNumber}} of {{pageCount}}',
   pick: {
     fromFiles: 'Choose a file',
     fromPhotos: 'Choose a photo',

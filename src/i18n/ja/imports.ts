@@ -15,6 +15,7 @@ export const imports = {
     saving: '下書きを作っています',
     syncing: '帳簿に反映しています',
   },
+  pageProgress: '全{{pageCount}}ページのうち{{pageNumber}}ページ目',
   pick: {
     fromFiles: 'ファイルを選ぶ',
     fromPhotos: '写真から選ぶ',

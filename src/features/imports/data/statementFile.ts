@@ -3,20 +3,27 @@ import {fetchEvidenceFile} from '@/features/evidence/data/fetchEvidenceFile';
 import {assertFileSize, storeEvidenceFile} from '@/features/evidence/data/storeEvidenceFile';
 import type {LocalFile, Services} from '@/services/types';
 import {getEvidencePath} from '@/sync/evidenceJob';
-import {type DocumentContent, readDocumentEndpoint} from '@aotoji/books/api/imports';
+import type {LocalBooks} from '@/sync/localBooks';
+import {
+  type DocumentContent,
+  type PageProgress,
+  pageProgressEndpoint,
+  readDocumentEndpoint,
+} from '@aotoji/books/api/imports';
 import type {Books} from '@aotoji/books/books';
 import {parseCsvTable} from '@aotoji/books/imports/csvTable';
 import type {Evidence} from '@aotoji/books/records/evidence';
 
 /** OCR of a 50-page scan takes minutes. */
 const READ_DOCUMENT_TIMEOUT_MS = 300_000;
+const PROGRESS_POLL_INTERVAL_MS = 500;
 const IMAGE_EXTENSION = /\.(jpe?g|png|webp|hei[cf])$/i;
 
 export interface FileContext {
   services: Services;
   api: ApiClient;
   userId: string;
-  books: Books;
+  localBooks: LocalBooks;
 }
 
 /** Pickers report a CSV file under many types or none, so CSV is whatever is no image or PDF. */
@@ -36,37 +43,73 @@ function findImportedCopy(books: Books, sha256: string): Evidence | undefined {
 
 /** Removes the local copy of a file that no saved record refers to. */
 export async function discardUnusedFile(
-  {services, userId, books}: FileContext,
+  {services, userId, localBooks}: FileContext,
   evidence: Evidence,
 ): Promise<void> {
+  const books = await localBooks.readBooks();
   if (!books.evidence.has(evidence.id))
     await services.files.removePath(getEvidencePath(userId, evidence));
 }
 
 /** Stores a picked file on the device. A file that was imported before keeps its one record. */
 export async function storeStatementFile(context: FileContext, file: LocalFile): Promise<Evidence> {
-  const {services, userId, books} = context;
+  const {services, userId, localBooks} = context;
   assertFileSize(file.byteCount);
   const mime = await detectMime(services, file);
   const evidence = await storeEvidenceFile(services, userId, {...file, mime});
-  const importedCopy = findImportedCopy(books, evidence.sha256);
+  const importedCopy = findImportedCopy(localBooks.getState().books, evidence.sha256);
   if (importedCopy) await discardUnusedFile(context, evidence);
   return importedCopy ?? evidence;
 }
 
+/** The backend keeps the upload for an hour, and for good only once it is imported. */
 export async function uploadStatementFile(
-  {api, userId, books}: FileContext,
+  {api, userId, localBooks}: FileContext,
   evidence: Evidence,
 ): Promise<void> {
-  if (!books.evidence.has(evidence.id))
-    await api.uploadEvidence(evidence.id, getEvidencePath(userId, evidence), evidence.mime);
+  if (localBooks.getState().books.evidence.has(evidence.id)) return;
+  await api.uploadEvidence(evidence.id, getEvidencePath(userId, evidence), evidence.mime, {
+    isTemporary: true,
+  });
+}
+
+interface ReadingControl {
+  signal: AbortSignal;
+  /** Called with null when the backend starts to read, then with each scanned page. */
+  onProgress: (progress: PageProgress | null) => void;
+}
+
+async function readUploadedFile(
+  api: ApiClient,
+  fileKey: string,
+  {signal, onProgress}: ReadingControl,
+): Promise<DocumentContent> {
+  let isReading = true;
+  async function pollProgress() {
+    // A failed poll only delays the progress; the reading reports its own failure.
+    const response = await api.call(pageProgressEndpoint, {fileKey}, {signal}).catch(() => null);
+    if (isReading && response?.progress) onProgress(response.progress);
+  }
+
+  onProgress(null);
+  const timer = setInterval(pollProgress, PROGRESS_POLL_INTERVAL_MS);
+  try {
+    return await api.call(
+      readDocumentEndpoint,
+      {fileKey},
+      {signal, timeoutMs: READ_DOCUMENT_TIMEOUT_MS},
+    );
+  } finally {
+    isReading = false;
+    clearInterval(timer);
+  }
 }
 
 /** CSV is read on the device; a PDF or image is uploaded and read by the backend. */
 export async function readStatementFile(
   context: FileContext,
   evidence: Evidence,
-  {signal, onUploaded}: {signal: AbortSignal; onUploaded: () => void},
+  control: ReadingControl,
 ): Promise<DocumentContent> {
   const {api, userId} = context;
   const {files} = context.services;
@@ -75,10 +118,5 @@ export async function readStatementFile(
     return {kind: 'statement', table: parseCsvTable(await files.readBytes(uri))};
   }
   await uploadStatementFile(context, evidence);
-  onUploaded();
-  return api.call(
-    readDocumentEndpoint,
-    {fileKey: evidence.id},
-    {signal, timeoutMs: READ_DOCUMENT_TIMEOUT_MS},
-  );
+  return readUploadedFile(api, evidence.id, control);
 }

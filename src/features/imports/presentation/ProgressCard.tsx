@@ -22,6 +22,11 @@ export function ProgressCard({progress, onCancel}: {progress: TaskProgress; onCa
         </Text>
       </View>
       <ProgressBar fraction={progress.fraction} label={label} />
+      {progress.page && (
+        <Text variant="secondary" color="muted" aria-live="polite">
+          {t('imports.pageProgress', progress.page)}
+        </Text>
+      )}
       {!IRREVERSIBLE_STAGES.includes(progress.stage) && (
         <Button variant="secondary" size="compact" label={t('common.cancel')} onPress={onCancel} />
       )}

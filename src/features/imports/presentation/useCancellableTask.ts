@@ -1,9 +1,11 @@
+import type {PageProgress} from '@aotoji/books/api/imports';
 import {useEffect, useRef, useState} from 'react';
 
 export interface TaskProgress {
   stage: 'opening' | 'reading' | 'comparing' | 'uploading' | 'saving' | 'syncing';
   /** 0 to 1. */
   fraction: number;
+  page?: PageProgress | null;
 }
 
 export interface TaskControl {

@@ -1,14 +1,29 @@
 import {showToast} from '@/components/ui/Toast';
 import {getToday} from '@/services/today';
 import type {LocalFile} from '@/services/types';
+import type {PageProgress} from '@aotoji/books/api/imports';
 import {getRecord} from '@aotoji/books/books';
 import type {Evidence} from '@aotoji/books/records/evidence';
 import type {ImportBatch} from '@aotoji/books/records/importBatch';
 import {useTranslation} from 'react-i18next';
 import {discardUnusedFile, readStatementFile, storeStatementFile} from '../data/statementFile';
 import {createFirstStep, type ImportStep} from '../domain/importSteps';
-import {type TaskControl, useCancellableTask, yieldToScreen} from './useCancellableTask';
+import {
+  type TaskControl,
+  type TaskProgress,
+  useCancellableTask,
+  yieldToScreen,
+} from './useCancellableTask';
 import {useFileContext} from './useFileContext';
+
+/** The share of the progress bar that opening and uploading the file take. */
+const UPLOADED_FRACTION = 0.2;
+
+function toReadingProgress(page: PageProgress | null): TaskProgress {
+  const readFraction = page ? (page.pageNumber - 1) / page.pageCount : 0;
+  const fraction = UPLOADED_FRACTION + (1 - UPLOADED_FRACTION) * readFraction;
+  return {stage: 'reading', fraction, page};
+}
 
 /** Picks or resumes a file, reads it, and passes on the step that it needs first. */
 export function useOpenFile(onOpen: (step: ImportStep) => void) {
@@ -22,15 +37,15 @@ export function useOpenFile(onOpen: (step: ImportStep) => void) {
     resumedBatch: ImportBatch | null,
     {signal, reportProgress}: TaskControl,
   ): Promise<ImportStep> {
-    reportProgress({stage: 'opening', fraction: 0.25});
+    reportProgress({stage: 'opening', fraction: 0.1});
     await yieldToScreen();
     const content = await readStatementFile(context, evidence, {
       signal,
-      onUploaded: () => reportProgress({stage: 'reading', fraction: 0.6}),
+      onProgress: page => reportProgress(toReadingProgress(page)),
     });
     if (content.kind === 'receipt') return {name: 'receipt', evidence};
     return createFirstStep(
-      context.books,
+      context.localBooks.getState().books,
       {evidence, table: content.table, resumedBatch},
       getToday(),
     );
@@ -41,12 +56,15 @@ export function useOpenFile(onOpen: (step: ImportStep) => void) {
       async control => {
         const file = await pickFile();
         if (!file) return null;
-        control.reportProgress({stage: 'opening', fraction: 0.1});
+        control.reportProgress({stage: 'opening', fraction: 0.05});
         const evidence = await storeStatementFile(context, file);
-        return readFirstStep(evidence, null, control).catch(async (error: unknown) => {
-          await discardUnusedFile(context, evidence);
-          throw error;
-        });
+        let step: ImportStep | undefined;
+        try {
+          step = await readFirstStep(evidence, null, control);
+          return step;
+        } finally {
+          if (!step || control.signal.aborted) await discardUnusedFile(context, evidence);
+        }
       },
       step => step && onOpen(step),
     );
@@ -65,7 +83,11 @@ export function useOpenFile(onOpen: (step: ImportStep) => void) {
     resumeBatch: (batch: ImportBatch) =>
       run(
         control =>
-          readFirstStep(getRecord(context.books, 'evidence', batch.evidenceId), batch, control),
+          readFirstStep(
+            getRecord(context.localBooks.getState().books, 'evidence', batch.evidenceId),
+            batch,
+            control,
+          ),
         onOpen,
       ),
   };

@@ -25,11 +25,8 @@ export function useSaveImport(
   function saveRows(accountId: string, {chosenRows, processedRows, deferredRows}: RowSelection) {
     return run(async ({signal, reportProgress}) => {
       reportProgress({stage: 'uploading', fraction: 0.2});
-      // A PDF or image was uploaded to be read. The sync sends any account created on this device.
-      await Promise.all([
-        evidence.mime === 'text/csv' && uploadStatementFile(context, evidence),
-        recordSync.run(),
-      ]);
+      // An earlier upload may have expired. The sync sends any account created on this device.
+      await Promise.all([uploadStatementFile(context, evidence), recordSync.run()]);
 
       reportProgress({stage: 'saving', fraction: 0.5});
       const {entryIds, unprocessedLines} = await api.call(
