@@ -6,6 +6,16 @@ import type {Account} from '@aotoji/books/records/account';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+const WORD_JOINER = '\u2060';
+
+/** Japanese may wrap between any two characters, which would split "Supplies (消耗品費)". */
+function joinBracketedText(text: string): string {
+  return text.replace(
+    / \(([^ -~]+)\)$/,
+    (_match, name: string) => ` (${[...name].join(WORD_JOINER)})`,
+  );
+}
+
 /** Formatters for the current language. Yen is formatted the same in both: see formatYen. */
 export function useFormatters() {
   const {t, i18n} = useTranslation();
@@ -19,7 +29,7 @@ export function useFormatters() {
       formatMonth: (date: string) => formatDate(date, t('common.formats.month')),
       formatTimestamp: (timestamp: string) =>
         formatJapanTime(timestamp, `${t('common.formats.fullDate')} H:mm`),
-      formatAccount: (account: Account) => formatAccountName(account, language),
+      formatAccount: (account: Account) => joinBracketedText(formatAccountName(account, language)),
       /** One plain line about a built-in account; "" for the user's own. */
       explainAccount: ({id}: Account) =>
         isDefaultAccountId(id) ? t(`accounts.explanations.${id}`) : '',

@@ -6,17 +6,26 @@ import type {EntryLine, Side} from '@aotoji/books/records/entry';
 import {formatNumber, formatYen} from '@aotoji/books/yen';
 import Equal from 'lucide-react-native/icons/equal';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from '../ui/Badge';
 import {Card} from '../ui/Card';
 import {Text} from '../ui/Text';
 
-function SideColumn({side, lines}: {side: Side; lines: readonly EntryLine[]}) {
+/** Below this window width, half a card is too narrow for an account beside its amount. */
+const MIN_TWO_COLUMN_WIDTH = 360;
+
+interface SideLinesProps {
+  side: Side;
+  lines: readonly EntryLine[];
+  isColumn: boolean;
+}
+
+function SideLines({side, lines, isColumn}: SideLinesProps) {
   const {t} = useTranslation();
   const {formatAccount} = useFormatters();
   const books = useBooks();
   return (
-    <View testID={`${side}-lines`} className="flex-1 gap-1">
+    <View testID={`${side}-lines`} className={`gap-1 ${isColumn ? 'flex-1' : ''}`}>
       <Text variant="caption" color="muted">
         {t(`common.${side}`)}
       </Text>
@@ -24,7 +33,7 @@ function SideColumn({side, lines}: {side: Side; lines: readonly EntryLine[]}) {
         .filter(line => line.side === side)
         .map((line, index) => (
           <View key={index}>
-            <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <View className={`flex-row items-baseline gap-x-2 ${isColumn ? 'flex-wrap' : ''}`}>
               <Text variant="secondary" className="shrink">
                 {formatAccount(getAccount(books, line.accountId))}
               </Text>
@@ -43,7 +52,21 @@ function SideColumn({side, lines}: {side: Side; lines: readonly EntryLine[]}) {
   );
 }
 
-/** Debits beside credits, with a badge for balanced or for the difference. */
+/** An English account name includes the Japanese one, so it needs the card's whole width. */
+function BothSides({lines}: {lines: readonly EntryLine[]}) {
+  const {language} = useFormatters();
+  const {width} = useWindowDimensions();
+  const isColumn = language === 'ja' && width >= MIN_TWO_COLUMN_WIDTH;
+  return (
+    <View className={`-mt-1 ${isColumn ? 'flex-row gap-3' : 'gap-2'}`}>
+      <SideLines side="debit" lines={lines} isColumn={isColumn} />
+      <View className={`bg-border ${isColumn ? 'w-px' : 'h-px'}`} />
+      <SideLines side="credit" lines={lines} isColumn={isColumn} />
+    </View>
+  );
+}
+
+/** Debits and credits, with a badge for balanced or for the difference. */
 export function EntryLinesCard({lines, title}: {lines: readonly EntryLine[]; title?: string}) {
   const {t} = useTranslation();
   const imbalanceYen = Math.abs(computeImbalanceYen(lines));
@@ -66,11 +89,7 @@ export function EntryLinesCard({lines, title}: {lines: readonly EntryLine[]; tit
           {t('common.linesPending')}
         </Text>
       ) : (
-        <View className="-mt-1 flex-row gap-3">
-          <SideColumn side="debit" lines={lines} />
-          <View className="w-px bg-border" />
-          <SideColumn side="credit" lines={lines} />
-        </View>
+        <BothSides lines={lines} />
       )}
     </Card>
   );

@@ -32,11 +32,13 @@ export function PickerRow({
   label,
   value,
   error,
+  className = '',
   onPress,
 }: {
   label: string;
   value: string;
   error?: string | null;
+  className?: string;
   onPress: () => void;
 }) {
   return (
@@ -44,7 +46,7 @@ export function PickerRow({
       role="button"
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      className="max-w-full grow active:opacity-60"
+      className={`max-w-full grow active:opacity-60 ${className}`}
     >
       <FieldRow label={label} error={error}>
         <Text variant="bodyStrong" className="shrink grow py-1.5">

@@ -55,14 +55,17 @@ function PaymentAndTaxRow({form}: {form: DraftForm}) {
     getAccount(books, accountId).taxDefault;
   const taxLabel =
     parts.length > 1 ? t('receipts.detail.mixedRates') : t(`accounts.taxCategories.${taxCategory}`);
+  // Each row has a top border for when the two wrap. On the first line it lies on the card's divider.
   return (
-    <View className="flex-row flex-wrap gap-x-3">
+    <View className="-mt-px flex-row flex-wrap gap-x-3">
       <PickerRow
+        className="border-t border-border"
         label={t(direction === 'out' ? 'accounts.payment.label' : 'accounts.payment.inLabel')}
         value={paymentLabel}
         onPress={paymentSheet.open}
       />
       <PickerRow
+        className="border-t border-border"
         label={t('accounts.taxCategory')}
         value={isSplitUnconfirmed ? t('common.choose') : taxLabel}
         error={isSplitUnconfirmed ? t('receipts.detail.splitUnconfirmed') : null}
