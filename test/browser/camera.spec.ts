@@ -1,9 +1,12 @@
 import {LIMITS} from '@aotoji/books/limits';
 import sharp from 'sharp';
 import {renderReceipt} from '../../dev/receipts/renderReceipt';
+import {ja} from '../../src/i18n/ja';
 import {queryPostedLines} from '../support/backend';
 import {expect, test} from '../support/browser';
+import {getField} from '../support/entryForm';
 import {expectFinishedScreen} from '../support/finishedScreen';
+import {holdRequests} from '../support/heldRequests';
 import {CAFE, MIXED_RATES, photographReceipts, STATIONERY, TAXI, UNDATED} from '../support/camera';
 import {blockApi, chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
 import {createBlankJpeg} from '../support/receipts';
@@ -52,7 +55,7 @@ test('@acceptance 2: after three readings on Free, shooting is blocked', async (
   await expect(getVisibleText(page, '今月の自動仕訳を使い切りました')).toBeVisible();
   await expect(getButton(page, 'シャッター')).toBeDisabled();
   await expect(page.getByTestId('quota-usage')).toHaveText('3 / 3件');
-  await expectFinishedScreen(page, 'camera/state-1');
+  await expectFinishedScreen(page, 'camera/quota-exhausted');
   await tapButton(page, 'プランを見る');
   await expect(page.getByRole('heading', {name: 'プラン', exact: true})).toBeVisible();
 });
@@ -99,7 +102,7 @@ test('a photo beyond the quota is kept, and read once the plan allows it', async
   const unblockApi = await blockApi(page);
   await photographReceipts(page, [STATIONERY, MIXED_RATES, CAFE, TAXI]);
   await unblockApi();
-  await expect(getButton(page, /枚目：上限超過/)).toBeVisible({timeout: 45_000});
+  await expect(getButton(page, '4枚目：上限超過')).toBeVisible({timeout: 45_000});
 
   await backend.context.pool.query(
     "UPDATE users SET plan_tier = 'standard', plan_source = 'web' WHERE id = $1",
@@ -109,6 +112,66 @@ test('a photo beyond the quota is kept, and read once the plan allows it', async
   await tapButton(page, /確認待ちの下書き/);
 
   await expect(getButton(page, /¥/)).toHaveText([/¥1,320/, /¥1,850/, /¥1,170/, /¥2,500/]);
+});
+
+/** Takes five photos on Free while readings are held back. Returns the function that releases them. */
+async function photographPastQuota(page) {
+  const releaseReadings = await holdRequests(page, '**/api/extract');
+  await photographReceipts(page, [STATIONERY, MIXED_RATES, CAFE, TAXI, UNDATED]);
+  return releaseReadings;
+}
+
+function getRefusalNotice(page) {
+  return getVisibleText(page, ja.plan.readingRefused);
+}
+
+test('a reading refused on the camera opens the Plan screen once', async ({page, openHome}) => {
+  await openHome();
+  const releaseReadings = await photographPastQuota(page);
+
+  releaseReadings();
+
+  await expect(getRefusalNotice(page)).toBeVisible();
+  await tapButton(page, '戻る');
+  await expect(getButton(page, '5枚目：上限超過')).toBeVisible();
+});
+
+test('a reading refused on its draft opens the Plan screen', async ({page, openHome}) => {
+  await openHome();
+  const releaseReadings = await photographPastQuota(page);
+  await tapButton(page, /^4枚目/);
+
+  releaseReadings();
+
+  await expect(getRefusalNotice(page)).toBeVisible();
+  await expectFinishedScreen(page, 'camera/plan-after-refusal');
+});
+
+test('a refusal does not interrupt a user who is typing the receipt in', async ({
+  page,
+  openHome,
+}) => {
+  await openHome();
+  const releaseReadings = await photographPastQuota(page);
+  await tapButton(page, /^4枚目/);
+  await getField(page, '金額').fill('2500');
+
+  releaseReadings();
+
+  await expect(getVisibleText(page, ja.receipts.notices.quotaExceeded)).toBeVisible();
+  await expectFinishedScreen(page, 'drafts/over-quota');
+});
+
+test('a refusal does not interrupt a user who has left the camera', async ({page, openHome}) => {
+  await openHome();
+  const releaseReadings = await photographPastQuota(page);
+  await tapButton(page, '閉じる');
+  await tapButton(page, /確認待ちの下書き/);
+
+  releaseReadings();
+
+  await expect(getButton(page, /上限超過/)).toHaveCount(2);
+  await expectFinishedScreen(page, 'drafts/list-over-quota');
 });
 
 test('photos are uploaded at 2,400 pixels on the long side', async ({page, backend, openHome}) => {
@@ -135,7 +198,7 @@ test('with the camera denied, a receipt can be added from the photo library', as
   await openHome();
   await tapButton(page, 'レシートを撮る');
   await expect(getButton(page, '設定を開く')).toBeVisible();
-  await expectFinishedScreen(page, 'camera/state-2');
+  await expectFinishedScreen(page, 'camera/denied');
 
   await chooseFile(page, '写真から選ぶ', {
     name: 'receipt.jpg',

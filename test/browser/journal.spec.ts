@@ -27,7 +27,7 @@ test('@acceptance 5: a deleted entry leaves the reports and stays in history', a
 }) => {
   await openHome({books: BOOKS});
   await tapButton(page, /^タクシー/);
-  await expectFinishedScreen(page, 'journal/state-1');
+  await expectFinishedScreen(page, 'journal/entry');
 
   await tapButton(page, '削除');
   await tapButton(page, '削除する');
@@ -37,7 +37,7 @@ test('@acceptance 5: a deleted entry leaves the reports and stays in history', a
     /^削除.*削除前の内容.*タクシー.*旅費交通費 ¥5,500.*現金 ¥5,500/,
     /^作成/,
   ]);
-  await expectFinishedScreen(page, 'journal/state-2');
+  await expectFinishedScreen(page, 'journal/history-deleted');
   await tapButton(page, '戻る');
   await openProfitAndLoss(page);
   await expect(page.getByTestId('report-expenses')).toHaveText('¥23,320');
@@ -70,13 +70,13 @@ test('text, date, amount and counterparty conditions combine', async ({page, ope
   await tapButton(page, '絞り込み');
   await getDateField(page, 'この日まで').fill('2026-04-01');
   await getField(page, '金額の下限').fill('１０００');
-  await expectFinishedScreen(page, 'journal/state-3');
+  await expectFinishedScreen(page, 'journal/filter');
   await tapButton(page, '取引先: すべて');
   await tapOption(page, '取引先なし');
   await tapButton(page, '1件を表示');
 
   await expect(page.getByTestId('journal-summary')).toHaveText('1件・合計 ¥22,000');
-  await expectFinishedScreen(page, 'journal/state-4');
+  await expectFinishedScreen(page, 'journal/filtered');
 });
 
 test('history shows an edit before and after, with its time and device', async ({

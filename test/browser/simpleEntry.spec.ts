@@ -10,6 +10,7 @@ import {
   openProfitAndLoss,
   tapOption,
 } from '../support/entryForm';
+import {holdRequests} from '../support/heldRequests';
 import {chooseFile, getButton, getVisibleText, setBrowserDate, tapButton} from '../support/page';
 import {createBlankJpeg} from '../support/receipts';
 
@@ -23,7 +24,7 @@ test('@acceptance 1: a simple expense balances and reaches the profit and loss',
   await tapButton(page, 'かんたん入力');
   await fillExpense(page, '旅費交通費', '１，２００円');
   await expect(getButton(page, '支払い: 現金')).toBeVisible();
-  await expectFinishedScreen(page, 'simpleEntry/state-1');
+  await expectFinishedScreen(page, 'simpleEntry/expense');
 
   await tapButton(page, '記帳する');
 
@@ -54,7 +55,7 @@ test('@acceptance 4: an unbalanced manual entry is refused with its difference',
   await tapButton(page, '記帳する');
 
   await expect(page.getByRole('alert')).toContainText('¥100の差があります');
-  await expectFinishedScreen(page, 'simpleEntry/state-2');
+  await expectFinishedScreen(page, 'simpleEntry/advanced-unbalanced');
   await getField(page, '貸方1の金額').fill('1000');
   await tapButton(page, '記帳する');
   await expect
@@ -90,9 +91,7 @@ test('an entry saved while the server does not answer is listed at once and sync
 }) => {
   const user = await openHome();
   await tapButton(page, '仕訳帳');
-  let resumeServer;
-  const serverResumed = new Promise(resolve => (resumeServer = resolve));
-  await page.route('**/api/**', route => serverResumed.then(() => route.continue()));
+  const resumeServer = await holdRequests(page, '**/api/**');
   await tapButton(page, '新しく記帳する');
   await fillExpense(page, '旅費交通費', '1200');
 
@@ -142,7 +141,7 @@ test('an open invoice is collected net of withholding and a fee', async ({
   await getDateField(page).fill('2026-12-25');
 
   await expect(page.getByTestId('settled-amount')).toHaveText('¥99,350');
-  await expectFinishedScreen(page, 'simpleEntry/state-3');
+  await expectFinishedScreen(page, 'simpleEntry/collection');
   await tapButton(page, '記帳する');
   await expect
     .poll(async () => (await queryPostedLines(backend, user)).slice(2))

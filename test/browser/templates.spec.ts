@@ -26,7 +26,7 @@ test('@acceptance 7: five days of a ¥420 route post five entries of ¥2,100 in 
   const days = [1, 2, 3, 4, 7];
   for (const day of days) await page.getByRole('checkbox', {name: `12月${day}日`}).click();
   await expect(page.getByTestId('fare-summary')).toHaveText('5日分¥2,100');
-  await expectFinishedScreen(page, 'templates/state-1');
+  await expectFinishedScreen(page, 'templates/calendar-selected');
 
   await getButton(page, '記帳する').dblclick();
 
@@ -62,12 +62,12 @@ test('a template saved from an entry prefills simple entry', async ({page, openH
   await tapButton(page, /^事務所の家賃/);
   await tapButton(page, /^ひな形として保存/);
   await expect(getField(page, 'ひな形の名前')).toHaveValue('事務所の家賃');
-  await expectFinishedScreen(page, 'templates/state-2');
+  await expectFinishedScreen(page, 'templates/form-from-entry');
   await tapButton(page, '保存');
   await expect(getButton(page, '編集')).toBeVisible();
   await tapButton(page, '戻る');
   await tapButton(page, 'ひな形');
-  await expectFinishedScreen(page, 'templates/state-3');
+  await expectFinishedScreen(page, 'templates/list');
 
   await tapButton(page, /^事務所の家賃/);
 

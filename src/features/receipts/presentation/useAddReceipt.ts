@@ -4,6 +4,7 @@ import type {LocalFile} from '@/services/types';
 import {useSaveChange, useUserRuntime} from '@/store/hooks';
 import {createEntry, toEntryWrite} from '@aotoji/books/entries/entries';
 import type {Evidence} from '@aotoji/books/records/evidence';
+import {recordReadingRequest} from './usePlanOnRefusal';
 
 /** Saves a stored file with an empty draft, which queues its reading. Returns the draft's id. */
 export function useAddStoredReceipt(): (evidence: Evidence) => Promise<string> {
@@ -11,6 +12,7 @@ export function useAddStoredReceipt(): (evidence: Evidence) => Promise<string> {
   const saveChange = useSaveChange();
   return async evidence => {
     const draftId = createId();
+    recordReadingRequest(draftId);
     await saveChange((_books, {now}) => [
       {collection: 'evidence', record: evidence},
       toEntryWrite(

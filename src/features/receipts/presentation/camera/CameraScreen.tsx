@@ -22,6 +22,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAddReceipt} from '../useAddReceipt';
+import {usePlanOnRefusal} from '../usePlanOnRefusal';
 import {QuotaMessage} from './QuotaMessage';
 import {ShotStrip} from './ShotStrip';
 
@@ -39,6 +40,7 @@ export function CameraScreen({navigation}: ScreenProps<'Camera'>) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const shots = listDraftReviews(books).filter(review => draftIds.includes(review.entry.id));
   const [firstShot] = shots;
+  usePlanOnRefusal(draftIds);
 
   async function addShot(file: LocalFile) {
     const draftId = await addReceipt(file);

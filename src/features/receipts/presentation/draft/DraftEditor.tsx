@@ -18,6 +18,7 @@ import {formatYen} from '@aotoji/books/yen';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {applyDraftEdits} from '../../domain/draftEdits';
+import {usePlanOnRefusal} from '../usePlanOnRefusal';
 import {AccountChoices} from './AccountChoices';
 import {DraftFieldsCard} from './DraftFieldsCard';
 import {DraftNotices} from './DraftNotices';
@@ -42,6 +43,8 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
   const form = useDraftForm(draft);
   const {review} = form;
   const [evidence] = listEvidence(books, draft);
+  // A user who has started to type the receipt in no longer waits for its reading.
+  usePlanOnRefusal(form.hasEdits ? [] : [draft.id]);
 
   const [isGuarded, setIsGuarded] = useState(true);
   useEffect(() => {

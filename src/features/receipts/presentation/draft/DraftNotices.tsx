@@ -7,6 +7,7 @@ import {useMainNavigation} from '@/navigation/routes';
 import {useUserRuntime} from '@/store/hooks';
 import type {DraftReview} from '@aotoji/books/drafts/review';
 import {useTranslation} from 'react-i18next';
+import {recordReadingRequest} from '../usePlanOnRefusal';
 import {useReadingProgress} from '../useReadingProgress';
 
 function ReadingNotice({review}: {review: DraftReview}) {
@@ -14,9 +15,10 @@ function ReadingNotice({review}: {review: DraftReview}) {
   const navigation = useMainNavigation();
   const {localBooks} = useUserRuntime();
   const progress = useReadingProgress(review);
-  const retryReading = useAction(() =>
-    localBooks.updateEvidenceJobs(job => job.draftId === review.entry.id, {errorCode: null}),
-  );
+  const retryReading = useAction(async () => {
+    recordReadingRequest(review.entry.id);
+    await localBooks.updateEvidenceJobs(job => job.draftId === review.entry.id, {errorCode: null});
+  });
 
   if (!progress) return null;
   if (progress.state === 'failed') {

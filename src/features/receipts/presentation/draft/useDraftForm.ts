@@ -29,9 +29,10 @@ export function useDraftForm(draft: Entry) {
   const [edits, setEdits] = useState<DraftEdits>({});
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
   const showValidationToast = useValidationToast(edits);
+  const hasEdits = Object.keys(edits).length > 0;
 
   const saveEdits = useEffectEvent(async () => {
-    if (Object.keys(edits).length === 0) return;
+    if (!hasEdits) return;
     await saveChange(({entries}) => {
       const current = entries.get(draft.id);
       return current?.status === 'draft' ? [toEntryWrite(applyDraftEdits(current, edits))] : [];
@@ -52,6 +53,7 @@ export function useDraftForm(draft: Entry) {
   return {
     review,
     edits,
+    hasEdits,
     errors: {
       ...editErrors,
       amount: editErrors.amount ?? (isAmountMissing ? t('common.validation.amountRequired') : null),
