@@ -1,4 +1,4 @@
-import {type Books, getRecord} from './books';
+import {type Books, getRecord, type RecordWrite} from './books';
 import {getYear} from './dates';
 import type {YearSettings} from './records/yearSettings';
 
@@ -38,16 +38,25 @@ export function canStartYear(books: Books, year: number, today: string): boolean
   return isNextYear || isPreviousYear;
 }
 
+/** Copies from `base` the settings that carry over between years, and no facts of a single year. */
 export function createYearSettings(year: number, base: Partial<YearSettings> = {}): YearSettings {
   return {
-    taxStatus: 'exempt',
-    simplifiedCategory: null,
-    businessUse: {},
-    isSpecialRuleEligible: false,
-    filingRoute: 'eTax',
-    hasQualifiedBooksNotice: false,
-    ...base,
     id: String(year),
     year,
+    taxStatus: base.taxStatus ?? 'exempt',
+    simplifiedCategory: base.simplifiedCategory ?? null,
+    businessUse: base.businessUse ?? {},
+    isSpecialRuleEligible: base.isSpecialRuleEligible ?? false,
+    filingRoute: base.filingRoute ?? 'eTax',
+    hasQualifiedBooksNotice: base.hasQualifiedBooksNotice ?? false,
+    ...(base.salesCategories && {salesCategories: base.salesCategories}),
   };
+}
+
+export function changeYearSettings(
+  books: Books,
+  year: number,
+  fields: Partial<YearSettings>,
+): RecordWrite {
+  return {collection: 'yearSettings', record: {...getYearSettings(books, year), ...fields}};
 }

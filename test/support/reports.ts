@@ -33,6 +33,6 @@ export function listSectionCells(report, title) {
 
 /** Changes a year's settings, and starts the year if the books do not have it yet. */
 export function setYearSettings(books, year, fields = {}) {
-  const record = createYearSettings(year, {...books.yearSettings.get(String(year)), ...fields});
+  const record = {...createYearSettings(year), ...books.yearSettings.get(String(year)), ...fields};
   return applyWrites(books, [{collection: 'yearSettings', record}]);
 }

@@ -8,7 +8,7 @@ import type {Account} from '../records/account';
 import type {EntryLine, PostedEntry} from '../records/entry';
 import {TAX_CATEGORIES, type TaxCategory} from '../records/fields';
 import type {YearSettings} from '../records/yearSettings';
-import {getYearSettings} from '../years';
+import {changeYearSettings, getYearSettings} from '../years';
 import {prorateYen, sumYen} from '../yen';
 import {createSignedLines, type PlannedEntry, planStepEntry} from './plannedEntry';
 
@@ -102,9 +102,6 @@ export function setBusinessUse(
   year: number,
   changes: Record<string, BusinessUse>,
 ): RecordWrite {
-  const settings = getYearSettings(books, year);
-  return {
-    collection: 'yearSettings',
-    record: {...settings, businessUse: {...settings.businessUse, ...changes}},
-  };
+  const businessUse = {...getYearSettings(books, year).businessUse, ...changes};
+  return changeYearSettings(books, year, {businessUse});
 }

@@ -1,5 +1,6 @@
 import {buildBooks} from '../../../test/support/books';
-import {buildAsset, saveAssets} from '../../../test/support/yearEnd';
+import {setYearSettings} from '../../../test/support/reports';
+import {buildAsset, closeYears, saveAssets} from '../../../test/support/yearEnd';
 import {findMethodProblem, listAllowedMethods, listMethodViolations} from './methods';
 
 const BOOKS = buildBooks();
@@ -52,7 +53,10 @@ describe('the yearly cap', () => {
   const assets = Array.from({length: 8}, (_, index) =>
     buildAsset({id: `pc${index}`, costYen: 390_000, method: 'smallAmount'}),
   );
-  const books = saveAssets(BOOKS, ...assets.slice(0, 7));
+  const books = saveAssets(
+    buildBooks(['2026-01-31 売上 | 現金 1,000 / 売上高 1,000']),
+    ...assets.slice(0, 7),
+  );
 
   test.each([
     [{costYen: 270_000}, null],
@@ -67,6 +71,41 @@ describe('the yearly cap', () => {
     expect(listMethodViolations(saveAssets(books, assets[7]), 2026)).toEqual([
       {asset: assets[7], problem: 'overYearlyCap'},
     ]);
+  });
+});
+
+describe('the cap in books whose first transaction is on 31 October', () => {
+  const books = saveAssets(
+    buildBooks(['2026-10-31 売上 | 現金 1,000 / 売上高 1,000']),
+    buildAsset({id: 'camera', acquiredOn: '2026-11-01', costYen: 390_000, method: 'smallAmount'}),
+  );
+  const findProblem = (testedBooks, costYen, acquiredOn = '2026-12-01') =>
+    findMethodProblem(testedBooks, buildAsset({costYen, acquiredOn}), 'smallAmount');
+
+  test.each([
+    [360_000, null],
+    [360_001, 'overYearlyCap'],
+  ])('is ¥750,000, so %d beside ¥390,000 gives %s', (costYen, expectedProblem) => {
+    expect(findProblem(books, costYen)).toBe(expectedProblem);
+  });
+
+  test.each([
+    [12, 390_000, null],
+    [2, 110_001, 'overYearlyCap'],
+  ])('follows %d stated months of business', (businessMonthCount, costYen, expectedProblem) => {
+    expect(findProblem(setYearSettings(books, 2026, {businessMonthCount}), costYen)).toBe(
+      expectedProblem,
+    );
+  });
+
+  test('is whole if an asset was in use the year before', () => {
+    const olderAsset = buildAsset({id: 'desk', acquiredOn: '2025-07-01'});
+    expect(findProblem(saveAssets(books, olderAsset), 390_000)).toBeNull();
+  });
+
+  test('is whole in the next year', () => {
+    const closedBooks = closeYears(setYearSettings(books, 2026, {businessMonthCount: 1}), 2026);
+    expect(findProblem(closedBooks, 390_000, '2027-12-01')).toBeNull();
   });
 });
 

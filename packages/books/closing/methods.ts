@@ -9,12 +9,12 @@ import {
 import {sumYen} from '../yen';
 import {DEFERRED_ACCOUNT_IDS, isIntangibleAccount, listFixedAssets} from './assets';
 import {findScheduleRow} from './schedule';
+import {computeSmallAmountCapYen, countBusinessMonths} from './smallAmountCap';
 
 /** A cheaper item must be expensed. Every limit tests the full tax-inclusive cost. */
 export const MIN_ASSET_COST_YEN = 100_000;
 /** Exclusive. */
 export const LUMP_SUM_LIMIT_YEN = 200_000;
-export const SMALL_AMOUNT_YEARLY_CAP_YEN = 3_000_000;
 
 /** 措法28の2, by date of acquisition. The limits are exclusive. */
 const SMALL_AMOUNT_LIMITS = [
@@ -51,6 +51,7 @@ function allowsDecliningBalance(books: Books, {accountId, acquiredOn}: MethodFac
 }
 
 function findSmallAmountProblem(
+  books: Books,
   asset: MethodFacts,
   otherAssets: readonly FixedAsset[],
 ): MethodProblem | null {
@@ -60,7 +61,8 @@ function findSmallAmountProblem(
   const claimedYen = sumYen(otherAssets, ({method, inServiceOn, costYen}) =>
     method === 'smallAmount' && getYear(inServiceOn) === getYear(asset.inServiceOn) ? costYen : 0,
   );
-  return claimedYen + asset.costYen > SMALL_AMOUNT_YEARLY_CAP_YEN ? 'overYearlyCap' : null;
+  const capYen = computeSmallAmountCapYen(countBusinessMonths(books, asset.inServiceOn));
+  return claimedYen + asset.costYen > capYen ? 'overYearlyCap' : null;
 }
 
 /** Why `asset` may not use `method`, or null if it may. `otherAssets` count toward the yearly cap. */
@@ -83,7 +85,7 @@ export function findMethodProblem(
     case 'lumpSum3y':
       return asset.costYen < LUMP_SUM_LIMIT_YEN ? null : 'overLumpSumLimit';
     case 'smallAmount':
-      return findSmallAmountProblem(asset, otherAssets);
+      return findSmallAmountProblem(books, asset, otherAssets);
   }
 }
 

@@ -10,6 +10,7 @@ export const yearEnd: typeof ja = {
   nextStep: 'Next: {{step}}',
   guide: 'Work from the top. You can run any step again until the year is closed.',
   closedNotice: '{{year}} is closed. To correct it, reopen it under “Close the year” in Year-end.',
+  closedYearSettings: '{{year}} is closed. To change this setting, reopen the year under Year-end.',
   runningYearNotice:
     '{{year}} is not over yet. Do these steps in January; you can register assets at any time.',
   businessUseRatio: 'Business use',
@@ -74,8 +75,7 @@ export const yearEnd: typeof ja = {
     straightLine: 'The same amount each year. The default for individuals.',
     decliningBalance: 'More in the early years. Needs a notice to the tax office.',
     lumpSum3y: 'One third a year for three years.',
-    smallAmount:
-      'All of it in the first year of use. Up to ¥3,000,000 a year, by the month in a year that the business starts or ends.',
+    smallAmount: 'All of it in the first year of use. The year’s total is capped.',
   },
   methodProblems: {
     notDepreciable: 'Land is not depreciated. Remove it from the ledger.',
@@ -88,7 +88,7 @@ export const yearEnd: typeof ja = {
     smallAmountExpired:
       'The small-amount rule covers assets acquired by March 31, 2029. Choose another method.',
     overYearlyCap:
-      'The small-amount rule is capped at ¥3,000,000 a year, and this asset would exceed that. Choose another method.',
+      'This asset would exceed the small-amount cap of ¥250,000 for each month in business (¥3,000,000 a year). Check the months, or choose another method.',
   },
   ledger: {
     title: 'Assets and their expense for {{year}}',
@@ -135,6 +135,11 @@ export const yearEnd: typeof ja = {
     method: 'Method',
     methodPending: 'Enter the cost and date to see the methods that you can use.',
     methodExpense: 'Expense for {{year}}: {{amount}}',
+    businessMonths: 'Months in business in {{year}}',
+    businessMonthsHint:
+      'The small-amount cap is {{amount}}. Only a year that you open or close has fewer than 12: opening in October gives 3.',
+    businessMonthCount: '{{monthCount}} of 12 months',
+    smallAmountCap: 'Cap of {{amount}}',
     ratioHint: 'The private share goes to owner’s drawings, not to expenses.',
     ratioChangeHint: 'A change applies from {{year}}. Earlier years stay as they are.',
     filedBookValue: 'Book value on January 1, {{year}}',

@@ -8,6 +8,8 @@ export const yearEnd = {
   nextStep: '次へ：{{step}}',
   guide: '上から順に進めてください。どの手順も、締めるまでは何度でもやり直せます。',
   closedNotice: '{{year}}年は締め済みです。直すときは、決算の「年を締める」で解除してください。',
+  closedYearSettings:
+    '{{year}}年は締め済みです。設定を変えるには、決算の画面で締めを解除してください。',
   runningYearNotice:
     '{{year}}年はまだ途中です。決算は年が明けてから行います。固定資産の登録は、いつでもできます。',
   businessUseRatio: '事業で使う割合',
@@ -72,7 +74,7 @@ export const yearEnd = {
     straightLine: '毎年同じ額を経費にします。個人の原則です。',
     decliningBalance: '初めの年ほど多くなります。税務署への届出が必要です。',
     lumpSum3y: '3年で3分の1ずつ経費にします。',
-    smallAmount: '使い始めた年に全額を経費にします。年300万円まで（開業・廃業の年は月割）。',
+    smallAmount: '使い始めた年に全額を経費にします。1年の合計に上限があります。',
   },
   methodProblems: {
     notDepreciable: '土地は減価償却できません。固定資産台帳から削除してください。',
@@ -83,7 +85,7 @@ export const yearEnd = {
       '少額特例にできるのは30万円未満（2026年4月1日以降の取得は40万円未満）です。ほかの方法を選んでください。',
     smallAmountExpired: '少額特例は2029年3月31日までの取得が対象です。ほかの方法を選んでください。',
     overYearlyCap:
-      '少額特例は合計で年300万円までです。この資産を含めると超えるため、ほかの方法を選んでください。',
+      'この資産を含めると、少額特例の上限（事業をした月数×25万円、年300万円まで）を超えます。月数を確かめるか、ほかの方法を選んでください。',
   },
   ledger: {
     title: '固定資産台帳と{{year}}年の経費',
@@ -130,6 +132,11 @@ export const yearEnd = {
     method: '償却方法',
     methodPending: '取得価額と買った日を入れると、使える方法が表示されます。',
     methodExpense: '{{year}}年の経費 {{amount}}',
+    businessMonths: '{{year}}年に事業をした月数',
+    businessMonthsHint:
+      '少額特例の上限は {{amount}} です。開業・廃業の年だけ12か月より短くなります（10月開業なら3か月）。',
+    businessMonthCount: '{{monthCount}}か月',
+    smallAmountCap: '上限 {{amount}}',
     ratioHint: '私用の分は経費にせず、事業主貸にします。',
     ratioChangeHint: '変更は{{year}}年から適用されます。それより前の年は変わりません。',
     filedBookValue: '{{year}}年1月1日の未償却残高',

@@ -14,6 +14,7 @@ import {buildAsset, isRatioChange} from '../../domain/evaluateAssetForm';
 import {parseUsefulLifeYears} from '../../domain/numberText';
 import {UnitField} from '../UnitField';
 import type {AssetFieldProps} from './assetFieldProps';
+import {BusinessMonthsField} from './BusinessMonthsField';
 
 export function MethodFields({
   values,
@@ -66,6 +67,9 @@ export function MethodFields({
           </View>
         )}
       </FormField>
+      {facts && (isOverCap || values.method === 'smallAmount') && (
+        <BusinessMonthsField inServiceOn={facts.inServiceOn} />
+      )}
       <UnitField
         label={t('yearEnd.businessUseRatio')}
         hint={

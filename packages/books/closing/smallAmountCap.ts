@@ -1,0 +1,30 @@
+import type {Books} from '../books';
+import {getMonth, getYear} from '../dates';
+import {isTransactionEntry, listJournalEntries} from '../entries/entries';
+import {listFixedAssets} from './assets';
+import {getFirstYear} from './openingAdjustment';
+
+const MONTHS_PER_YEAR = 12;
+/** 措法28の2: ¥3,000,000 a year, prorated in a year that the business opens or closes. */
+const MONTHLY_CAP_YEN = 250_000;
+
+/**
+ * The months of business in the year of `inServiceOn`; a part month counts as one. Until the user
+ * states them, the first year of the books counts from its earliest transaction or asset.
+ */
+export function countBusinessMonths(books: Books, inServiceOn: string): number {
+  const year = getYear(inServiceOn);
+  const statedCount = books.yearSettings.get(String(year))?.businessMonthCount;
+  if (statedCount !== undefined) return statedCount;
+  if (year !== getFirstYear(books)) return MONTHS_PER_YEAR;
+  const [startDate = inServiceOn] = [
+    inServiceOn,
+    listJournalEntries(books, year).find(isTransactionEntry)?.date ?? inServiceOn,
+    ...listFixedAssets(books).map(asset => asset.inServiceOn),
+  ].sort();
+  return getYear(startDate) < year ? MONTHS_PER_YEAR : MONTHS_PER_YEAR + 1 - getMonth(startDate);
+}
+
+export function computeSmallAmountCapYen(businessMonthCount: number): number {
+  return MONTHLY_CAP_YEN * businessMonthCount;
+}
