@@ -15,8 +15,6 @@ interface UserPreferences {
   selectedYear: number | null;
   /** The last plan that the backend reported, shown while offline. */
   cachedPlan: Plan | null;
-  /** By year, a hash of the balances when the statement was last opened from Year-end. */
-  statementHashes: Record<number, string>;
 }
 
 // A sync from an earlier sign-in may still be writing, so one user never gets a second instance.
@@ -50,7 +48,7 @@ export async function openUserRuntime(
   const storage = createUserStorage(user.id);
   const localBooks = await openLocalBooks(services, user.id);
   const preferences = createStore<UserPreferences>()(
-    persist((): UserPreferences => ({selectedYear: null, cachedPlan: null, statementHashes: {}}), {
+    persist((): UserPreferences => ({selectedYear: null, cachedPlan: null}), {
       name: 'preferences',
       storage: createJSONStorage(() => storage),
       skipHydration: true,

@@ -1,16 +1,16 @@
 import {useOpenFindingCount} from '@/features/check/presentation/useOpenFindingCount';
+import {showErrorToast} from '@/hooks/useAction';
 import {useMainNavigation} from '@/navigation/routes';
-import {useBooks, useUserRuntime} from '@/store/hooks';
+import {useBooks, useSaveChange} from '@/store/hooks';
 import {computeClosingBalances, computeProfitYen} from '@aotoji/books/balances';
 import type {Books} from '@aotoji/books/books';
 import {POSTING_STEPS, type PostingStep} from '@aotoji/books/closing/plannedEntry';
+import {getStatementStatus, markStatementReviewed} from '@aotoji/books/closing/statementReview';
 import {planStep, type StepStatus} from '@aotoji/books/closing/steps';
-import {deriveId} from '@aotoji/books/ids';
 import {getYearState} from '@aotoji/books/years';
 import {sumYen} from '@aotoji/books/yen';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {getGuidedStatus} from '../domain/guidedStatus';
 import {formatSignedYen} from '../domain/numberText';
 
@@ -33,15 +33,13 @@ export function isPending({status}: {status: StepStatus}): boolean {
 }
 
 function summarizeYear(books: Books, year: number) {
-  const balances = computeClosingBalances(books, year);
-  const balanceTexts = [...balances].filter(([, balanceYen]) => balanceYen !== 0).map(String);
   return {
     plans: POSTING_STEPS.map(step => {
       const plan = planStep(books, year, step);
       return {...plan, step, status: getGuidedStatus(books, year, step, plan.status)};
     }),
-    profitYen: computeProfitYen(books, balances),
-    balancesHash: deriveId('balances', ...balanceTexts.sort()),
+    profitYen: computeProfitYen(books, computeClosingBalances(books, year)),
+    statementStatus: getStatementStatus(books, year),
   };
 }
 
@@ -50,11 +48,12 @@ export function useYearEndSteps(year: number) {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
   const books = useBooks();
-  const {preferences} = useUserRuntime();
-  const statementHashes = useStore(preferences, state => state.statementHashes);
+  const saveChange = useSaveChange();
   const findingCount = useOpenFindingCount(year);
-  const {plans, profitYen, balancesHash} = useMemo(() => summarizeYear(books, year), [books, year]);
-  const viewedStatementStatus = statementHashes[year] === balancesHash ? 'done' : 'outOfDate';
+  const {plans, profitYen, statementStatus} = useMemo(
+    () => summarizeYear(books, year),
+    [books, year],
+  );
 
   const steps: YearEndStep[] = [
     ...plans.map(({step, status, plannedProfitYen}) => ({
@@ -74,9 +73,11 @@ export function useYearEndSteps(year: number) {
     },
     {
       id: 'statement',
-      status: statementHashes[year] === undefined ? 'todo' : viewedStatementStatus,
+      status: statementStatus,
       open() {
-        preferences.setState({statementHashes: {...statementHashes, [year]: balancesHash}});
+        saveChange((currentBooks, {now}) => markStatementReviewed(currentBooks, year, now)).catch(
+          showErrorToast,
+        );
         navigation.navigate('Report', {reportId: 'blueReturn'});
       },
     },
