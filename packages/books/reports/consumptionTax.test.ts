@@ -6,6 +6,7 @@ import {applyWrites} from '../books';
 import {reopenYear} from '../closing/closeYear';
 import {findCounterpartyByName} from '../counterparties';
 import {getYear, getYearRange} from '../dates';
+import {getFirstTaxableDate} from '../tax/taxablePeriod';
 import {computeConsumptionTaxSummary} from './consumptionTax';
 
 const UNREGISTERED = {counterparty: '山田工房'};
@@ -160,18 +161,93 @@ test('stock left for an exempt year loses its credit', () => {
 });
 
 test.each([
-  [50_000, false],
-  [50_001, true],
+  [1_045_000, 50_000, 78_000],
+  [1_045_000, 50_001, 74_099],
+  [6_600_000, 4_000_000, 46_800],
+  [550_000_000, 5_000_000, 78_000],
+  [660_000_000, 5_000_000, 77_355],
 ])(
-  'non-taxable sales of %d beside 950,000 taxable restrict the credit: %s',
-  (amountYen, isCreditRestricted) => {
+  'taxable sales of %d and non-taxable sales of %d credit %d of ¥78,000',
+  (taxableYen, nontaxableYen, expectedCreditYen) => {
     const books = buildTaxableBooks([
-      '2026-03-01 売上 | 現金 1,045,000 / 売上高 1,045,000',
-      `2026-04-01 住宅の家賃 | 現金 ${amountYen} / 売上高 ${amountYen} nontaxable`,
+      `2026-03-01 売上 | 現金 ${taxableYen} / 売上高 ${taxableYen}`,
+      `2026-04-01 住宅の家賃 | 現金 ${nontaxableYen} / 売上高 ${nontaxableYen} nontaxable`,
+      '2026-05-01 仕入 | 仕入高 1,100,000 / 現金 1,100,000',
     ]);
-    expect(summarizeYear(books).isCreditRestricted).toBe(isCreditRestricted);
+    expect(summarizeYear(books).ownResult.creditYen).toBe(expectedCreditYen);
   },
 );
+
+describe('a business that became taxable on 1 October', () => {
+  const registerBusiness = (books, stockYen = 0) =>
+    setYearSettings(books, 2026, {
+      taxStatus: 'general',
+      taxableFrom: {date: '2026-10-01', stockYen},
+    });
+
+  test('counts sales and purchases from that day', () => {
+    const books = buildBooks([
+      '2026-09-30 売上 | 現金 5,500,000 / 売上高 5,500,000',
+      '2026-09-30 外注 | 外注工賃 330,000 / 現金 330,000',
+      '2026-10-01 売上 | 現金 1,100,000 / 売上高 1,100,000',
+      '2026-10-01 外注 | 外注工賃 110,000 / 現金 110,000',
+    ]);
+    expect(summarizeYear(registerBusiness(books)).ownResult).toMatchObject({
+      taxBaseYen: 1_000_000,
+      creditYen: 7_800,
+      dueYen: 90_000,
+    });
+  });
+
+  test('loses credit only for the private share of purchases from that day', () => {
+    const books = buildBooks(
+      [
+        '2026-06-01 回線 | 通信費 99,000 / 現金 99,000',
+        '2026-11-01 回線 | 通信費 33,000 / 現金 33,000',
+      ],
+      {businessUse: {通信費: 60}},
+    );
+    expect(summarizeYear(postAllSteps(registerBusiness(books), 2026)).ownResult.creditYen).toBe(
+      1_404,
+    );
+  });
+
+  test('is credited for the stock of that day, not of 1 January', () => {
+    const books = buildBooks([], {year: 2025, opening: {商品: 990_000}});
+    expect(summarizeYear(registerBusiness(books, 110_000)).ownResult.creditYen).toBe(7_800);
+  });
+
+  test('is taxable for all of the next year', () => {
+    const books = closeYears(registerBusiness(buildBooks()), 2026);
+    expect(getFirstTaxableDate(books, 2027)).toBe('2027-01-01');
+  });
+});
+
+test.each([
+  [390_000, 110_000, 500_000],
+  [858_000, 242_000, -100_000],
+])(
+  'interim payments of %d and %d leave %d of ¥1,000,000 due',
+  (nationalYen, localYen, expectedYen) => {
+    const books = buildTaxableBooks(['2026-03-01 売上 | 現金 11,000,000 / 売上高 11,000,000']);
+    const interimTax = {nationalYen, localYen};
+    expect(summarizeYear(setYearSettings(books, 2026, {interimTax})).ownResult.dueYen).toBe(
+      expectedYen,
+    );
+  },
+);
+
+test('a restaurant’s takeaway sales are credited at their own simplified category', () => {
+  const books = buildBooks(
+    ['2026-03-01 売上 | 現金 10,920,000 / 売上高 6,600,000 + 売上高 4,320,000 taxable8'],
+    {taxStatus: 'simplified', simplifiedCategory: 4},
+  );
+  const salesCategories = [{accountId: 'sales', taxCategory: 'taxable8', simplifiedCategory: 3}];
+  // 468,000 × 60% + 249,600 × 70%.
+  expect(summarizeYear(setYearSettings(books, 2026, {salesCategories})).ownResult.creditYen).toBe(
+    455_520,
+  );
+});
 
 test.each([
   ['2026-06-01', 7_800],

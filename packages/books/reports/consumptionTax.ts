@@ -1,31 +1,50 @@
 import type {Books} from '../books';
-import {type DateRange, getYear, isInRange} from '../dates';
+import {type DateRange, getYear, getYearRange, isInRange} from '../dates';
+import type {YearSettings} from '../records/yearSettings';
 import {
   computeTaxReturn,
-  sumNetSalesYen,
+  findRestrictingRatio,
+  type TaxableSalesRatio,
   type TaxMethod,
   type TaxReturn,
 } from '../tax/consumptionTaxReturn';
 import {findSpecialRule, getDeemedPurchasePercent} from '../tax/creditRates';
 import {listYearDealings, sumDealings} from '../tax/dealings';
+import {assignSalesCategories, listSalesGroups, type SalesGroup} from '../tax/salesCategories';
+import {getFirstTaxableDate} from '../tax/taxablePeriod';
 import {getYearSettings} from '../years';
-
-/** The conditions of 消費税法30条2項 for crediting all of the tax on purchases. */
-const FULL_CREDIT_MIN_TAXABLE_PERCENT = 95;
-const FULL_CREDIT_MAX_SALES_YEN = 500_000_000;
 
 export interface MethodResult extends TaxReturn {
   method: TaxMethod;
+  nationalInterimYen: number;
+  localInterimYen: number;
+  /** What is left to pay with the return, after interim payments. Negative means a refund. */
+  nationalDueYen: number;
+  localDueYen: number;
+  dueYen: number;
 }
 
 export interface ConsumptionTaxSummary {
   totals: ReturnType<typeof sumDealings>;
+  salesGroups: SalesGroup[];
   /** By the general or the simplified method, as the year's settings say. */
   ownResult: MethodResult;
   /** Null unless the business qualifies and the year has such a rule. */
   specialRuleResult: MethodResult | null;
-  /** The general method must then restrict the credit, which `ownResult` does not do. */
-  isCreditRestricted: boolean;
+  /** Set where `ownResult` credits only this share of the tax on purchases. */
+  restrictingRatio: TaxableSalesRatio | null;
+}
+
+function deductInterimTax(taxReturn: TaxReturn, interimTax: YearSettings['interimTax']) {
+  const {nationalYen = 0, localYen = 0} = interimTax ?? {};
+  return {
+    ...taxReturn,
+    nationalInterimYen: nationalYen,
+    localInterimYen: localYen,
+    nationalDueYen: taxReturn.nationalYen - nationalYen,
+    localDueYen: taxReturn.localYen - localYen,
+    dueYen: taxReturn.payableYen - nationalYen - localYen,
+  };
 }
 
 /** Null for an exempt business. Only a whole year's figures are those of the return. */
@@ -34,27 +53,34 @@ export function computeConsumptionTaxSummary(
   range: DateRange,
 ): ConsumptionTaxSummary | null {
   const year = getYear(range.from);
-  const {taxStatus, simplifiedCategory, isSpecialRuleEligible} = getYearSettings(books, year);
-  if (taxStatus === 'exempt') return null;
+  const firstTaxableDate = getFirstTaxableDate(books, year);
+  if (firstTaxableDate === null) return null;
 
-  const totals = sumDealings(
-    listYearDealings(books, year).filter(({date}) => isInRange(date, range)),
+  const settings = getYearSettings(books, year);
+  const dealings = listYearDealings(books, year).filter(
+    ({date}) => date >= firstTaxableDate && isInRange(date, range),
   );
-  const applyMethod = (method: TaxMethod) => ({method, ...computeTaxReturn(totals, method)});
-  const specialRule = isSpecialRuleEligible ? findSpecialRule(year) : undefined;
-  const taxableSalesYen = sumNetSalesYen(totals, ['taxable10', 'taxable8', 'exempt']);
-  const allSalesYen = taxableSalesYen + sumNetSalesYen(totals, ['nontaxable']);
+  const totals = sumDealings(assignSalesCategories(settings, dealings));
+  const {from, to} = getYearRange(year);
+  const interimTax = range.from === from && range.to === to ? settings.interimTax : undefined;
+  const applyMethod = (method: TaxMethod) => ({
+    method,
+    ...deductInterimTax(computeTaxReturn(totals, method), interimTax),
+  });
+  const specialRule = settings.isSpecialRuleEligible ? findSpecialRule(year) : undefined;
+  const isGeneral = settings.taxStatus === 'general';
   return {
     totals,
+    salesGroups: listSalesGroups(dealings),
     ownResult: applyMethod(
-      taxStatus === 'general'
+      isGeneral
         ? {name: 'general'}
-        : {name: 'simplified', creditPercent: getDeemedPurchasePercent(simplifiedCategory)},
+        : {
+            name: 'simplified',
+            creditPercent: getDeemedPurchasePercent(settings.simplifiedCategory),
+          },
     ),
     specialRuleResult: specialRule ? applyMethod(specialRule) : null,
-    isCreditRestricted:
-      taxStatus === 'general' &&
-      (taxableSalesYen > FULL_CREDIT_MAX_SALES_YEN ||
-        (allSalesYen > 0 && taxableSalesYen * 100 < allSalesYen * FULL_CREDIT_MIN_TAXABLE_PERCENT)),
+    restrictingRatio: isGeneral ? findRestrictingRatio(totals) : null,
   };
 }

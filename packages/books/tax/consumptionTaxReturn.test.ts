@@ -106,3 +106,13 @@ test.each([
     );
   },
 );
+
+test('two of three categories with 75% of sales give the third the lower of their percentages', () => {
+  const totals = [
+    {...createTotal('sales', 10, 5_500_000), simplifiedCategory: 1},
+    {...createTotal('sales', 10, 3_300_000), simplifiedCategory: 2},
+    createTotal('sales', 10, 2_200_000),
+  ];
+  // 390,000 × 90% + 390,000 × 80%.
+  expect(computeTaxReturn(totals, {name: 'simplified', creditPercent: 50}).creditYen).toBe(663_000);
+});

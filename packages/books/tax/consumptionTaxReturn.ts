@@ -18,6 +18,8 @@ export interface DealingTotal {
   taxCategory: TaxCategory;
   /** Below 100 only for purchases from unregistered suppliers. */
   creditPercent: number;
+  /** Set on sales that have their own category under the simplified method. */
+  simplifiedCategory?: number;
   /** Includes tax. Returns and private use are positive too. */
   amountYen: number;
 }
@@ -33,9 +35,14 @@ const TAX_RATES = [
 ] as const;
 type TaxRate = (typeof TAX_RATES)[number];
 
+export const TAXABLE_SALES_CATEGORIES: readonly TaxCategory[] = ['taxable10', 'taxable8', 'exempt'];
+
 const ASSET_SALES_CATEGORY = 4;
-/** A category with this share of sales may lend its percentage to all of them. */
+/** One or two categories with this share of sales may apply their percentages to all sales. */
 const DOMINANT_CATEGORY_PERCENT = 75;
+/** The conditions of 消費税法30条2項 for crediting all of the tax on purchases. */
+const FULL_CREDIT_MIN_TAXABLE_PERCENT = 95;
+const FULL_CREDIT_MAX_SALES_YEN = 500_000_000;
 
 /** Every tax here is national, except `localYen` and `payableYen`. Negative means a refund. */
 export interface TaxReturn {
@@ -80,18 +87,39 @@ function sumDealingsYen(
   );
 }
 
-/** Sales less returns in the given categories, without tax. */
-export function sumNetSalesYen(
+/** Sales less returns, with tax. */
+export function sumSalesYen(totals: readonly DealingTotal[], taxCategory: TaxCategory): number {
+  const sumKind = (kind: DealingKind) => sumDealingsYen(totals, kind, taxCategory);
+  return sumKind('sales') + sumKind('assetSales') - sumKind('salesReturns');
+}
+
+function sumNetSalesYen(
   totals: readonly DealingTotal[],
   taxCategories: readonly TaxCategory[],
 ): number {
-  return sumYen(taxCategories, taxCategory => {
-    const sumKind = (kind: DealingKind) => sumDealingsYen(totals, kind, taxCategory);
-    return computeNetYen(
-      sumKind('sales') + sumKind('assetSales') - sumKind('salesReturns'),
-      taxCategory,
-    );
-  });
+  return sumYen(taxCategories, taxCategory =>
+    computeNetYen(sumSalesYen(totals, taxCategory), taxCategory),
+  );
+}
+
+/** 課税売上高: taxable and zero-rated sales less returns, without tax. */
+export function sumTaxableSalesYen(totals: readonly DealingTotal[]): number {
+  return sumNetSalesYen(totals, TAXABLE_SALES_CATEGORIES);
+}
+
+export interface TaxableSalesRatio {
+  taxableSalesYen: number;
+  allSalesYen: number;
+}
+
+/** 課税売上割合 where it restricts the general method's credit, and otherwise null. */
+export function findRestrictingRatio(totals: readonly DealingTotal[]): TaxableSalesRatio | null {
+  const taxableSalesYen = Math.max(0, sumTaxableSalesYen(totals));
+  const allSalesYen = taxableSalesYen + Math.max(0, sumNetSalesYen(totals, ['nontaxable']));
+  const isRestricted =
+    taxableSalesYen > FULL_CREDIT_MAX_SALES_YEN ||
+    taxableSalesYen * 100 < allSalesYen * FULL_CREDIT_MIN_TAXABLE_PERCENT;
+  return isRestricted ? {taxableSalesYen, allSalesYen} : null;
 }
 
 function computeRateFigures(totals: readonly DealingTotal[], rate: TaxRate) {
@@ -101,15 +129,11 @@ function computeRateFigures(totals: readonly DealingTotal[], rate: TaxRate) {
     1000,
   );
   return {
+    rate,
     taxBaseYen,
     salesTaxYen: prorateYen(taxBaseYen, rate.nationalBasisPoints, 10_000),
     salesReturnsTaxYen: extractNationalTaxYen(sumKind('salesReturns'), rate),
     badDebtTaxYen: extractNationalTaxYen(sumKind('badDebts'), rate),
-    tradeTaxYen: extractNationalTaxYen(
-      Math.max(0, sumKind('sales') - sumKind('salesReturns')),
-      rate,
-    ),
-    assetTaxYen: extractNationalTaxYen(sumKind('assetSales'), rate),
   };
 }
 type RateFigures = ReturnType<typeof computeRateFigures>;
@@ -132,44 +156,67 @@ function computeActualCreditYen(totals: readonly DealingTotal[], rate: TaxRate):
   );
 }
 
-/** Weights the two percentages by the tax on trade sales and on asset sales. */
+/** A restricted credit is prorated by the taxable-sales ratio (一括比例配分方式). */
+function computeGeneralCreditYen(totals: readonly DealingTotal[]): number {
+  const ratio = findRestrictingRatio(totals);
+  return sumYen(TAX_RATES, rate => {
+    const creditYen = computeActualCreditYen(totals, rate);
+    return ratio ? prorateYen(creditYen, ratio.taxableSalesYen, ratio.allSalesYen) : creditYen;
+  });
+}
+
+/** Weights the percentages by the tax on the sales that each applies to. */
 function computeDeemedCreditYen(
   rates: readonly RateFigures[],
-  tradePercent: number,
-  assetPercent: number,
+  groups: readonly {percent: number; totals: readonly DealingTotal[]}[],
 ): number {
-  return sumYen(rates, ({salesTaxYen, salesReturnsTaxYen, tradeTaxYen, assetTaxYen}) => {
+  return sumYen(rates, ({rate, salesTaxYen, salesReturnsTaxYen}) => {
+    const weights = groups.map(({percent, totals}) => ({
+      percent,
+      taxYen: extractNationalTaxYen(Math.max(0, sumSalesYen(totals, rate.taxCategory)), rate),
+    }));
+    const totalTaxYen = sumYen(weights, ({taxYen}) => taxYen);
     const baseYen = salesTaxYen - salesReturnsTaxYen;
-    if (baseYen <= 0 || tradeTaxYen + assetTaxYen === 0) return 0;
+    if (baseYen <= 0 || totalTaxYen === 0) return 0;
     return prorateYen(
       baseYen,
-      tradeTaxYen * tradePercent + assetTaxYen * assetPercent,
-      (tradeTaxYen + assetTaxYen) * 100,
+      sumYen(weights, ({percent, taxYen}) => percent * taxYen),
+      totalTaxYen * 100,
     );
   });
 }
 
-/** The largest credit that the law allows where asset sales add a second category. */
+/** The largest credit that 消費税法施行令57条 allows: the weighted average, or a 75% rule. */
 function computeSimplifiedCreditYen(
   totals: readonly DealingTotal[],
   rates: readonly RateFigures[],
-  tradePercent: number,
+  defaultPercent: number,
 ): number {
-  const assetPercent = getDeemedPurchasePercent(ASSET_SALES_CATEGORY);
-  const netSalesYen = sumNetSalesYen(totals, ['taxable10', 'taxable8']);
-  const netAssetSalesYen = computeNetYen(
-    sumDealingsYen(totals, 'assetSales', 'taxable10'),
-    'taxable10',
-  );
-  const isDominant = (salesYen: number) =>
-    salesYen * 100 >= netSalesYen * DOMINANT_CATEGORY_PERCENT;
-  return Math.max(
-    computeDeemedCreditYen(rates, tradePercent, assetPercent),
-    isDominant(netSalesYen - netAssetSalesYen)
-      ? computeDeemedCreditYen(rates, tradePercent, tradePercent)
-      : 0,
-    isDominant(netAssetSalesYen) ? computeDeemedCreditYen(rates, assetPercent, assetPercent) : 0,
-  );
+  const getPercent = ({kind, simplifiedCategory}: DealingTotal) => {
+    const category = kind === 'assetSales' ? ASSET_SALES_CATEGORY : simplifiedCategory;
+    return category === undefined ? defaultPercent : getDeemedPurchasePercent(category);
+  };
+  const groups = [...groupBy(totals, getPercent)]
+    .map(([percent, groupTotals]) => ({
+      percent,
+      totals: groupTotals,
+      salesYen: sumNetSalesYen(groupTotals, ['taxable10', 'taxable8']),
+    }))
+    .filter(group => group.salesYen > 0);
+  const allSalesYen = sumYen(groups, group => group.salesYen);
+  const credits = [computeDeemedCreditYen(rates, groups)];
+  // The higher category keeps its percentage and all others take the lower one's. The two may be one.
+  for (const higher of groups) {
+    for (const lower of groups.filter(group => group.percent <= higher.percent)) {
+      const dominantYen = sumYen(new Set([higher, lower]), group => group.salesYen);
+      if (dominantYen * 100 < allSalesYen * DOMINANT_CATEGORY_PERCENT) continue;
+      const mergedGroups = groups.map(group =>
+        group === higher ? group : {...group, percent: lower.percent},
+      );
+      credits.push(computeDeemedCreditYen(rates, mergedGroups));
+    }
+  }
+  return Math.max(...credits);
 }
 
 function computeCreditYen(
@@ -177,11 +224,10 @@ function computeCreditYen(
   rates: readonly RateFigures[],
   method: TaxMethod,
 ): number {
-  if (method.name === 'general')
-    return sumYen(TAX_RATES, rate => computeActualCreditYen(totals, rate));
+  if (method.name === 'general') return computeGeneralCreditYen(totals);
   if (method.name === 'simplified')
     return computeSimplifiedCreditYen(totals, rates, method.creditPercent);
-  return computeDeemedCreditYen(rates, method.creditPercent, method.creditPercent);
+  return computeDeemedCreditYen(rates, [{percent: method.creditPercent, totals}]);
 }
 
 /** 割戻し計算: the tax is derived from each rate's total, never by adding up the lines' tax. */

@@ -1,6 +1,6 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
 import {allocateYen} from '../allocation';
-import {computeClosingBalances, listMovementEntries} from '../balances';
+import {listMovementEntries} from '../balances';
 import {type Books, getAccount} from '../books';
 import {listAssetSales, listPrivateAssetPurchases} from '../closing/assetTax';
 import {getDisposalEntryId} from '../closing/depreciation';
@@ -9,15 +9,17 @@ import {groupBy} from '../collections';
 import {getYearRange} from '../dates';
 import {getSignedYen} from '../entries/lines';
 import type {EntryLine, PostedEntry} from '../records/entry';
-import {getYearSettings, getYearState} from '../years';
-import {sumYen} from '../yen';
-import {computeNetYen, type DealingKind, type DealingTotal} from './consumptionTaxReturn';
+import {getYearSettings} from '../years';
+import {prorateYen, sumYen} from '../yen';
+import {type DealingKind, type DealingTotal} from './consumptionTaxReturn';
 import {
   FULL_CREDIT_PERCENT,
   getUnregisteredCreditPercent,
   SMALL_PURCHASE_RULE,
 } from './creditRates';
 import {isTaxable} from './rates';
+import {estimateBaseYearSalesYen, estimateTaxableSalesYen} from './salesLimits';
+import {findMidYearStart, getFirstTaxableDate} from './taxablePeriod';
 import {getTaxFacts, isExemptYear} from './taxFacts';
 
 /** One amount that the consumption tax summary counts. */
@@ -25,6 +27,8 @@ export interface Dealing extends DealingTotal {
   date: string;
   /** Null for a stock adjustment, which is never journalled. */
   entryId: string | null;
+  /** Set where the amount is an entry's line. */
+  accountId?: string;
 }
 
 type GetCreditPercent = (entry: PostedEntry, line: EntryLine) => number;
@@ -46,14 +50,8 @@ function isTaxablePurchaseLine(books: Books, line: EntryLine): boolean {
 
 /** Tests the sales of two years earlier, or those of `year` where the books start later. */
 function isSmallBusiness(books: Books, year: number): boolean {
-  const testedYear = getYearState(books, year - 2) === 'notStarted' ? year : year - 2;
-  const salesYen = sumYen(computeClosingBalances(books, testedYear), ([accountId, balanceYen]) =>
-    getAccount(books, accountId).type === 'revenue' ? -balanceYen : 0,
-  );
-  const netSalesYen = isExemptYear(books, testedYear)
-    ? salesYen
-    : computeNetYen(salesYen, 'taxable10');
-  return netSalesYen <= SMALL_PURCHASE_RULE.maxSalesYen;
+  const salesYen = estimateBaseYearSalesYen(books, year) ?? estimateTaxableSalesYen(books, year);
+  return salesYen <= SMALL_PURCHASE_RULE.maxSalesYen;
 }
 
 function createCreditPercentLookup(books: Books, year: number): GetCreditPercent {
@@ -85,8 +83,8 @@ function listLineDealings(
   books: Books,
   entries: readonly PostedEntry[],
   getCreditPercent: GetCreditPercent,
-) {
-  const dealings: (Dealing & {accountId: string})[] = [];
+): Dealing[] {
+  const dealings: Dealing[] = [];
   for (const entry of entries) {
     for (const line of entry.lines) {
       const kind = classifyLine(books, line);
@@ -106,22 +104,23 @@ function listLineDealings(
   return dealings;
 }
 
-/** Adds up the dealings of each kind, tax category and credit percentage. */
+/** Adds up the dealings of each kind, tax category, credit percentage and simplified category. */
 export function sumDealings(dealings: readonly Dealing[]): (DealingTotal & {entryIds: string[]})[] {
-  return [...groupBy(dealings, dealing => dealing.kind)].flatMap(([kind, kindDealings]) =>
-    [...groupBy(kindDealings, dealing => dealing.taxCategory)].flatMap(
-      ([taxCategory, categoryDealings]) =>
-        [...groupBy(categoryDealings, dealing => dealing.creditPercent)].map(
-          ([creditPercent, group]) => ({
-            kind,
-            taxCategory,
-            creditPercent,
-            amountYen: sumYen(group, dealing => dealing.amountYen),
-            entryIds: group.map(dealing => dealing.entryId).filter(entryId => entryId !== null),
-          }),
-        ),
-    ),
-  );
+  let groups = [dealings];
+  for (const key of ['kind', 'taxCategory', 'creditPercent', 'simplifiedCategory'] as const)
+    groups = groups.flatMap(group => [...groupBy(group, dealing => dealing[key]).values()]);
+  return groups.flatMap(group => {
+    if (!group[0]) return [];
+    const {kind, taxCategory, creditPercent, simplifiedCategory} = group[0];
+    return {
+      kind,
+      taxCategory,
+      creditPercent,
+      simplifiedCategory,
+      amountYen: sumYen(group, dealing => dealing.amountYen),
+      entryIds: group.map(dealing => dealing.entryId).filter(entryId => entryId !== null),
+    };
+  });
 }
 
 /** Divides an adjustment that names no supplier like the purchases that it relates to. */
@@ -142,20 +141,23 @@ function spreadOverPurchases(adjustment: Dealing, relatedDealings: readonly Deal
 
 /** 消費税法36条: stock earns credit on turning taxable, and loses it before turning exempt. */
 function listStockAdjustments(books: Books, year: number): Dealing[] {
-  if (getYearSettings(books, year).taxStatus !== 'general') return [];
+  const settings = getYearSettings(books, year);
+  if (settings.taxStatus !== 'general') return [];
+  const midYearStart = findMidYearStart(settings);
   const {from, to} = getYearRange(year);
+  const openingStock = midYearStart
+    ? {date: midYearStart.date, amountYen: midYearStart.stockYen}
+    : {
+        date: from,
+        amountYen: isExemptYear(books, year - 1) ? computeOpeningStockYen(books, year) : 0,
+      };
   const defaults = {
     taxCategory: 'taxable10',
     creditPercent: FULL_CREDIT_PERCENT,
     entryId: null,
   } as const;
   const adjustments: Dealing[] = [
-    {
-      ...defaults,
-      kind: 'openingStock',
-      date: from,
-      amountYen: isExemptYear(books, year - 1) ? computeOpeningStockYen(books, year) : 0,
-    },
+    {...defaults, ...openingStock, kind: 'openingStock'},
     {
       ...defaults,
       kind: 'closingStock',
@@ -197,8 +199,43 @@ function listAssetDealings(
   return [...privateShares, ...sales];
 }
 
+function sumNetPurchasesYen(dealings: readonly Dealing[]): number {
+  return sumYen(dealings, ({kind, amountYen}) =>
+    kind === 'purchaseReturns' ? -amountYen : amountYen,
+  );
+}
+
+/** The part of an apportionment line that relates to purchases from `firstTaxableDate` on. */
+function listApportionedShares(
+  {id, date}: PostedEntry,
+  line: EntryLine,
+  lineDealings: readonly Dealing[],
+  firstTaxableDate: string,
+): Dealing[] {
+  const purchases = lineDealings.filter(
+    ({accountId, taxCategory}) => accountId === line.accountId && taxCategory === line.taxCategory,
+  );
+  const taxablePurchases = purchases.filter(dealing => dealing.date >= firstTaxableDate);
+  const yearYen = sumNetPurchasesYen(purchases);
+  if (yearYen === 0 || taxablePurchases.length === 0) return [];
+  return spreadOverPurchases(
+    {
+      kind: 'privateUse',
+      taxCategory: line.taxCategory,
+      creditPercent: FULL_CREDIT_PERCENT,
+      amountYen: prorateYen(-getSignedYen(line), sumNetPurchasesYen(taxablePurchases), yearYen),
+      date,
+      entryId: id,
+    },
+    taxablePurchases,
+  );
+}
+
+/** Includes the dealings dated before the business became taxable. */
 export function listYearDealings(books: Books, year: number): Dealing[] {
-  const entries = listMovementEntries(books, getYearRange(year));
+  const range = getYearRange(year);
+  const entries = listMovementEntries(books, range);
+  const firstTaxableDate = getFirstTaxableDate(books, year) ?? range.from;
   const getCreditPercent = createCreditPercentLookup(books, year);
   const isApportionment = (entry: PostedEntry) => entry.source === 'apportion';
   const lineDealings = listLineDealings(
@@ -206,29 +243,18 @@ export function listYearDealings(books: Books, year: number): Dealing[] {
     entries.filter(entry => !isApportionment(entry)),
     getCreditPercent,
   );
-  const listAccountDealings = (accountId: string) =>
-    lineDealings.filter(dealing => dealing.accountId === accountId);
-  const apportionedShares = entries.filter(isApportionment).flatMap(({id, date, lines}) =>
-    lines
-      .filter(line => classifyLine(books, line) !== null)
-      .flatMap(line =>
-        spreadOverPurchases(
-          {
-            kind: 'privateUse',
-            taxCategory: line.taxCategory,
-            creditPercent: FULL_CREDIT_PERCENT,
-            amountYen: -getSignedYen(line),
-            date,
-            entryId: id,
-          },
-          listAccountDealings(line.accountId).filter(
-            ({taxCategory}) => taxCategory === line.taxCategory,
-          ),
-        ),
-      ),
-  );
+  const apportionedShares = entries
+    .filter(isApportionment)
+    .flatMap(entry =>
+      entry.lines
+        .filter(line => classifyLine(books, line) !== null)
+        .flatMap(line => listApportionedShares(entry, line, lineDealings, firstTaxableDate)),
+    );
   const stockAdjustments = listStockAdjustments(books, year).flatMap(adjustment =>
-    spreadOverPurchases(adjustment, listAccountDealings(ACCOUNT_ID.purchases)),
+    spreadOverPurchases(
+      adjustment,
+      lineDealings.filter(({accountId}) => accountId === ACCOUNT_ID.purchases),
+    ),
   );
   return [
     ...lineDealings,

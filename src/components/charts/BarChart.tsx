@@ -1,7 +1,8 @@
 import {useFormatters} from '@/i18n/useFormatters';
 import {type ColorToken, useColors} from '@/theme/colors';
 import {formatYen} from '@aotoji/books/yen';
-import {View} from 'react-native';
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
 import {Card} from '../ui/Card';
 import {Text} from '../ui/Text';
 import {computeAxisTicks, formatAxisTick} from './valueAxis';
@@ -12,7 +13,7 @@ const MIN_BAR_HEIGHT = 2;
 /** The half-width characters that fit under the plot on a 320-point screen. */
 const AXIS_CHARACTER_COUNT = 24;
 
-export interface BarSeries {
+interface BarSeries {
   label: string;
   color: ColorToken;
   /** One value for each category; a negative one is drawn downwards. */
@@ -24,6 +25,10 @@ interface BarChartProps {
   /** Short labels such as month numbers or years. Some are skipped when they do not all fit. */
   categories: readonly string[];
   series: readonly BarSeries[];
+  /** Makes the bars tappable. `names` are the categories as screen readers speak them. */
+  selection?: {index: number | null; names: readonly string[]; onSelect: (index: number) => void};
+  /** Shown under the plot. */
+  children?: ReactNode;
 }
 
 /** Axis labels keep their size, because the plot cannot grow with them. */
@@ -47,7 +52,12 @@ function Legend({series}: Pick<BarChartProps, 'series'>) {
   ));
 }
 
-function Plot({categories, series, ticks}: Omit<BarChartProps, 'title'> & {ticks: number[]}) {
+function Plot({
+  categories,
+  series,
+  selection,
+  ticks,
+}: Omit<BarChartProps, 'title'> & {ticks: number[]}) {
   const colors = useColors();
   const highestTick = Math.max(...ticks);
   const pointsPerYen = PLOT_HEIGHT / (highestTick - Math.min(...ticks));
@@ -62,7 +72,10 @@ function Plot({categories, series, ticks}: Omit<BarChartProps, 'title'> & {ticks
         />
       ))}
       {categories.map((_, categoryIndex) => (
-        <View key={categoryIndex} className="flex-1 flex-row justify-center gap-px px-px">
+        <View
+          key={categoryIndex}
+          className={`flex-1 flex-row justify-center gap-px rounded px-px ${categoryIndex === selection?.index ? 'bg-accent-tint' : ''}`}
+        >
           {series.map(({label, color, valuesYen}) => {
             const valueYen = valuesYen[categoryIndex] ?? 0;
             const height =
@@ -103,10 +116,10 @@ function CategoryAxis({categories}: Pick<BarChartProps, 'categories'>) {
 }
 
 /** A card with a title, a legend for two or more series, and grouped bars of yen amounts. */
-export function BarChart({title, categories, series}: BarChartProps) {
+export function BarChart({title, categories, series, selection, children}: BarChartProps) {
   const {language} = useFormatters();
   const ticks = computeAxisTicks(series.flatMap(({valuesYen}) => valuesYen));
-  const spokenValues = categories.map((category, index) => {
+  const spokenValues = (selection?.names ?? categories).map((category, index) => {
     const values = series.map(
       ({label, valuesYen}) => `${label} ${formatYen(valuesYen[index] ?? 0)}`,
     );
@@ -124,17 +137,37 @@ export function BarChart({title, categories, series}: BarChartProps) {
           </View>
         )}
       </View>
-      <View accessible role="img" aria-label={spokenValues.join('; ')} className="flex-row gap-2">
+      <View
+        accessible={!selection}
+        role={selection ? 'radiogroup' : 'img'}
+        aria-label={selection ? title : spokenValues.join('; ')}
+        className="flex-row gap-2"
+      >
         <View className="justify-between" style={{height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT}}>
           {ticks.map(tick => (
             <AxisLabel key={tick} text={formatAxisTick(tick, language)} className="text-right" />
           ))}
         </View>
         <View className="flex-1">
-          <Plot categories={categories} series={series} ticks={ticks} />
+          <Plot categories={categories} series={series} selection={selection} ticks={ticks} />
           <CategoryAxis categories={categories} />
+          {selection && (
+            <View className="absolute inset-0 flex-row">
+              {spokenValues.map((spokenValue, index) => (
+                <Pressable
+                  key={index}
+                  role="radio"
+                  aria-label={spokenValue}
+                  aria-checked={index === selection.index}
+                  onPress={() => selection.onSelect(index)}
+                  className="flex-1"
+                />
+              ))}
+            </View>
+          )}
         </View>
       </View>
+      {children}
     </Card>
   );
 }

@@ -1,6 +1,8 @@
 import type {ColorToken} from '@/theme/colors';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Icon} from './Icon';
 import {Text, type TextVariant} from './Text';
 
 const HORIZONTAL_INSET = 80;
@@ -21,30 +23,47 @@ interface HeroFigureProps {
   valueColor?: ColorToken;
   /** Set on the value. */
   testID?: string;
+  onPress?: () => void;
 }
 
-export function HeroCard({
+function HeroFigure({
   label,
   value,
   valueColor = 'on-primary',
   testID,
-  children,
-}: HeroFigureProps & {children?: ReactNode}) {
+  onPress,
+  variant,
+  className = '',
+}: HeroFigureProps & {variant: TextVariant; className?: string}) {
+  const content = (
+    <>
+      <View className="flex-row items-center gap-0.5">
+        <Text variant="caption" color="hero-label" className="shrink">
+          {label}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} color="hero-label" size={14} />}
+      </View>
+      <Text testID={testID} variant={variant} color={valueColor}>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View className={className}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${className} active:opacity-60`}>
+      {content}
+    </Pressable>
+  );
+}
+
+export function HeroCard({children, ...figure}: HeroFigureProps & {children?: ReactNode}) {
   const {width, fontScale} = useWindowDimensions();
   return (
     <View className="gap-3 rounded-3xl bg-hero p-5">
-      <View>
-        <Text variant="caption" color="hero-label">
-          {label}
-        </Text>
-        <Text
-          testID={testID}
-          variant={pickValueVariant(value, (width - HORIZONTAL_INSET) / fontScale)}
-          color={valueColor}
-        >
-          {value}
-        </Text>
-      </View>
+      <HeroFigure
+        {...figure}
+        variant={pickValueVariant(figure.value, (width - HORIZONTAL_INSET) / fontScale)}
+      />
       {children}
     </View>
   );
@@ -54,15 +73,13 @@ export function HeroCard({
 export function HeroTiles({tiles}: {tiles: readonly HeroFigureProps[]}) {
   return (
     <View className="flex-row flex-wrap gap-3">
-      {tiles.map(({label, value, valueColor = 'on-primary', testID}) => (
-        <View key={label} className="min-w-[45%] grow rounded-xl bg-hero-tile px-3 py-2">
-          <Text variant="caption" color="hero-label">
-            {label}
-          </Text>
-          <Text testID={testID} variant="bodyStrong" color={valueColor}>
-            {value}
-          </Text>
-        </View>
+      {tiles.map(tile => (
+        <HeroFigure
+          key={tile.label}
+          {...tile}
+          variant="bodyStrong"
+          className="min-w-[45%] max-w-full grow rounded-xl bg-hero-tile px-3 py-2"
+        />
       ))}
     </View>
   );

@@ -51,10 +51,10 @@ export const reports: typeof ja = {
   total: 'Total',
   change: 'Change',
   noCounterparty: 'No counterparty',
-  closedYearSettings: '{{year}} is closed. To change this setting, reopen the year under Year-end.',
   profitBeforeDeduction: 'Profit before the blue-return deduction',
   yearEndNote: 'The whole year’s depreciation, apportionment and inventory fall in December.',
   monthlyChart: 'By month',
+  monthFigure: '{{figure}}, {{month}}',
   copy: 'Copy {{row}}, {{column}}: {{amount}}',
   copied: 'Copied {{amount}}',
   nextPage: 'Next ({{title}})',
@@ -242,10 +242,19 @@ export const reports: typeof ja = {
       salesReturnsTaxYen: 'Tax on returns (返還等対価に係る税額)',
       badDebtTaxYen: 'Tax on bad debts (貸倒れに係る税額)',
       nationalYen: 'National tax (差引税額)',
+      nationalInterimYen: 'Interim national tax (中間納付税額)',
+      nationalDueYen: 'National tax due (納付税額)',
       localYen: 'Local tax (譲渡割額)',
-      payableYen: 'National and local tax',
+      localInterimYen: 'Interim local tax (中間納付譲渡割額)',
+      localDueYen: 'Local tax due (納付譲渡割額)',
+      dueYen: 'National and local tax',
     },
-    calculationNote: 'Subtract any interim payments from the total. A negative amount is a refund.',
+    estimate: 'Estimate: {{label}}',
+    refundNote: 'A negative amount is a refund.',
+    ratioNote: 'The taxable-sales ratio (課税売上割合) is {{taxableSales}} ÷ {{allSales}}.',
+    simplifiedNote:
+      'The credit is {{percent}}% of the tax on sales. With sales of another category, or a fixed asset sold (category 4), the most favourable calculation allowed is used.',
+    kindInCategory: '{{kind}} (category {{category}})',
     deemedNote: 'The credit is {{percent}}% of the tax on sales.',
     salesByCategory: 'Sales by tax category',
     purchasesByCategory: 'Purchases by tax category',
@@ -263,8 +272,38 @@ export const reports: typeof ja = {
     unregistered: 'Unregistered supplier ({{percent}}% credit)',
     monthNotice:
       'The return is computed from the whole year’s totals. This month’s tax is only a guide.',
+    midYearNotice: 'Entries are counted from {{date}}, when you became taxable.',
     restrictedNotice:
-      'Non-taxable sales exceed 5%, or taxable sales exceed ¥500,000,000, so not all tax on purchases can be credited. That calculation is not supported, and the tax shown is too low. Enter the category totals on the tax agency’s filing site instead.',
+      'Non-taxable sales exceed 5%, or taxable sales exceed ¥500,000,000, so tax on purchases is credited in proportion to taxable sales. Choose 一括比例配分方式 on the return; that choice holds for two years.',
+    questions: {
+      taxableFrom:
+        'Registering as an invoice issuer during the year changes the tax. Set “Taxable since” below before you copy any figure.',
+      interimTax:
+        'You seem to have made interim payments. Enter them under “Interim payments” below before you copy any figure.',
+      salesCategory:
+        'Sales at 8% normally belong to category 1, 2 or 3. Choose their category below before you copy any figure.',
+      simplifiedLimit:
+        'Your books show sales over ¥50,000,000 two years earlier. If they were taxable, the simplified method is not allowed: choose the general method in the settings below.',
+      specialRuleLimit:
+        'Your books show sales over ¥10,000,000 two years earlier. If they were taxable, the special rule is not allowed: turn it off below.',
+    },
+    taxableFrom: {
+      title: 'Taxable since',
+      wholeYear: 'January 1, {{year}} or earlier',
+      midYear: 'Later in {{year}}',
+      midYearHint: 'You were exempt until you registered as an invoice issuer',
+      date: 'Registration date',
+      dateError: 'Choose a date in {{year}}.',
+      stock: 'Stock on the day before (optional)',
+      stockHint: 'Goods and materials at purchase cost with tax. Their tax is credited too.',
+    },
+    interim: {
+      title: 'Interim payments',
+      none: 'None',
+      explanation:
+        'Enter this year’s totals (中間納付) from the tax office’s notice. If there were none, save the fields empty.',
+    },
+    salesCategory: 'Category of {{account}}, {{rate}}',
     stockNotice:
       'The credit is adjusted for stock carried from or into an exempt year. Its tax rates are estimated from this year’s purchases; compare them with your stock list.',
     eligibility: 'I qualify for the {{method}}',

@@ -49,11 +49,10 @@ export const reports = {
   total: '合計',
   change: '増減',
   noCounterparty: '取引先なし',
-  closedYearSettings:
-    '{{year}}年は締め済みです。設定を変えるには、決算の画面で締めを解除してください。',
   profitBeforeDeduction: '利益（青色申告特別控除前）',
   yearEndNote: '減価償却、家事按分、棚卸の1年分は12月に入ります。',
   monthlyChart: '月別の推移',
+  monthFigure: '{{month}}の{{figure}}',
   copy: '{{row}}の{{column}} {{amount}} をコピー',
   copied: '{{amount}} をコピーしました',
   nextPage: '次へ（{{title}}）',
@@ -242,10 +241,19 @@ export const reports = {
       salesReturnsTaxYen: '返還等対価に係る税額',
       badDebtTaxYen: '貸倒れに係る税額',
       nationalYen: '差引税額（国税）',
+      nationalInterimYen: '中間納付税額',
+      nationalDueYen: '納付税額（国税）',
       localYen: '地方消費税（譲渡割額）',
-      payableYen: '消費税と地方消費税の合計',
+      localInterimYen: '中間納付譲渡割額',
+      localDueYen: '納付譲渡割額',
+      dueYen: '消費税と地方消費税の合計',
     },
-    calculationNote: '中間納付をした方は、その額を合計から引いてください。マイナスは還付です。',
+    estimate: '概算：{{label}}',
+    refundNote: 'マイナスは還付です。',
+    ratioNote: '課税売上割合は {{taxableSales}} ÷ {{allSales}} です。',
+    simplifiedNote:
+      '売上の消費税の{{percent}}%を差し引く計算です。種類の違う売上や固定資産の売却（第4種）があれば、認められる計算のうち最も有利なものを使います。',
+    kindInCategory: '{{kind}}（第{{category}}種）',
     deemedNote: '売上の消費税の{{percent}}%を差し引く計算です。',
     salesByCategory: '売上の税区分ごとの合計',
     purchasesByCategory: '仕入・経費の税区分ごとの合計',
@@ -262,8 +270,38 @@ export const reports = {
     },
     unregistered: '登録のない仕入先（{{percent}}%控除）',
     monthNotice: '消費税は1年分の合計から計算します。この月の税額は目安です。',
+    midYearNotice: '課税事業者になった{{date}}からの取引を集計しています。',
     restrictedNotice:
-      '非課税の売上が5%を超えるか、課税売上が5億円を超えるため、仕入の消費税を全額は差し引けません。この計算には対応していないので、表示の税額は実際より少なくなります。税区分ごとの合計を国税庁の作成コーナーに入力して計算してください。',
+      '非課税の売上が5%を超えるか、課税売上が5億円を超えるため、仕入の消費税は課税売上の割合の分だけ差し引いています。申告書では「一括比例配分方式」を選びます（2年間は変更できません）。',
+    questions: {
+      taxableFrom:
+        'インボイスの登録が年の途中なら、税額が変わります。申告書に写す前に、下の「課税事業者になった日」を選んでください。',
+      interimTax:
+        '中間納付があったようです。申告書に写す前に、下の「中間納付」に金額を入れてください。',
+      salesCategory:
+        '8%の売上は、ふつう第1種から第3種です。申告書に写す前に、下でその売上の種類を選んでください。',
+      simplifiedLimit:
+        '帳簿では2年前の売上が5,000万円を超えています。課税売上が5,000万円を超えると簡易課税は使えないため、「消費税の設定」を一般課税にしてください。',
+      specialRuleLimit:
+        '帳簿では2年前の売上が1,000万円を超えています。課税売上が1,000万円を超えると特例は使えないため、下の設定をオフにしてください。',
+    },
+    taxableFrom: {
+      title: '課税事業者になった日',
+      wholeYear: '{{year}}年1月1日か、それより前',
+      midYear: '{{year}}年の途中',
+      midYearHint: '免税だった方が、インボイスの登録をしたとき',
+      date: 'インボイスの登録日',
+      dateError: '{{year}}年の日付を選んでください。',
+      stock: '登録日の前日の在庫（任意）',
+      stockHint: '残っていた商品や材料の仕入値（税込）です。その消費税も差し引けます。',
+    },
+    interim: {
+      title: '中間納付',
+      none: 'なし',
+      explanation:
+        '税務署の通知にある、この年の分の合計を入力します。なければ空欄のまま保存してください。',
+    },
+    salesCategory: '{{account}}（{{rate}}）の種類',
     stockNotice:
       '免税の年をまたぐ在庫の消費税を調整しています。在庫の税率の内訳は、今年の仕入の割合で見積もりました。棚卸表と比べてください。',
     eligibility: '{{method}}を使える',

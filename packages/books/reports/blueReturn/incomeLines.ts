@@ -127,28 +127,33 @@ export function listIncomeLines(statement: ProfitAndLoss, settings: YearSettings
   const sales = revenues.filter(({account}) => account.id !== ACCOUNT_ID.badDebtAllowanceReversal);
   const salesYen = sumAmounts(sales);
   const deductionYen = computeBlueDeductionYen(settings, profitYen);
+  const expenseIds = expenseLines.flatMap(line => line.accountIds);
+  const provisionIds = provisionLines.flatMap(line => line.accountIds);
+  const grossProfitIds = [...listAccountIds(sales), ACCOUNT_ID.purchases];
+  const operatingIds = [...grossProfitIds, ...expenseIds];
+  const profitIds = [...operatingIds, ...reversalLine.accountIds, ...provisionIds];
   const lines = [
     createItemLine('sales', salesYen, listAccountIds(sales)),
     createItemLine('openingStock', openingStockYen, [ACCOUNT_ID.merchandise]),
     createItemLine('purchases', purchasesYen, [ACCOUNT_ID.purchases]),
-    createItemLine('goodsAvailable', openingStockYen + purchasesYen),
+    createItemLine('goodsAvailable', openingStockYen + purchasesYen, [ACCOUNT_ID.purchases]),
     createItemLine('closingStock', statement.closingStockYen, [ACCOUNT_ID.merchandise]),
     createItemLine('costOfSales', costOfSalesYen, [ACCOUNT_ID.purchases]),
-    createItemLine('grossProfit', salesYen - costOfSalesYen),
+    createItemLine('grossProfit', salesYen - costOfSalesYen, grossProfitIds),
     ...expenseLines,
+    createItemLine('expensesTotal', sumAmounts(expenseLines), expenseIds),
     createItemLine(
-      'expensesTotal',
-      sumAmounts(expenseLines),
-      expenseLines.flatMap(line => line.accountIds),
+      'operatingProfit',
+      salesYen - costOfSalesYen - sumAmounts(expenseLines),
+      operatingIds,
     ),
-    createItemLine('operatingProfit', salesYen - costOfSalesYen - sumAmounts(expenseLines)),
     reversalLine,
-    createItemLine('reversalsTotal', reversalLine.amountYen),
+    createItemLine('reversalsTotal', reversalLine.amountYen, reversalLine.accountIds),
     ...provisionLines,
-    createItemLine('provisionsTotal', sumAmounts(provisionLines)),
-    createItemLine('profit', profitYen),
+    createItemLine('provisionsTotal', sumAmounts(provisionLines), provisionIds),
+    createItemLine('profit', profitYen, profitIds),
     createItemLine('deduction', deductionYen),
-    createItemLine('income', profitYen - deductionYen),
+    createItemLine('income', profitYen - deductionYen, profitIds),
   ];
   return {lines, mergedAccountIds, salesYen, deductionYen};
 }

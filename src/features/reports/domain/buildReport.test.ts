@@ -25,6 +25,37 @@ test('every row of every report has one cell for each column', () => {
   });
 });
 
+test('every headline figure and total opens its entries, except the deduction, which has none', () => {
+  const books = buildBooks(
+    [
+      ['2026-03-01 売上 | 売掛金 1,100,000 / 売上高 1,100,000', {counterparty: 'つばめ書房'}],
+      ['2026-03-02 仕入 | 仕入高 110,000 / 買掛金 110,000', {counterparty: '山田工房'}],
+      '2026-03-03 家賃 | 地代家賃 55,000 / 現金 5,000 + 普通預金 50,000',
+    ],
+    {taxStatus: 'general', opening: {現金: 9_000, 普通預金: 90_000}},
+  );
+  const unlinkedLabels = REPORT_IDS.flatMap(reportId => {
+    const report = buildTestReport(books, reportId);
+    const totals = listSections(report)
+      .flatMap(section => section.rows.filter(row => row.isTotal))
+      .map(({cells, link}) => ({label: cells[0], amountYen: cells.find(Number.isInteger), link}));
+    return [report.headline, ...(report.headline?.tiles ?? []), ...totals]
+      .filter(figure => figure?.amountYen && !figure.link)
+      .map(figure => figure.label);
+  });
+  expect(unlinkedLabels).toEqual(['特別控除', '青色申告特別控除額']);
+});
+
+test('consumption tax with an open question is an estimate that cannot be copied', () => {
+  const books = buildBooks(['2026-08-31 消費税 中間納付 | 租税公課 400,000 / 普通預金 400,000'], {
+    taxStatus: 'general',
+  });
+  expect(buildTestReport(books, 'consumptionTax')).toMatchObject({
+    headline: {label: '概算：納める消費税（一般課税）'},
+    isCopyable: false,
+  });
+});
+
 test('drafts and deleted entries change no report', () => {
   assertForAllBooks((books, period) => {
     const entries = new Map([...books.entries].filter(([, entry]) => entry.status === 'posted'));

@@ -1,4 +1,5 @@
 import type {ColorToken, Tone} from '@/theme/colors';
+import type {SalesGroup} from '@aotoji/books/tax/salesCategories';
 
 export const REPORT_GROUPS = {
   statements: ['profitAndLoss', 'balanceSheet', 'monthlyTrend', 'cashFlow', 'capitalMovement'],
@@ -89,6 +90,7 @@ export interface ReportPage {
 export interface Figure {
   label: string;
   amountYen: number;
+  link?: ReportLink;
 }
 
 export interface Headline extends Figure {
@@ -97,8 +99,13 @@ export interface Headline extends Figure {
 
 export interface MonthlyChart {
   title: string;
-  /** Each has twelve values, January first. */
-  series: {label: string; color: ColorToken; valuesYen: number[]}[];
+  series: {
+    label: string;
+    color: ColorToken;
+    /** January first. */
+    valuesYen: number[];
+    linkToMonth: (month: number) => ReportLink | undefined;
+  }[];
 }
 
 export interface Breakdown {
@@ -132,6 +139,8 @@ export interface Report {
   notApplicable?: {title: string; message: string; action: ReportAction};
   /** Its figures get typed into a tax return, so a tap on one copies it. */
   isCopyable?: boolean;
+  /** The sales for which the screen offers a choice of simplified category. */
+  salesGroups?: SalesGroup[];
   /** The orientation of its PDF. */
   isLandscape?: boolean;
 }

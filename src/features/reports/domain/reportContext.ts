@@ -4,6 +4,7 @@ import {type Books, getAccount} from '@aotoji/books/books';
 import {getCounterpartyName} from '@aotoji/books/counterparties';
 import {type DateRange, formatDate, getMonthRange} from '@aotoji/books/dates';
 import type {Language} from '@aotoji/books/language';
+import type {EntryLine, PostedEntry} from '@aotoji/books/records/entry';
 import {getPeriodRange, getYearToDateRange} from '@aotoji/books/reports/period';
 import type {TFunction} from 'i18next';
 import type {Column, ColumnSlot, ReportId, ReportLink, ReportRequest} from './report';
@@ -28,8 +29,8 @@ export interface ReportContext extends ReportInput {
   getAccountName: (accountId: string) => string;
   getCounterpartyLabel: (counterpartyId: string | null) => string;
   getMonthName: (month: number) => string;
-  /** Opens the ledgers of these accounts for the report's period. */
-  linkToLedgers: (accountIds: string[]) => ReportLink;
+  /** Opens the ledgers of these accounts for `month`, by default the report's period. */
+  linkToLedgers: (accountIds: string[], month?: number | null) => ReportLink;
 }
 
 export function isYearToDateReport(reportId: ReportId): boolean {
@@ -52,13 +53,21 @@ export function createReportContext(input: ReportInput): ReportContext {
     getCounterpartyLabel: counterpartyId =>
       getCounterpartyName(books, {counterpartyId}) || t('reports.noCounterparty'),
     getMonthName: month => formatDate(getMonthRange(year, month).from, t('reports.monthFormat')),
-    linkToLedgers: accountIds => ({
+    linkToLedgers: (accountIds, month = isYearToDate ? null : period.month) => ({
       kind: 'report',
-      request: {reportId: 'generalLedger', month: isYearToDate ? null : period.month, accountIds},
+      request: {reportId: 'generalLedger', month, accountIds},
     }),
   };
 }
 
 export function linkToEntries(entryIds: string[]): ReportLink | undefined {
   return entryIds.length > 0 ? {kind: 'entries', entryIds} : undefined;
+}
+
+/** Opens those of `entries` that have a matching line. */
+export function linkToEntriesWithLine(
+  entries: readonly PostedEntry[],
+  isMatch: (line: EntryLine) => boolean,
+): ReportLink | undefined {
+  return linkToEntries(entries.filter(entry => entry.lines.some(isMatch)).map(({id}) => id));
 }

@@ -88,7 +88,10 @@ function JournalSide({columns, row, side}: RowProps & {side: 'debit' | 'credit'}
 }
 
 /** The whole row opens its link. */
-export function ReportRow({continuationRows, ...props}: RowProps & {continuationRows: Row[]}) {
+export function ReportRow({
+  continuationRows = [],
+  ...props
+}: RowProps & {continuationRows?: Row[]}) {
   const {columns, row} = props;
   const details = listFields(columns, row, row.isTotal ? ['detail', 'totalDetail'] : ['detail']);
   return (

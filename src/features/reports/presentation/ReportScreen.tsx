@@ -19,8 +19,9 @@ import {ExportButtons} from './ExportButtons';
 import {PeriodPicker} from './PeriodPicker';
 import {ReportSummary} from './ReportSummary';
 import {ReportTables} from './ReportTables';
+import {ConsumptionTaxSettings} from './settings/ConsumptionTaxSettings';
+import {DeductionSettings} from './settings/DeductionSettings';
 import {useOpenReportLink} from './useOpenReportLink';
-import {ConsumptionTaxSettings, DeductionSettings} from './YearSettingsCards';
 
 export function ReportScreen({navigation, route: {params: request}}: ScreenProps<'Report'>) {
   const {t} = useTranslation();
@@ -64,9 +65,11 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
         isYearToDate={isYearToDateReport(reportId)}
         onChange={selectedMonth => navigation.setParams({month: selectedMonth})}
       />
-      <ReportSummary report={report} />
+      <ReportSummary context={context} report={report} />
       {reportId === 'blueReturn' && <DeductionSettings year={year} />}
-      {reportId === 'consumptionTax' && <ConsumptionTaxSettings year={year} />}
+      {reportId === 'consumptionTax' && (
+        <ConsumptionTaxSettings year={year} salesGroups={report.salesGroups} />
+      )}
       <DraftNotice range={context.range} />
       {!page && (
         <EmptyState

@@ -1,21 +1,26 @@
-import {BarChart} from '@/components/charts/BarChart';
 import {ShareChart} from '@/components/charts/ShareChart';
 import {HeroCard, HeroTiles} from '@/components/ui/HeroCard';
 import {Notice} from '@/components/ui/Notice';
-import {MONTHS} from '@aotoji/books/reports/period';
 import {formatYen} from '@aotoji/books/yen';
-import type {Headline, Report} from '../domain/report';
+import type {Headline, Report, ReportLink} from '../domain/report';
+import type {ReportContext} from '../domain/reportContext';
+import {MonthlyChartCard} from './MonthlyChartCard';
 import {useOpenReportLink} from './useOpenReportLink';
 
 const EFFECT_COLORS = {gain: 'hero-gain', cost: 'hero-loss'} as const;
 
-function HeadlineCard({label, amountYen, tiles}: Headline) {
+function HeadlineCard({headline, hasLinks}: {headline: Headline; hasLinks: boolean}) {
+  const {label, amountYen, link, tiles} = headline;
+  const openLink = useOpenReportLink();
+  const createPressHandler = (target?: ReportLink) =>
+    hasLinks && target ? () => openLink(target) : undefined;
   return (
     <HeroCard
       testID="report-headline"
       label={label}
       value={formatYen(amountYen)}
       valueColor={amountYen < 0 ? 'hero-loss' : 'on-primary'}
+      onPress={createPressHandler(link)}
     >
       {tiles.length > 0 && (
         <HeroTiles
@@ -24,6 +29,7 @@ function HeadlineCard({label, amountYen, tiles}: Headline) {
             label: tile.label,
             value: formatYen(tile.amountYen),
             valueColor: tile.effect && EFFECT_COLORS[tile.effect],
+            onPress: createPressHandler(tile.link),
           }))}
         />
       )}
@@ -32,7 +38,7 @@ function HeadlineCard({label, amountYen, tiles}: Headline) {
 }
 
 /** What precedes a report's tables: its notices, key figure and charts. */
-export function ReportSummary({report}: {report: Report}) {
+export function ReportSummary({context, report}: {context: ReportContext; report: Report}) {
   const {notices = [], headline, monthlyChart, breakdown} = report;
   const openLink = useOpenReportLink();
   return (
@@ -45,9 +51,9 @@ export function ReportSummary({report}: {report: Report}) {
           action={action && {label: action.label, onPress: () => openLink(action.link)}}
         />
       ))}
-      {headline && <HeadlineCard {...headline} />}
+      {headline && <HeadlineCard headline={headline} hasLinks={report.pages.length > 0} />}
       {monthlyChart?.series.some(({valuesYen}) => valuesYen.some(valueYen => valueYen !== 0)) && (
-        <BarChart categories={MONTHS.map(String)} {...monthlyChart} />
+        <MonthlyChartCard context={context} chart={monthlyChart} />
       )}
       {breakdown && (
         <ShareChart

@@ -1,8 +1,26 @@
+import {listAccounts} from '@aotoji/books/accounts/accounts';
+import type {AccountType} from '@aotoji/books/records/account';
 import {type AccountAmount, sortLargestFirst} from '@aotoji/books/reports/accountAmounts';
-import type {Breakdown, Row} from '../report';
+import type {Breakdown, ReportLink, Row} from '../report';
 import type {ReportContext} from '../reportContext';
 
 const MAX_SHARE_COUNT = 5;
+
+/** Opens the ledgers of all accounts of these types. */
+export function linkToAccountTypes(
+  {books, linkToLedgers}: ReportContext,
+  ...types: AccountType[]
+): ReportLink {
+  return linkToLedgers(
+    listAccounts(books)
+      .filter(({type}) => types.includes(type))
+      .map(({id}) => id),
+  );
+}
+
+export function linkToProfit(context: ReportContext): ReportLink {
+  return linkToAccountTypes(context, 'revenue', 'expense');
+}
 
 /** A label and its amounts, linked to the ledgers that they come from. */
 export function createAmountRow(
@@ -16,7 +34,7 @@ export function createAmountRow(
 export function createTotalRow(
   context: ReportContext,
   cells: Row['cells'],
-  accountIds: string[] = [],
+  accountIds: string[],
 ): Row {
   return {...createAmountRow(context, cells, accountIds), isTotal: true};
 }

@@ -6,7 +6,12 @@ import {
 } from '@aotoji/books/reports/balanceSheet';
 import type {Report, Row} from '../report';
 import type {ReportContext} from '../reportContext';
-import {createAccountBreakdown, createAccountRow, createTotalRow} from './accountRows';
+import {
+  createAccountBreakdown,
+  createAccountRow,
+  createTotalRow,
+  linkToAccountTypes,
+} from './accountRows';
 
 export function buildBalanceSheet(context: ReportContext): Report {
   const {books, range, request, t, createColumns} = context;
@@ -15,9 +20,20 @@ export function buildBalanceSheet(context: ReportContext): Report {
   const headline = {
     label: t('reports.balanceSheet.netAssets'),
     amountYen: assets.closingYen - liabilities.closingYen,
+    link: linkToAccountTypes(context, 'asset', 'liability'),
     tiles: [
-      {id: 'assets', label: t('accounts.types.asset'), amountYen: assets.closingYen},
-      {id: 'liabilities', label: t('accounts.types.liability'), amountYen: liabilities.closingYen},
+      {
+        id: 'assets',
+        label: t('accounts.types.asset'),
+        amountYen: assets.closingYen,
+        link: linkToAccountTypes(context, 'asset'),
+      },
+      {
+        id: 'liabilities',
+        label: t('accounts.types.liability'),
+        amountYen: liabilities.closingYen,
+        link: linkToAccountTypes(context, 'liability'),
+      },
     ],
   };
   if (debitRows.length + creditRows.length === 0) return {headline, pages: []};

@@ -7,23 +7,31 @@ import {
 } from '@aotoji/books/reports/capitalMovement';
 import type {Report, Row} from '../report';
 import type {ReportContext} from '../reportContext';
-import {createAmountRow, createTotalRow} from './accountRows';
+import {createAmountRow, createTotalRow, linkToAccountTypes} from './accountRows';
 
 export function buildCapitalMovement(context: ReportContext): Report {
-  const {books, year, range, request, t, createColumns} = context;
+  const {books, year, range, request, t, createColumns, linkToLedgers} = context;
   const movement = computeCapitalMovement(books, range);
   const closingLabel = t(
     `reports.capitalMovement.${getMonth(range.to) === 12 ? 'nextCapital' : 'closing'}`,
   );
+  const link = linkToAccountTypes(context, 'equity', 'revenue', 'expense');
   const headline = {
     label: closingLabel,
     amountYen: movement.closingYen,
+    link,
     tiles: [
-      {id: 'opening', label: t('reports.columns.openingBalance'), amountYen: movement.openingYen},
+      {
+        id: 'opening',
+        label: t('reports.columns.openingBalance'),
+        amountYen: movement.openingYen,
+        link: linkToAccountTypes(context, 'equity'),
+      },
       {
         id: 'change',
         label: t('reports.change'),
         amountYen: movement.closingYen - movement.openingYen,
+        link,
       },
     ],
   };
@@ -61,7 +69,7 @@ export function buildCapitalMovement(context: ReportContext): Report {
       [ACCOUNT_ID.ownerDrawings],
     ),
     ...(movement.otherChangesYen === 0 ? [] : [otherChangesRow]),
-    createTotalRow(context, [closingLabel, movement.closingYen]),
+    {cells: [closingLabel, movement.closingYen], link, isTotal: true},
   ];
   const section = {
     title: t('reports.capitalMovement.statement'),
@@ -79,11 +87,13 @@ export function buildCapitalMovement(context: ReportContext): Report {
           label: t('reports.capitalMovement.takenOut'),
           color: 'primary',
           valuesYen: months.map(month => month.drawingsYen),
+          linkToMonth: month => linkToLedgers([ACCOUNT_ID.ownerDrawings], month),
         },
         {
           label: t('reports.capitalMovement.putIn'),
           color: 'outline',
           valuesYen: months.map(month => month.contributionsYen),
+          linkToMonth: month => linkToLedgers([ACCOUNT_ID.ownerContributions], month),
         },
       ],
     },

@@ -9,12 +9,17 @@ import {createBalanceChart} from './ledgers';
 export function buildCashFlow(context: ReportContext): Report {
   const {books, range, t, createColumns} = context;
   const {openingYen, closingYen, activities} = computeCashFlowStatement(books, range);
+  const accountIds = listAccounts(books)
+    .filter(isCashOrBankAccount)
+    .map(({id}) => id);
+  const link = context.linkToLedgers(accountIds);
   const headline = {
     label: t('reports.cashFlow.change'),
     amountYen: closingYen - openingYen,
+    link,
     tiles: [
-      {id: 'opening', label: t('reports.columns.openingBalance'), amountYen: openingYen},
-      {id: 'closing', label: t('reports.columns.closingBalance'), amountYen: closingYen},
+      {id: 'opening', label: t('reports.columns.openingBalance'), amountYen: openingYen, link},
+      {id: 'closing', label: t('reports.columns.closingBalance'), amountYen: closingYen, link},
     ],
   };
   if (openingYen === 0 && activities.every(({flows}) => flows.length === 0))
@@ -36,9 +41,6 @@ export function buildCashFlow(context: ReportContext): Report {
       },
     ],
   }));
-  const accountIds = listAccounts(books)
-    .filter(isCashOrBankAccount)
-    .map(({id}) => id);
   const balanceSection = {
     title: t('reports.cashFlow.balances'),
     columns,

@@ -1,4 +1,7 @@
+import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
+import {getAccount} from '@aotoji/books/books';
 import {getEntryAmountYen} from '@aotoji/books/entries/lines';
+import type {Account} from '@aotoji/books/records/account';
 import {
   type CounterpartyLedger,
   listCounterpartyLedgers,
@@ -8,7 +11,7 @@ import {
 } from '@aotoji/books/reports/counterpartyLedgers';
 import {sumYen} from '@aotoji/books/yen';
 import type {Cell, Headline, Report, ReportLink, Row, Section} from '../report';
-import type {ReportContext} from '../reportContext';
+import {linkToEntries, linkToEntriesWithLine, type ReportContext} from '../reportContext';
 import {createBreakdown} from './accountRows';
 import {
   createSideFormatter,
@@ -68,6 +71,7 @@ function buildLedgerSection(context: ReportContext, ledger: CounterpartyLedger):
       ...listTurnoverCells(ledger),
       ...listBalanceCells(ledger),
     ]),
+    link: linkToEntries(postings.map(({entry}) => entry.id)),
     isTotal: true,
   };
   return {
@@ -108,27 +112,41 @@ function buildIndexSection(context: ReportContext, ledgers: CounterpartyLedger[]
 }
 
 /** Leads with payables only for those who are owed money and owe none. */
-function createHeadline({t}: ReportContext, ledgers: CounterpartyLedger[]): Headline {
+function createHeadline({books, t}: ReportContext, ledgers: CounterpartyLedger[]): Headline {
   const receivableYen = sumYen(ledgers, ledger => ledger.receivableYen);
   const payableYen = sumYen(ledgers, ledger => ledger.payableYen);
   const revenueYen = sumYen(ledgers, ledger => ledger.revenueYen);
   const costYen = sumYen(ledgers, ledger => ledger.costYen);
   const isSupplier = receivableYen === 0 && (revenueYen === 0 || payableYen !== 0);
+  const entries = ledgers.flatMap(ledger => ledger.entries);
+  const linkToAccounts = (isMatch: (account: Account) => boolean) =>
+    linkToEntriesWithLine(entries, line => isMatch(getAccount(books, line.accountId)));
   const payableTile = {
     id: 'payable',
     label: t('reports.counterpartyLedger.payable'),
     amountYen: payableYen,
+    link: linkToAccounts(({id}) => id === ACCOUNT_ID.accountsPayable),
   };
   return {
     label: t(`reports.counterpartyLedger.${isSupplier ? 'payable' : 'receivable'}`),
     amountYen: isSupplier ? payableYen : receivableYen,
+    link: isSupplier
+      ? payableTile.link
+      : linkToAccounts(({id}) => id === ACCOUNT_ID.accountsReceivable),
     tiles: [
-      {id: 'revenue', label: t('reports.columns.revenue'), amountYen: revenueYen, effect: 'gain'},
+      {
+        id: 'revenue',
+        label: t('reports.columns.revenue'),
+        amountYen: revenueYen,
+        effect: 'gain',
+        link: linkToAccounts(({type}) => type === 'revenue'),
+      },
       {
         id: 'expenses',
         label: t('reports.columns.purchasesAndCosts'),
         amountYen: costYen,
         effect: 'cost',
+        link: linkToAccounts(({type}) => type === 'expense'),
       },
       ...(isSupplier || payableYen === 0 ? [] : [payableTile]),
     ],

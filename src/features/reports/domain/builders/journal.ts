@@ -5,7 +5,7 @@ import type {PostedEntry} from '@aotoji/books/records/entry';
 import {listOrderedEntries} from '@aotoji/books/reports/period';
 import {formatNumber, sumYen} from '@aotoji/books/yen';
 import type {Report, Row} from '../report';
-import type {ReportContext} from '../reportContext';
+import {linkToEntries, type ReportContext} from '../reportContext';
 import {
   createTaxCategoryFormatter,
   ENTRY_COLUMN_SLOTS,
@@ -76,6 +76,7 @@ export function buildJournal(context: ReportContext): Report {
     creditTaxCategory: 'exportOnly',
     inputDate: 'exportOnly',
   });
+  const link = linkToEntries(entries.map(({id}) => id));
   const totalRow = {
     cells: listLabelCells(columns, t('reports.total'), [
       debitYen,
@@ -85,6 +86,7 @@ export function buildJournal(context: ReportContext): Report {
       null,
       null,
     ]),
+    link,
     isTotal: true,
   };
   const section = {
@@ -96,6 +98,7 @@ export function buildJournal(context: ReportContext): Report {
     headline: {
       label: t('reports.journal.headline', {entryCount: formatNumber(entries.length)}),
       amountYen: debitYen,
+      link,
       tiles: [],
     },
     pages: [{buildSections: () => [section]}],

@@ -1,6 +1,9 @@
-import {getNormalSide} from '@aotoji/books/accounts/accounts';
+import {getNormalSide, listAccounts} from '@aotoji/books/accounts/accounts';
+import {listMovementEntries} from '@aotoji/books/balances';
 import {getOppositeSide} from '@aotoji/books/entries/lines';
 import type {Account} from '@aotoji/books/records/account';
+import type {Side} from '@aotoji/books/records/entry';
+import {listAccountIds} from '@aotoji/books/reports/accountAmounts';
 import {
   type AccountLedger,
   listAccountLedgers,
@@ -9,7 +12,7 @@ import {
 import {listTrialBalanceRows, type TrialBalanceRow} from '@aotoji/books/reports/trialBalance';
 import {sumYen} from '@aotoji/books/yen';
 import type {Headline, MonthlyChart, Report, ReportPage, Row, Section} from '../report';
-import type {ReportContext} from '../reportContext';
+import {linkToEntries, linkToEntriesWithLine, type ReportContext} from '../reportContext';
 import {
   createSideFormatter,
   createTaxCategoryFormatter,
@@ -62,6 +65,7 @@ function buildLedgerSection(
           ledger.creditYen,
           ledger.closingYen,
         ]),
+        link: linkToEntries(ledger.postings.map(({entry}) => entry.id)),
         isTotal: true,
       },
     ],
@@ -97,24 +101,34 @@ function buildPages(
 }
 
 function createHeadline(
-  {t}: ReportContext,
+  {books, range, t}: ReportContext,
   subject: string,
   accountRows: TrialBalanceRow[],
   [debitKey, creditKey]: SideKeys,
 ): Headline {
+  const accountIds = listAccountIds(accountRows);
+  const entries = listMovementEntries(books, range);
+  const linkToSides = (...sides: Side[]) =>
+    linkToEntriesWithLine(
+      entries,
+      line => accountIds.includes(line.accountId) && sides.includes(line.side),
+    );
   return {
     label: t('reports.ledger.headline', {subject}),
     amountYen: sumYen(accountRows, row => row.closingYen),
+    link: linkToSides('debit', 'credit'),
     tiles: [
       {
         id: 'debit',
         label: t(`reports.columns.${debitKey}`),
         amountYen: sumYen(accountRows, row => row.debitYen),
+        link: linkToSides('debit'),
       },
       {
         id: 'credit',
         label: t(`reports.columns.${creditKey}`),
         amountYen: sumYen(accountRows, row => row.creditYen),
+        link: linkToSides('credit'),
       },
     ],
   };
@@ -139,13 +153,17 @@ export function buildGeneralLedger(context: ReportContext): Report {
 }
 
 export function createBalanceChart(
-  {books, year, t}: ReportContext,
+  {books, year, t, linkToLedgers}: ReportContext,
   isSelected: (account: Account) => boolean,
 ): MonthlyChart {
   const valuesYen = listMonthEndBalances(books, year, isSelected);
+  const accountIds = listAccounts(books)
+    .filter(isSelected)
+    .map(({id}) => id);
+  const linkToMonth = (month: number) => linkToLedgers(accountIds, month);
   return {
     title: t('reports.ledger.chart'),
-    series: [{label: t('reports.columns.balance'), color: 'primary', valuesYen}],
+    series: [{label: t('reports.columns.balance'), color: 'primary', valuesYen, linkToMonth}],
   };
 }
 

@@ -7,16 +7,21 @@ import {
   computeProfitAndLoss,
   type ProfitAndLoss,
 } from '@aotoji/books/reports/profitAndLoss';
-import type {Report, Row, Section} from '../report';
+import type {Report, ReportLink, Row, Section} from '../report';
 import type {ReportContext} from '../reportContext';
-import {createAccountRow, createTotalRow} from './accountRows';
+import {createAccountRow, createTotalRow, linkToProfit} from './accountRows';
 import {createProfitHeadline} from './profitAndLoss';
 
+function linkToMonth(month: number): ReportLink {
+  return {kind: 'report', request: {reportId: 'profitAndLoss', month}};
+}
+
 function buildMonthSection(
-  {t, createColumns, getMonthName}: ReportContext,
+  context: ReportContext,
   months: ProfitAndLoss[],
   total: ProfitAndLoss,
 ): Section {
+  const {t, createColumns, getMonthName} = context;
   const listAmounts = ({revenueYen, totalCostYen, profitYen}: ProfitAndLoss) => [
     revenueYen,
     totalCostYen,
@@ -24,12 +29,19 @@ function buildMonthSection(
   ];
   const monthRows = months.map((statement, index): Row => ({
     cells: [getMonthName(index + 1), ...listAmounts(statement)],
-    link: {kind: 'report', request: {reportId: 'profitAndLoss', month: index + 1}},
+    link: linkToMonth(index + 1),
   }));
   return {
     title: t('reports.monthlyTrend.byMonth'),
     columns: createColumns({month: 'title', revenue: 'detail', costs: 'detail', profit: 'amount'}),
-    rows: [...monthRows, {cells: [t('reports.total'), ...listAmounts(total)], isTotal: true}],
+    rows: [
+      ...monthRows,
+      {
+        cells: [t('reports.total'), ...listAmounts(total)],
+        link: linkToProfit(context),
+        isTotal: true,
+      },
+    ],
     notes: [t('reports.yearEndNote')],
   };
 }
@@ -84,10 +96,11 @@ function buildAccountSection(
         [t('reports.profitAndLoss.expensesTotal'), ...listAmounts(month => month.expensesYen)],
         listAccountIds(total.expenses),
       ),
-      createTotalRow(context, [
-        t('reports.columns.profit'),
-        ...listAmounts(month => month.profitYen),
-      ]),
+      {
+        cells: [t('reports.columns.profit'), ...listAmounts(month => month.profitYen)],
+        link: linkToProfit(context),
+        isTotal: true,
+      },
     ],
   };
 }
@@ -109,6 +122,7 @@ export function buildMonthlyTrend(context: ReportContext): Report {
           label: t('reports.columns.profit'),
           color: 'primary',
           valuesYen: months.map(month => month.profitYen),
+          linkToMonth,
         },
       ],
     },

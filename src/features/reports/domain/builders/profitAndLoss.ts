@@ -1,6 +1,9 @@
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
+import {listMovementEntries} from '@aotoji/books/balances';
 import {getAccount} from '@aotoji/books/books';
+import {getMonthRange} from '@aotoji/books/dates';
 import {isTransactionEntry, isYearEndEntry, listPostedEntries} from '@aotoji/books/entries/entries';
+import type {AccountType} from '@aotoji/books/records/account';
 import {type AccountAmount, listAccountIds} from '@aotoji/books/reports/accountAmounts';
 import {
   computeMonthlyProfitAndLoss,
@@ -8,30 +11,36 @@ import {
   type ProfitAndLoss,
 } from '@aotoji/books/reports/profitAndLoss';
 import type {Headline, MonthlyChart, Report, Row} from '../report';
-import type {ReportContext} from '../reportContext';
+import {linkToEntriesWithLine, type ReportContext} from '../reportContext';
 import {
   createAccountBreakdown,
   createAccountRow,
   createAmountRow,
   createTotalRow,
+  linkToAccountTypes,
+  linkToProfit,
 } from './accountRows';
 
-export function createProfitHeadline({t}: ReportContext, statement: ProfitAndLoss): Headline {
+export function createProfitHeadline(context: ReportContext, statement: ProfitAndLoss): Headline {
+  const {t} = context;
   return {
     label: t('reports.profitBeforeDeduction'),
     amountYen: statement.profitYen,
+    link: linkToProfit(context),
     tiles: [
       {
         id: 'revenue',
         label: t('reports.columns.revenue'),
         amountYen: statement.revenueYen,
         effect: 'gain',
+        link: linkToAccountTypes(context, 'revenue'),
       },
       {
         id: 'expenses',
         label: t('reports.columns.costs'),
         amountYen: statement.totalCostYen,
         effect: 'cost',
+        link: linkToAccountTypes(context, 'expense'),
       },
     ],
   };
@@ -100,6 +109,11 @@ function listRows(context: ReportContext, statement: ProfitAndLoss): Row[] {
 /** Without year-end entries: a whole year's apportionment can turn December's expenses negative. */
 function createChart({books, year, t}: ReportContext, title: string): MonthlyChart {
   const months = computeMonthlyProfitAndLoss(books, year, isTransactionEntry);
+  const linkToTransactions = (month: number, type: AccountType) =>
+    linkToEntriesWithLine(
+      listMovementEntries(books, getMonthRange(year, month)).filter(isTransactionEntry),
+      line => getAccount(books, line.accountId).type === type,
+    );
   return {
     title,
     series: [
@@ -107,11 +121,13 @@ function createChart({books, year, t}: ReportContext, title: string): MonthlyCha
         label: t('reports.columns.revenue'),
         color: 'primary',
         valuesYen: months.map(month => month.revenueYen),
+        linkToMonth: month => linkToTransactions(month, 'revenue'),
       },
       {
         label: t('reports.columns.costs'),
         color: 'outline',
         valuesYen: months.map(month => month.totalCostYen),
+        linkToMonth: month => linkToTransactions(month, 'expense'),
       },
     ],
   };

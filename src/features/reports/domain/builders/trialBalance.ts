@@ -3,7 +3,7 @@ import type {PostedEntry} from '@aotoji/books/records/entry';
 import {listAccountIds} from '@aotoji/books/reports/accountAmounts';
 import {computeTrialBalance, type TrialBalance} from '@aotoji/books/reports/trialBalance';
 import type {Report, Row, Section} from '../report';
-import type {ReportContext} from '../reportContext';
+import {linkToEntries, type ReportContext} from '../reportContext';
 import {createAccountRow, createTotalRow} from './accountRows';
 import {ENTRY_COLUMN_SLOTS, listEntryCells} from './entryCells';
 
@@ -73,12 +73,14 @@ export function buildTrialBalance(context: ReportContext): Report {
   if (rows.length === 0) return {pages: []};
 
   const accountSection = buildAccountSection(context, trialBalance);
+  const link = context.linkToLedgers(listAccountIds(rows));
   const headline = {
     label: t('reports.trialBalance.headline'),
     amountYen: Math.abs(debitYen - creditYen),
+    link: linkToEntries(unbalancedEntries.map(({id}) => id)),
     tiles: [
-      {id: 'debit', label: t('reports.columns.debit'), amountYen: debitYen},
-      {id: 'credit', label: t('reports.columns.credit'), amountYen: creditYen},
+      {id: 'debit', label: t('reports.columns.debit'), amountYen: debitYen, link},
+      {id: 'credit', label: t('reports.columns.credit'), amountYen: creditYen, link},
     ],
   };
   if (unbalancedEntries.length === 0) {

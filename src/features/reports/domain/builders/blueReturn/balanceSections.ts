@@ -6,7 +6,7 @@ import {
 } from '@aotoji/books/reports/blueReturn/balanceRows';
 import type {Row, Section} from '../../report';
 import type {ReportContext} from '../../reportContext';
-import {createAmountRow} from '../accountRows';
+import {createAmountRow, createTotalRow, linkToProfit} from '../accountRows';
 
 /** The form strikes out their opening column. */
 const CLOSING_ONLY_ACCOUNT_IDS: readonly string[] = [
@@ -43,21 +43,26 @@ export function listBalanceSections(context: ReportContext): Section[] {
     closingBalance: 'detail',
   });
   const toRow = (row: FormBalanceRow) => createBalanceRow(context, row);
-  const toTotalRow = ({openingYen, closingYen}: BalancePair): Row => ({
-    cells: [t('reports.total'), openingYen, closingYen],
-    isTotal: true,
-  });
-  const profitRow = {cells: [t('reports.blueReturn.items.profit'), null, sheet.profit.closingYen]};
+  const toTotalRow = ({openingYen, closingYen}: BalancePair, rows: FormBalanceRow[]) =>
+    createTotalRow(
+      context,
+      [t('reports.total'), openingYen, closingYen],
+      rows.flatMap(row => row.accountIds),
+    );
+  const profitRow = {
+    cells: [t('reports.blueReturn.items.profit'), null, sheet.profit.closingYen],
+    link: linkToProfit(context),
+  };
   return [
     {
       title: t('reports.balanceSheet.debitSide'),
       columns,
-      rows: [...debitRows.map(toRow), toTotalRow(sheet.debitTotal)],
+      rows: [...debitRows.map(toRow), toTotalRow(sheet.debitTotal, debitRows)],
     },
     {
       title: t('reports.balanceSheet.creditSide'),
       columns,
-      rows: [...creditRows.map(toRow), profitRow, toTotalRow(sheet.creditTotal)],
+      rows: [...creditRows.map(toRow), profitRow, toTotalRow(sheet.creditTotal, creditRows)],
     },
   ];
 }

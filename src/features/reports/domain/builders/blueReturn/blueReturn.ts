@@ -5,6 +5,7 @@ import {computeProfitAndLoss} from '@aotoji/books/reports/profitAndLoss';
 import {getYearSettings} from '@aotoji/books/years';
 import type {Report, ReportPage, Section} from '../../report';
 import type {ReportContext} from '../../reportContext';
+import {linkToProfit} from '../accountRows';
 import {listStepNotices} from '../stepNotices';
 import {listBalanceSections} from './balanceSections';
 import {listAllowanceSections, buildDeductionSection, buildIncomeSection} from './incomeSections';
@@ -33,8 +34,14 @@ export function buildBlueReturn(context: ReportContext): Report {
     headline: {
       label: t('reports.blueReturn.income'),
       amountYen: statement.profitYen - income.deductionYen,
+      link: linkToProfit(context),
       tiles: [
-        {id: 'profit', label: t('reports.blueReturn.profit'), amountYen: statement.profitYen},
+        {
+          id: 'profit',
+          label: t('reports.blueReturn.profit'),
+          amountYen: statement.profitYen,
+          link: linkToProfit(context),
+        },
         {id: 'deduction', label: t('reports.blueReturn.deduction'), amountYen: income.deductionYen},
       ],
     },

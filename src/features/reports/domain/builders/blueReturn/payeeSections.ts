@@ -71,7 +71,14 @@ function buildPayeeSection(
     columns,
     rows:
       rows.length > 1
-        ? [...rows, {cells: [t('reports.total'), ...totalCells], isTotal: true}]
+        ? [
+            ...rows,
+            {
+              cells: [t('reports.total'), ...totalCells],
+              link: linkToEntries(payees.flatMap(payee => payee.entryIds)),
+              isTotal: true,
+            },
+          ]
         : rows,
     notes: [t(`reports.blueReturn.payeeNotes.${block}`)],
   };
