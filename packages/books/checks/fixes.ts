@@ -1,6 +1,6 @@
 import {isProfitAndLossAccount} from '../accounts/accounts';
 import {ACCOUNT_ID} from '../accounts/defaultChart';
-import {type Books, getAccount, getRecord, type RecordWrite} from '../books';
+import {type Books, getAccount, type RecordWrite} from '../books';
 import type {PostingStep} from '../closing/plannedEntry';
 import {postStep} from '../closing/steps';
 import {mergeDuplicates} from '../duplicates/mergeDuplicates';
@@ -12,11 +12,12 @@ import type {Entry, EntryLine} from '../records/entry';
 import type {TaxCategory} from '../records/fields';
 import {isTaxable} from '../tax/rates';
 import {prorateYen} from '../yen';
+import {type AmountChange, applyAmountChange, computeMinTotalYen, setLineAmount} from './amountFix';
 
 /** A correction that a finding offers. A null amountYen or accountId must come from the user. */
 export type Fix =
   | {kind: 'merge'; entries: readonly [Entry, Entry]}
-  | {kind: 'setAmount'; entry: Entry; amountYen: number | null}
+  | ({kind: 'setAmount'} & AmountChange)
   | {
       kind: 'moveAccount';
       entry: Entry;
@@ -38,8 +39,7 @@ export type Fix =
   | {kind: 'grossUp'; entry: Entry; line: EntryLine; amountYen: number | null}
   | {kind: 'settleInvoice'; entry: Entry; counterpartyId: string | null; deductions: EntryLine[]}
   | {kind: 'payPrivately'; entries: readonly Entry[]; cashAccountId: string}
-  /** amountYen is absent where the entry has too many lines for one amount to determine them. */
-  | {kind: 'addEntry'; entry: Entry; date: string; amountYen?: number | null}
+  | ({kind: 'addEntry'; date: string} & AmountChange)
   | {kind: 'postStep'; year: number; step: PostingStep}
   | {kind: 'reapplyChange'; writes: readonly RecordWrite[]};
 
@@ -49,33 +49,18 @@ export function isSameAccountAndSide(left: EntryLine, right: EntryLine): boolean
   return left.accountId === right.accountId && left.side === right.side;
 }
 
-/** With more lines, a new total does not say how it divides among them. */
-export function hasSingleAmount({lines}: Entry): boolean {
-  return lines.length === 0 || (lines.length === 2 && lines[0]?.side !== lines[1]?.side);
-}
-
-export function createAmountFix(entry: Entry, amountYen: number | null): Fix | null {
-  return hasSingleAmount(entry) ? {kind: 'setAmount', entry, amountYen} : null;
+export function isAmountChange(fix: Fix): fix is FixOf<'setAmount' | 'addEntry'> {
+  return fix.kind === 'setAmount' || fix.kind === 'addEntry';
 }
 
 /** The inclusive bounds of the amountYen that a fix accepts. */
 export function getAmountRange(fix: Fix): {minYen: number; maxYen: number} {
   if (fix.kind === 'splitLine') return {minYen: 1, maxYen: fix.line.amountYen};
+  if (isAmountChange(fix)) return {minYen: computeMinTotalYen(fix), maxYen: LIMITS.amountYen};
   if (fix.kind !== 'grossUp') return {minYen: 1, maxYen: LIMITS.amountYen};
   // The highest withholding rate, 20.42%, leaves 79.58% of a fee.
   const maxYen = Math.min(LIMITS.amountYen, prorateYen(fix.line.amountYen, 10_000, 7958));
   return {minYen: fix.line.amountYen + 1, maxYen};
-}
-
-function setLineAmount(line: EntryLine, amountYen: number): EntryLine {
-  return createLine(line.side, line.accountId, amountYen, line.taxCategory);
-}
-
-function setEntryAmount(entry: Entry, amountYen: number): Entry {
-  const flags = entry.flags.filter(flag => flag !== 'amountUnconfirmed');
-  return entry.lines.length === 0
-    ? {...entry, flags, draftFields: {...entry.draftFields, amountYen}}
-    : {...entry, flags, lines: entry.lines.map(line => setLineAmount(line, amountYen))};
 }
 
 /** What was bought decides its tax category, so it survives a move between taxable accounts. */
@@ -139,10 +124,7 @@ function buildFixedEntries(
     case 'merge':
       return mergeDuplicates(books, ...fix.entries);
     case 'setAmount':
-      // The stored record, because a finding holds a draft as proposed.
-      return fix.amountYen === null
-        ? []
-        : [setEntryAmount(getRecord(books, 'entries', fix.entry.id), fix.amountYen)];
+      return fix.amountYen === null ? [] : [applyAmountChange({...fix, amountYen: fix.amountYen})];
     case 'moveAccount':
       return fix.accountId === null ? [] : [moveAccount(books, fix, fix.accountId)];
     case 'splitLine':
@@ -159,8 +141,9 @@ function buildFixedEntries(
       return fix.entries.map(entry => payPrivately(books, entry, fix.cashAccountId));
     case 'addEntry': {
       const entry = {...fix.entry, date: fix.date, createdAt: now};
-      if (fix.amountYen === undefined) return [entry];
-      return fix.amountYen === null ? [] : [setEntryAmount(entry, fix.amountYen)];
+      return fix.amountYen === null
+        ? []
+        : [applyAmountChange({...fix, entry, amountYen: fix.amountYen})];
     }
   }
 }
@@ -169,7 +152,7 @@ function buildFixedEntries(
 export function buildFixWrites(books: Books, fix: Fix, now: string): readonly RecordWrite[] {
   if (fix.kind === 'reapplyChange') return fix.writes;
   if (fix.kind === 'postStep') return postStep(books, fix.year, fix.step, now);
-  if ('amountYen' in fix && typeof fix.amountYen === 'number') {
+  if ('amountYen' in fix && fix.amountYen !== null) {
     const {minYen, maxYen} = getAmountRange(fix);
     if (fix.amountYen < minYen || fix.amountYen > maxYen) return [];
   }

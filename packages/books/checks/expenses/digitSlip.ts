@@ -2,7 +2,6 @@ import {ACCOUNT_ID} from '../../accounts/defaultChart';
 import type {Books} from '../../books';
 import {findReading} from '../../entries/readings';
 import {createFinding, type Finding} from '../finding';
-import {createAmountFix} from '../fixes';
 import {getProfitLine, hasUsualWording, listAccountHistories} from '../patterns';
 import type {CheckInput, Transaction} from '../transactions';
 
@@ -88,7 +87,7 @@ export function checkDigitSlip(input: CheckInput): Finding[] {
         entries: [outlier.entry],
         amountYen: Math.abs(amountYen - Math.round(correctedYen)),
         details: {actualYen: amountYen, expectedYen: usualYen},
-        fix: createAmountFix(outlier.entry, isEvident ? correctedYen : null),
+        fix: {kind: 'setAmount', entry: outlier.entry, amountYen: isEvident ? correctedYen : null},
       });
     });
   });

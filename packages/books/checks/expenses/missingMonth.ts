@@ -4,7 +4,7 @@ import {compareEntryTexts} from '../../duplicates/similarity';
 import {createEntry} from '../../entries/entries';
 import {deriveId} from '../../ids';
 import {createFinding, type Finding} from '../finding';
-import {type Fix, hasSingleAmount} from '../fixes';
+import type {Fix} from '../fixes';
 import {findLargestGroup, listCostHistories} from '../patterns';
 import {type CheckInput, getPayeeName, listExpenses, type Transaction} from '../transactions';
 import {
@@ -35,11 +35,9 @@ function createAddMonthFix(series: Series, model: Transaction, month: number) {
     createdAt: model.entry.createdAt,
     description: shiftDescription(model.entry.description, monthCount),
     counterpartyId: model.entry.counterpartyId,
-    flags: isFixed ? [] : ['amountUnconfirmed'],
     lines: model.entry.lines,
   });
-  const fix = {kind: 'addEntry', entry, date} satisfies Fix;
-  return hasSingleAmount(entry) ? {...fix, amountYen: isFixed ? model.amountYen : null} : fix;
+  return {kind: 'addEntry', entry, date, amountYen: isFixed ? model.amountYen : null} satisfies Fix;
 }
 
 function createMonthFinding({books, year}: CheckInput, series: Series, month: number): Finding[] {

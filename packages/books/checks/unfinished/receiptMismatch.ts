@@ -1,7 +1,6 @@
 import {isFieldTrusted} from '../../records/receiptReading';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
-import {createAmountFix} from '../fixes';
 import {type CheckInput, listTransactions} from '../transactions';
 
 /** Several documents agree with an entry if one of them, or their sum, equals it or one line. */
@@ -25,7 +24,7 @@ export function checkReceiptMismatch(input: CheckInput): Finding[] {
         entries: [entry],
         amountYen: Math.abs(amountYen - expectedYen),
         details: {actualYen: amountYen, expectedYen},
-        fix: createAmountFix(entry, expectedYen),
+        fix: {kind: 'setAmount', entry, amountYen: expectedYen},
       }),
     );
   }

@@ -6,7 +6,10 @@ import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks} from '@/store/hooks';
 import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
+import {getAccount} from '@aotoji/books/books';
 import type {Fix} from '@aotoji/books/checks/fixes';
+import type {EntryLine} from '@aotoji/books/records/entry';
+import {isTaxable} from '@aotoji/books/tax/rates';
 import {useTranslation} from 'react-i18next';
 import type {FixForm} from './useFixForm';
 
@@ -22,10 +25,18 @@ function getAmountLabelKey(fix: Fix) {
 /** The inputs that a fix takes. An empty field shows its error only once `isSubmitted`. */
 export function FixFields({form, isSubmitted}: {form: FixForm; isSubmitted: boolean}) {
   const {t} = useTranslation();
-  const {formatAccount, explainAccount} = useFormatters();
+  const {formatAccount, explainAccount, joinParts} = useFormatters();
   const books = useBooks();
   const accountPicker = useSheet();
   const {fix, setFix, amountText} = form;
+
+  function describePart({accountId, taxCategory, isWithholding}: EntryLine): string {
+    if (isWithholding) return t('check.fix.withholding');
+    return joinParts(
+      formatAccount(getAccount(books, accountId)),
+      isTaxable(taxCategory) && t(`accounts.taxCategories.${taxCategory}`),
+    );
+  }
 
   if (fix.kind === 'moveAccount') {
     const account = books.accounts.get(fix.accountId ?? '');
@@ -60,6 +71,15 @@ export function FixFields({form, isSubmitted}: {form: FixForm; isSubmitted: bool
           onChangeText={form.setAmountText}
         />
       )}
+      {form.partFields.map(({lineIndex, line, text, error, setText}) => (
+        <AmountField
+          key={lineIndex}
+          label={t('check.fix.part', {name: describePart(line)})}
+          value={text}
+          error={error}
+          onChangeText={setText}
+        />
+      ))}
       {fix.kind === 'addEntry' && (
         <DateField
           label={t('common.date')}

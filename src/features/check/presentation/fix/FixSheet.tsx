@@ -46,7 +46,8 @@ export function FixSheet({finding, proposedFix, books, onClose}: FixSheetProps) 
   const [openedAt] = useState(() => new Date().toISOString());
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {fix} = form;
-  const previewWrites = buildFixWrites(books, fix, openedAt);
+  const hasInvalidPart = form.partFields.some(field => field.error !== null);
+  const previewWrites = hasInvalidPart ? [] : buildFixWrites(books, fix, openedAt);
   const rejection = describeRejection(books, previewWrites);
 
   const applyFix = useAction(async () => {
