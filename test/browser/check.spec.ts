@@ -64,12 +64,12 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
   await tapButton(page, /申告前チェック.*10件/);
   await expect(page.getByTestId('readiness')).toHaveText('あと10件で準備完了');
   await expect(getVisibleText(page, '申告期限 3月15日まで 66日')).toBeVisible();
-  await expectFinishedScreen(page, 'check/state-1');
+  await expectFinishedScreen(page, 'check/findings');
 
   await applyFix(page, 'negativeBalance', '個人のお金に直す');
   await applyFix(page, 'duplicate', '1件にまとめる', async () => {
     await expect(page.getByTestId('profit-change')).toHaveText('+¥8,980');
-    await expectFinishedScreen(page, 'check/state-2');
+    await expectFinishedScreen(page, 'check/merge-preview');
   });
   await applyFix(page, 'privateExpense', '科目を直す');
   await applyFix(page, 'netOfWithholding', '請求額に直す');
@@ -85,7 +85,7 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
 
   await tapButton(page, /^証憑なし/);
   await expect(page.getByTestId('finding')).toHaveCount(2);
-  await expectFinishedScreen(page, 'check/state-3');
+  await expectFinishedScreen(page, 'check/no-evidence');
   await chooseFile(page, 'ファイル', {
     name: 'rent.jpg',
     mimeType: 'image/jpeg',
@@ -99,6 +99,7 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
 
   await expect(page.getByTestId('readiness')).toHaveText('申告の準備ができました');
   await expect(getButton(page, 'レポートを見る')).toBeVisible();
+  await expectFinishedScreen(page, 'check/all-clear');
   await unblockApi();
   await page.reload();
   await expectSynced(page);
@@ -128,6 +129,37 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
       '2026-12-19 debit supplies 6401',
       '2026-12-31 credit rent 480000',
       '2026-12-31 debit ownerDrawings 480000',
+    ]);
+});
+
+test('the amount of an entry with two tax rates is fixed in place', async ({
+  page,
+  backend,
+  openHome,
+}) => {
+  const user = await openHome({
+    books: buildBooks([
+      [
+        '2026-10-02 会場費 | 会議費 5,000 + 会議費 1,080 taxable8 / 事業主借 6,080',
+        {flags: ['amountUnconfirmed']},
+      ],
+    ]),
+  });
+  await tapButton(page, /申告前チェック/);
+  await tapButton(page, /^金額未確定/);
+  await tapButton(page, '金額を入力する');
+  await page.getByLabel('正しい金額').fill('7,660');
+  await page.getByLabel(/^うち 会議費/).fill('2,160');
+  await expectFinishedScreen(page, 'check/amount-parts');
+
+  await tapButton(page, 'この内容で直す');
+
+  await expect
+    .poll(() => queryPostedLines(backend, user))
+    .toEqual([
+      '2026-10-02 debit meetings 5500',
+      '2026-10-02 debit meetings 2160',
+      '2026-10-02 credit ownerContributions 7660',
     ]);
 });
 
@@ -167,7 +199,7 @@ test('a group resolved on one device can be reopened on another', async ({
   await tapButton(secondPage, /申告前チェック/);
   await tapButton(secondPage, /^対応済み.*2件/);
   await expect(getVisibleText(secondPage, '理由：青いファイルに保管')).toHaveCount(2);
-  await expectFinishedScreen(secondPage, 'check/state-4');
+  await expectFinishedScreen(secondPage, 'check/resolved');
   await getButton(secondPage, '未対応に戻す').first().click();
   await tapButton(secondPage, '戻る');
 
@@ -185,7 +217,7 @@ test('a payee’s entries take their evidence one by one', async ({page, openHom
   await tapButton(page, /^証憑なし/);
   await tapButton(page, '証憑を添付する');
   await expect(getButton(page, 'ファイル')).toHaveCount(2);
-  await expectFinishedScreen(page, 'check/state-5');
+  await expectFinishedScreen(page, 'check/missing-evidence');
 
   await chooseFile(page, 'ファイル', {
     name: 'stamps.jpg',

@@ -56,13 +56,13 @@ test('every report opens offline on the free plan, says what it is for, and is a
   await openHome({books: BOOKS});
   await blockApi(page);
   await tapButton(page, 'レポート');
-  await expectFinishedScreen(page, 'reports/state-1');
+  await expectFinishedScreen(page, 'reports/list');
 
-  for (const purpose of Object.values(reports.purposes)) {
+  for (const [reportId, purpose] of Object.entries(reports.purposes)) {
     await tapButton(page, new RegExp(purpose));
     await expect(getButton(page, 'PDF')).toBeVisible();
     await expect(getVisibleText(page, purpose)).toBeVisible();
-    await expectFinishedScreen(page, 'reports/state-2');
+    await expectFinishedScreen(page, `reports/${reportId}`);
     await tapButton(page, '戻る');
   }
 });
@@ -89,6 +89,26 @@ test('an expense is tapped down through its ledger to the entry', async ({page, 
   await tapButton(page, /^コピー用紙/);
 
   await expect(page.getByTestId('debit-lines')).toContainText('消耗品費1,100');
+});
+
+test('a headline figure opens the ledger behind it', async ({page, openHome}) => {
+  await openHome({books: BOOKS});
+  await openReport(page, 'profitAndLoss');
+
+  await getFigure(page, 'revenue').click();
+
+  await expect(getButton(page, /^ロゴ制作/)).toContainText('¥3,300,000');
+});
+
+test('a chart bar is tapped down to that month’s entries', async ({page, openHome}) => {
+  await openHome({books: BOOKS});
+  await openReport(page, 'profitAndLoss');
+
+  await page.getByRole('radio', {name: /^11月/}).click();
+  await expectFinishedScreen(page, 'reports/selected-bar');
+  await tapButton(page, /^11月の経費/);
+
+  await expect(getButton(page, /\d+月\d+日/)).toHaveText([/コピー用紙/]);
 });
 
 test('a cash flow is tapped down to just its entries', async ({page, openHome}) => {
@@ -164,6 +184,53 @@ test('qualifying for the 20% rule shows its figure beside the own method', async
 
   await expect(getFigure(page, 'headline')).toHaveText('¥269,600');
   await expect(getFigure(page, 'special-rule')).toHaveText('¥60,000');
+});
+
+test('a registration date leaves earlier sales out of the consumption tax', async ({
+  page,
+  openHome,
+}) => {
+  await openHome({books: BOOKS});
+  await openReport(page, 'consumptionTax');
+  await tapButton(page, /^課税事業者になった日/);
+  await page.getByRole('radio', {name: /^2026年の途中/}).click();
+  await page.getByLabel('インボイスの登録日').fill('2026-10-01');
+  await expectFinishedScreen(page, 'reports/taxable-from');
+
+  await tapButton(page, /^保存/);
+
+  await expect(getButton(page, /^還付される消費税/)).toContainText('¥300');
+});
+
+test('interim payments are deducted from the tax due', async ({page, openHome}) => {
+  await openHome({books: BOOKS});
+  await openReport(page, 'consumptionTax');
+  await tapButton(page, /^中間納付/);
+  await page.getByRole('textbox', {name: '消費税（国税）'}).fill('78,000');
+  await page.getByRole('textbox', {name: '地方消費税'}).fill('２２０００');
+
+  await tapButton(page, /^保存/);
+
+  await expect(getFigure(page, 'headline')).toHaveText('¥169,600');
+});
+
+test('choosing a category for takeaway sales turns the estimate into the tax due', async ({
+  page,
+  openHome,
+}) => {
+  await openHome({
+    books: buildBooks(
+      ['2026-03-01 売上 | 現金 10,920,000 / 売上高 6,600,000 + 売上高 4,320,000 taxable8'],
+      {taxStatus: 'simplified', simplifiedCategory: 4},
+    ),
+  });
+  await openReport(page, 'consumptionTax');
+  await expectFinishedScreen(page, 'reports/tax-estimate');
+
+  await tapButton(page, /8%.*の種類/);
+  await page.getByRole('radio', {name: /^第3種/}).click();
+
+  await expect(getButton(page, /^納める消費税/)).toContainText('¥335,800');
 });
 
 test("a closed year's setting explains why it cannot change", async ({page, openHome}) => {

@@ -42,11 +42,11 @@ test('@acceptance 8: 60% business use of ¥100,000 moves ¥40,000 to owner’s d
   await getField(page, '通信費 事業で使う割合').fill('60');
   await getField(page, '通信費 割合の根拠').fill('通話時間');
   await expect(page.getByTestId('profit-effect')).toHaveText('+¥40,000');
-  await expectFinishedScreen(page, 'yearEnd/state-1');
+  await expectFinishedScreen(page, 'yearEnd/apportionment');
   await tapButton(page, '記帳する');
 
   await expect(getButton(page, /^家事按分.* 完了$/)).toBeVisible();
-  await expectFinishedScreen(page, 'yearEnd/state-2');
+  await expectFinishedScreen(page, 'yearEnd/steps');
   await expectPostedLines(page, backend, user, [
     '2026-04-01 debit communication 100000',
     '2026-04-01 credit ownerContributions 100000',
@@ -65,11 +65,11 @@ test('@acceptance 9: a ¥300,000 4-year asset acquired on 1 July posts ¥37,500'
   await tapButton(page, /^種類/);
   await page.getByRole('radio', {name: /^パソコン/}).click();
   await page.getByRole('radio', {name: '普通預金'}).click();
-  await expectFinishedScreen(page, 'yearEnd/state-3');
+  await expectFinishedScreen(page, 'yearEnd/asset-form');
   await tapButton(page, '登録する');
 
   await expect(page.getByTestId('profit-effect')).toHaveText('−¥37,500');
-  await expectFinishedScreen(page, 'yearEnd/state-4');
+  await expectFinishedScreen(page, 'yearEnd/asset-ledger');
   await tapButton(page, '記帳する');
 
   await expectPostedLines(page, backend, user, [
@@ -117,6 +117,21 @@ test('the small-amount method is offered for ¥350,000 only from April 2026', as
 
   await getField(page, '買った日').fill('2026-04-01');
   await expect(methods).toHaveText([/^定額法/, /^定率法/, /^少額特例/]);
+});
+
+test('a first asset in December exceeds the small-amount cap until the months are stated', async ({
+  page,
+  openHome,
+}) => {
+  await openHome();
+  await startAssetForm(page, '350,000', '2026-12-01');
+  await expect(getVisibleText(page, /^少額特例の上限は ¥250,000/)).toBeVisible();
+  await expectFinishedScreen(page, 'yearEnd/asset-over-cap');
+
+  await tapButton(page, /^2026年に事業をした月数/);
+  await page.getByRole('radio', {name: /^12か月/}).click();
+
+  await expect(page.getByRole('radio', {name: /^少額特例/})).toBeVisible();
 });
 
 test('an asset from before April 2007 is refused with the reason', async ({page, openHome}) => {
@@ -180,6 +195,20 @@ test('the statement step is done once opened, and out of date after a posting', 
   await expect(getButton(page, /^青色申告決算書.*要更新$/)).toBeVisible();
 });
 
+test('the statement step is done on a second device too', async ({
+  page,
+  openHome,
+  openSecondDevice,
+}) => {
+  const user = await openHome({books: buildBooks([PHONE_BILL])});
+  await Promise.all([page.waitForResponse('**/sync/push'), openStep(page, /^青色申告決算書/)]);
+
+  const secondPage = await openSecondDevice(user);
+  await tapButton(secondPage, '決算');
+
+  await expect(getButton(secondPage, /^青色申告決算書.* 完了$/)).toBeVisible();
+});
+
 test('the schedule says where the filing site shows ¥1 more', async ({page, openHome}) => {
   await openHome({
     books: saveAssets(
@@ -193,7 +222,7 @@ test('the schedule says where the filing site shows ¥1 more', async ({page, ope
 
   await expect(page.getByTestId('schedule-2026')).toHaveText(/94,958.*1円多い ¥94,959/);
   await expect(page.getByTestId('schedule-2027')).toHaveText('2027113,950246,892');
-  await expectFinishedScreen(page, 'yearEnd/state-5');
+  await expectFinishedScreen(page, 'yearEnd/asset-detail');
 });
 
 test('selling an asset posts the payment, and the gain as an owner’s contribution', async ({
@@ -209,7 +238,7 @@ test('selling an asset posts the payment, and the gain as an owner’s contribut
   await tapButton(page, '売却・廃棄');
   await getField(page, '売った日').fill('2026-06-15');
   await getField(page, '売った金額（税込）').fill('230,000');
-  await expectFinishedScreen(page, 'yearEnd/state-6');
+  await expectFinishedScreen(page, 'yearEnd/asset-sale');
 
   await tapButton(page, '記帳する');
 
@@ -225,7 +254,7 @@ test('a count by item is posted offline and syncs later', async ({page, backend,
   const unblockApi = await blockApi(page);
   await openStep(page, /^棚卸/);
   await expect(getField(page, '年初の在庫の金額')).toHaveValue('80,000');
-  await expectFinishedScreen(page, 'yearEnd/state-7');
+  await expectFinishedScreen(page, 'yearEnd/inventory-opening');
   await tapButton(page, '次へ');
   await tapButton(page, '品目を追加');
   await getField(page, '品名').fill('ジャム');
@@ -233,9 +262,9 @@ test('a count by item is posted offline and syncs later', async ({page, backend,
   await getField(page, '仕入単価').fill('550');
   await tapButton(page, '追加');
   await expect(page.getByTestId('closing-stock')).toHaveText('¥66,000');
-  await expectFinishedScreen(page, 'yearEnd/state-8');
+  await expectFinishedScreen(page, 'yearEnd/inventory-count');
   await tapButton(page, '次へ');
-  await expectFinishedScreen(page, 'yearEnd/state-9');
+  await expectFinishedScreen(page, 'yearEnd/inventory-review');
 
   await tapButton(page, '記帳する');
   await expect(getButton(page, /^棚卸.* 完了$/)).toBeVisible();
@@ -258,7 +287,7 @@ test('closing shows what is still open, then makes the steps read-only', async (
   await openHome({books: buildBooks([PHONE_BILL], {businessUse: {通信費: 60}})});
   await openStep(page, /^年を締める/);
   await expect(page.getByTestId('open-items')).toContainText('家事按分');
-  await expectFinishedScreen(page, 'yearEnd/state-10');
+  await expectFinishedScreen(page, 'yearEnd/close');
 
   await tapButton(page, '2026年を締める');
   await tapButton(page, '締める');
@@ -288,7 +317,7 @@ test('reopening is listed with its reason', async ({page, openHome}) => {
   await page.getByRole('radio', {name: /^2026年/}).click();
   await openStep(page, /^年を締める/);
   await getField(page, '解除する理由（任意）').fill('領収書の入れ忘れ');
-  await expectFinishedScreen(page, 'yearEnd/state-11');
+  await expectFinishedScreen(page, 'yearEnd/reopen');
 
   await tapButton(page, '締めを解除');
   await tapButton(page, '解除する');

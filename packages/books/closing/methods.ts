@@ -6,15 +6,16 @@ import {
   type DepreciationMethod,
   type FixedAsset,
 } from '../records/fixedAsset';
-import {sumYen} from '../yen';
+import {prorateYen, sumYen} from '../yen';
 import {DEFERRED_ACCOUNT_IDS, isIntangibleAccount, listFixedAssets} from './assets';
+import {countBusinessMonths, MONTHS_PER_YEAR} from './businessMonths';
 import {findScheduleRow} from './schedule';
-import {computeSmallAmountCapYen, countBusinessMonths} from './smallAmountCap';
 
 /** A cheaper item must be expensed. Every limit tests the full tax-inclusive cost. */
 export const MIN_ASSET_COST_YEN = 100_000;
 /** Exclusive. */
 export const LUMP_SUM_LIMIT_YEN = 200_000;
+export const SMALL_AMOUNT_YEARLY_CAP_YEN = 3_000_000;
 
 /** 措法28の2, by date of acquisition. The limits are exclusive. */
 const SMALL_AMOUNT_LIMITS = [
@@ -40,6 +41,10 @@ export type MethodFacts = Pick<
 /** Null once the rule has expired. */
 export function getSmallAmountLimitYen(acquiredOn: string): number | null {
   return SMALL_AMOUNT_LIMITS.find(({until}) => acquiredOn <= until)?.limitYen ?? null;
+}
+
+export function computeSmallAmountCapYen(businessMonthCount: number): number {
+  return prorateYen(SMALL_AMOUNT_YEARLY_CAP_YEN, businessMonthCount, MONTHS_PER_YEAR);
 }
 
 function allowsDecliningBalance(books: Books, {accountId, acquiredOn}: MethodFacts): boolean {

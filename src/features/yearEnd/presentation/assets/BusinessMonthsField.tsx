@@ -1,6 +1,7 @@
 import {SelectField} from '@/components/form/SelectField';
 import {useBooks} from '@/store/hooks';
-import {computeSmallAmountCapYen, countBusinessMonths} from '@aotoji/books/closing/smallAmountCap';
+import {countBusinessMonths} from '@aotoji/books/closing/businessMonths';
+import {computeSmallAmountCapYen} from '@aotoji/books/closing/methods';
 import {getYear} from '@aotoji/books/dates';
 import {MONTHS} from '@aotoji/books/reports/period';
 import {isInOpenYear} from '@aotoji/books/years';

@@ -4,9 +4,7 @@ import {isTransactionEntry, listJournalEntries} from '../entries/entries';
 import {listFixedAssets} from './assets';
 import {getFirstYear} from './openingAdjustment';
 
-const MONTHS_PER_YEAR = 12;
-/** 措法28の2: ¥3,000,000 a year, prorated in a year that the business opens or closes. */
-const MONTHLY_CAP_YEN = 250_000;
+export const MONTHS_PER_YEAR = 12;
 
 /**
  * The months of business in the year of `inServiceOn`; a part month counts as one. Until the user
@@ -23,8 +21,4 @@ export function countBusinessMonths(books: Books, inServiceOn: string): number {
     ...listFixedAssets(books).map(asset => asset.inServiceOn),
   ].sort();
   return getYear(startDate) < year ? MONTHS_PER_YEAR : MONTHS_PER_YEAR + 1 - getMonth(startDate);
-}
-
-export function computeSmallAmountCapYen(businessMonthCount: number): number {
-  return MONTHLY_CAP_YEN * businessMonthCount;
 }
