@@ -1,15 +1,16 @@
+export function addToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** Map.groupBy, which Hermes and Node 20 lack. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item);
   return groups;
 }
 
@@ -21,6 +22,15 @@ export function memoizeByIdentity<Input extends object, Output>(
   return input => {
     if (!cache.has(input)) cache.set(input, compute(input));
     return cache.get(input) as Output;
+  };
+}
+
+/** Caches every result for as long as the returned function is reachable. */
+export function memoizeByKey<Key, Output>(compute: (key: Key) => Output): (key: Key) => Output {
+  const cache = new Map<Key, Output>();
+  return key => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key) as Output;
   };
 }
 

@@ -1,10 +1,12 @@
+import {prepareDuplicateIndex} from '../duplicates/findDuplicates';
+import {type Incremental, runToCompletion} from '../incremental';
 import type {CheckResolution} from '../records/checkResolution';
 import {compareText} from '../text';
 import {sumYen} from '../yen';
 import {CHECK_IDS, type CheckId, CHECKS, SUPERSEDING_CHECKS} from './catalog';
 import type {Finding} from './finding';
 import {findResolution} from './resolutions';
-import type {CheckInput} from './transactions';
+import {type CheckInput, prepareTransactions} from './transactions';
 
 export interface ReportedFinding extends Finding {
   check: CheckId;
@@ -50,12 +52,17 @@ function omitSuperseded(check: CheckId, findings: Finding[], groups: FindingGrou
   );
 }
 
-/** Runs one check per step, so that a caller on the UI thread can pause between them. */
-export function* runChecksInSteps(input: CheckInput): Generator<void, CheckReport> {
+/** Yields between checks, and within those that do much work for each entry. */
+export function* runChecksInSteps(input: CheckInput): Incremental<CheckReport> {
+  yield* prepareTransactions(input);
+  yield* prepareDuplicateIndex(input.books);
   const report: CheckReport = {input, groups: [], resolved: [], openCount: 0, errorCount: 0};
   for (const check of CHECK_IDS) {
+    yield;
+    const outcome = CHECKS[check](input);
+    const results = Array.isArray(outcome) ? outcome : yield* outcome;
     const findings: ReportedFinding[] = [];
-    for (const result of omitSuperseded(check, CHECKS[check](input), report.groups)) {
+    for (const result of omitSuperseded(check, results, report.groups)) {
       const finding = {check, ...result};
       const resolution = findResolution(input.books, finding);
       if (resolution) report.resolved.push({finding, resolution});
@@ -69,7 +76,6 @@ export function* runChecksInSteps(input: CheckInput): Generator<void, CheckRepor
       report.openCount += findings.length;
       report.errorCount += errorCount;
     }
-    yield;
   }
   report.groups.sort(compareUrgency);
   report.resolved.sort((left, right) =>
@@ -79,10 +85,7 @@ export function* runChecksInSteps(input: CheckInput): Generator<void, CheckRepor
 }
 
 export function runChecks(input: CheckInput): CheckReport {
-  const steps = runChecksInSteps(input);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runToCompletion(runChecksInSteps(input));
 }
 
 export function listOpenFindings(report: CheckReport, check?: CheckId): ReportedFinding[] {

@@ -2,8 +2,9 @@ import {type Books, getAccount} from '../books';
 import {groupBy, memoizeByIdentity} from '../collections';
 import {getCounterpartyName} from '../counterparties';
 import {getYearRange} from '../dates';
-import {type EntryText, getEntryPayeeKey, getEntryText} from '../duplicates/entryText';
-import {isTransactionEntry, listJournalEntries} from '../entries/entries';
+import {type EntryText, getEntryText} from '../duplicates/entryText';
+import {isTransactionEntry, listJournalEntries, listPostedEntries} from '../entries/entries';
+import {collectIncrementally, memoizeIncremental} from '../incremental';
 import type {Entry, EntryLine, PostedEntry} from '../records/entry';
 import type {Conflict} from '../revisions/conflicts';
 
@@ -19,7 +20,6 @@ export interface CheckInput {
 export interface Transaction {
   entry: PostedEntry;
   text: EntryText;
-  /** Description and counterparty in the form that compileKeywords matches. */
   searchText: string;
   payeeKey: string;
   amountYen: number;
@@ -66,14 +66,11 @@ function toTransaction(books: Books, entry: PostedEntry): Transaction | null {
   }
   if (!mainDebit || !mainCredit) return null;
   const text = getEntryText(books, entry);
-  const {description, counterparty} = text;
   return {
     entry,
     text,
-    searchText: counterparty
-      ? `${description.normalized} ${counterparty.normalized}`
-      : description.normalized,
-    payeeKey: getEntryPayeeKey(text),
+    searchText: text.searchText,
+    payeeKey: text.getPayeeKey(),
     amountYen,
     mainDebit,
     mainCredit,
@@ -82,13 +79,18 @@ function toTransaction(books: Books, entry: PostedEntry): Transaction | null {
   };
 }
 
+const transactionCache = memoizeIncremental(function* ({books, year}: CheckInput) {
+  // Grouping by year and sorting are cached, and each is long enough for a step of its own.
+  listPostedEntries(books, year);
+  yield;
+  return yield* collectIncrementally(listJournalEntries(books, year), entry =>
+    isTransactionEntry(entry) ? toTransaction(books, entry) : null,
+  );
+});
+
+export const prepareTransactions = transactionCache.prepare;
 /** The year's transactions in journal order. */
-export const listTransactions = memoizeByIdentity(({books, year}: CheckInput) =>
-  listJournalEntries(books, year)
-    .filter(isTransactionEntry)
-    .map(entry => toTransaction(books, entry))
-    .filter(transaction => transaction !== null),
-);
+export const listTransactions = transactionCache.get;
 
 export function isExpense(transaction: Transaction): transaction is Expense {
   return transaction.expenseLine !== undefined;

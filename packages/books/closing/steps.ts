@@ -1,6 +1,7 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
 import {computeProfitYen, sumEntries} from '../balances';
 import type {Books, RecordWrite} from '../books';
+import {groupBy, memoizeByIdentity} from '../collections';
 import {listPostedEntries, voidEntry} from '../entries/entries';
 import type {PostedEntry} from '../records/entry';
 import {planApportionmentEntry, sumTransactionsYen} from './apportionment';
@@ -27,6 +28,10 @@ const ENTRY_PLANNERS: Record<PostingStep, (books: Books, year: number) => Planne
   inventory: (books, year) => [planInventoryEntry(books, year)],
 };
 
+const groupBySource = memoizeByIdentity((entries: readonly PostedEntry[]) =>
+  groupBy(entries, entry => entry.source),
+);
+
 function compareWithPlan(postedEntries: PostedEntry[], plannedEntries: PlannedEntry[]): StepStatus {
   const isStale = (entry: PostedEntry) =>
     !plannedEntries.some(planned => matchesPlan(entry, planned));
@@ -48,7 +53,7 @@ function getInventoryStatus(books: Books, year: number, entryStatus: StepStatus)
 /** Compares a step's posted entries with a fresh calculation. */
 export function planStep(books: Books, year: number, step: PostingStep): StepPlan {
   const plannedEntries = ENTRY_PLANNERS[step](books, year).filter(({lines}) => lines.length > 0);
-  const postedEntries = listPostedEntries(books, year).filter(entry => entry.source === step);
+  const postedEntries = groupBySource(listPostedEntries(books, year)).get(step) ?? [];
   const entryStatus = compareWithPlan(postedEntries, plannedEntries);
   return {
     status: step === 'inventory' ? getInventoryStatus(books, year, entryStatus) : entryStatus,

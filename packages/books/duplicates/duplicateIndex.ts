@@ -1,11 +1,13 @@
 import type {Books} from '../books';
-import {groupBy, memoizeByIdentity} from '../collections';
+import {isAssetPurchase} from '../closing/assets';
+import {addToGroup, groupBy, memoizeByIdentity} from '../collections';
 import {toEpochDay} from '../dates';
 import {listDraftProposals} from '../drafts/proposal';
 import {isPosted, isTransactionEntry} from '../entries/entries';
 import {getEntryAmountYen} from '../entries/lines';
+import {forEachIncrementally, type Incremental, runToCompletion} from '../incremental';
 import type {Entry} from '../records/entry';
-import {type EntryText, getEntryPayeeKey, getEntryText} from './entryText';
+import {type EntryText, getEntryText} from './entryText';
 import {describeRoutine, MAX_DAYS_APART, type Routine} from './routines';
 
 /** Above this many entries of one amount on one day, only those of one payee are compared. */
@@ -21,6 +23,7 @@ export interface IndexedEntry {
   day: number;
   /** Of the entry's own receipts and invoices. A statement file backs many entries. */
   documentHashes: string[];
+  isAssetPurchase: boolean;
   text: EntryText | null;
   routine: Routine | null;
 }
@@ -37,33 +40,39 @@ function listOriginKeys({entry, documentHashes}: IndexedEntry): string[] {
 
 /** Looks up the posted entries and proposed drafts that a candidate must be compared with. */
 export class DuplicateIndex {
-  private readonly items: IndexedEntry[];
+  private readonly items: IndexedEntry[] = [];
   private readonly itemsByEntry = new Map<Entry, IndexedEntry>();
-  private readonly itemsByAmount: Map<number, IndexedEntry[]>;
+  private readonly itemsByAmount = new Map<number, IndexedEntry[]>();
   private readonly itemsByOrigin = new Map<string, IndexedEntry[]>();
   private readonly statementHashes = new Set<string | undefined>();
   private readonly daysByDate = new Map<string | null, number>([[null, NaN]]);
   private itemsByPayee: Map<string, IndexedEntry[]> | undefined;
 
-  constructor(private readonly books: Books) {
-    const entries: Entry[] = [];
-    for (const entry of books.entries.values()) {
-      if (isPosted(entry) && isTransactionEntry(entry)) entries.push(entry);
-      // Voided rows count too: merging one hands its statement file to the entry that is kept.
-      if (entry.source === 'import')
-        this.statementHashes.add(books.evidence.get(entry.evidenceIds[0] ?? '')?.sha256);
-    }
-    for (const {entry} of listDraftProposals(books)) entries.push(entry);
-    this.items = entries.map(entry => this.createItem(entry));
-    this.itemsByAmount = groupBy(this.items, item => item.amountYen);
-    for (const item of this.items) {
-      this.itemsByEntry.set(item.entry, item);
-      for (const key of listOriginKeys(item)) {
-        const alikeItems = this.itemsByOrigin.get(key);
-        if (!alikeItems) this.itemsByOrigin.set(key, [item]);
-        else if (alikeItems.length < MAX_ALIKE_ENTRIES) alikeItems.push(item);
-      }
-    }
+  private constructor(private readonly books: Books) {}
+
+  static *build(books: Books): Incremental<DuplicateIndex> {
+    const index = new DuplicateIndex(books);
+    const entries = Array.from(books.entries.values());
+    // Voided rows count too: merging one hands its statement file to the entry that is kept.
+    yield* forEachIncrementally(entries, ({source, evidenceIds}) => {
+      if (source === 'import')
+        index.statementHashes.add(books.evidence.get(evidenceIds[0] ?? '')?.sha256);
+    });
+    yield* forEachIncrementally(entries, entry => {
+      if (isPosted(entry) && isTransactionEntry(entry)) index.addEntry(entry);
+    });
+    for (const {entry} of listDraftProposals(books)) index.addEntry(entry);
+    return index;
+  }
+
+  /** Only routines need this grouping, so `build` leaves it until the first one is asked for. */
+  *groupByPayee(): Incremental<Map<string, IndexedEntry[]>> {
+    if (this.itemsByPayee) return this.itemsByPayee;
+    const groups = new Map<string, IndexedEntry[]>();
+    yield* forEachIncrementally(this.items, item =>
+      addToGroup(groups, this.getPayeeKey(item), item),
+    );
+    return (this.itemsByPayee ??= groups);
   }
 
   getItem(entry: Entry): IndexedEntry {
@@ -75,14 +84,14 @@ export class DuplicateIndex {
   }
 
   getPayeeKey(item: IndexedEntry): string {
-    return getEntryPayeeKey(this.getText(item));
+    return this.getText(item).getPayeeKey();
   }
 
   /** Describes the saved entries that have this entry's payee and source. */
   getRoutine(item: IndexedEntry): Routine {
     if (item.routine) return item.routine;
-    this.itemsByPayee ??= groupBy(this.items, other => this.getPayeeKey(other));
-    const payeeItems = this.itemsByPayee.get(this.getPayeeKey(item)) ?? [];
+    const itemsByPayee = this.itemsByPayee ?? runToCompletion(this.groupByPayee());
+    const payeeItems = itemsByPayee.get(this.getPayeeKey(item)) ?? [];
     item.routine = getCachedRoutine(groupBySource(payeeItems).get(item.entry.source) ?? []);
     return item.routine;
   }
@@ -111,6 +120,18 @@ export class DuplicateIndex {
     return neighbors;
   }
 
+  private addEntry(entry: Entry): void {
+    const item = this.createItem(entry);
+    this.items.push(item);
+    this.itemsByEntry.set(entry, item);
+    addToGroup(this.itemsByAmount, item.amountYen, item);
+    for (const key of listOriginKeys(item)) {
+      const alikeItems = this.itemsByOrigin.get(key);
+      if (!alikeItems) this.itemsByOrigin.set(key, [item]);
+      else if (alikeItems.length < MAX_ALIKE_ENTRIES) alikeItems.push(item);
+    }
+  }
+
   private createItem(entry: Entry): IndexedEntry {
     const documentHashes: string[] = [];
     for (const evidenceId of entry.evidenceIds) {
@@ -121,7 +142,15 @@ export class DuplicateIndex {
     const day = this.daysByDate.get(entry.date) ?? toEpochDay(entry.date ?? '');
     this.daysByDate.set(entry.date, day);
     const amountYen = getEntryAmountYen(entry);
-    return {entry, amountYen, day, documentHashes, text: null, routine: null};
+    return {
+      entry,
+      amountYen,
+      day,
+      documentHashes,
+      isAssetPurchase: isAssetPurchase(entry),
+      text: null,
+      routine: null,
+    };
   }
 
   /** Per payee, the first two entries of its first few batches: one of them is not the candidate. */

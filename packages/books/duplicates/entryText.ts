@@ -1,5 +1,5 @@
 import type {Books} from '../books';
-import {memoizeByIdentity} from '../collections';
+import {memoizeByIdentity, memoizeByKey} from '../collections';
 import {getCounterpartyName} from '../counterparties';
 import type {Entry} from '../records/entry';
 import {findChain} from '../shops/chains';
@@ -44,37 +44,47 @@ export class ComparableText {
   }
 }
 
-export interface EntryText {
-  description: ComparableText;
-  /** Null for an entry without a counterparty. */
-  counterparty: ComparableText | null;
+/** Entries with the same description and counterparty share one instance, and so its results. */
+export class EntryText {
+  /** Description and counterparty in the form that compileKeywords matches. */
+  readonly searchText: string;
+  private payeeKey: string | undefined;
+
+  constructor(
+    readonly description: ComparableText,
+    /** Null for an entry without a counterparty. */
+    readonly counterparty: ComparableText | null,
+  ) {
+    this.searchText = counterparty
+      ? `${description.normalized} ${counterparty.normalized}`
+      : description.normalized;
+  }
+
+  /** Groups a payee's entries across spellings. It is "" for an entry with no text. */
+  getPayeeKey(): string {
+    const {description, counterparty} = this;
+    this.payeeKey ??= counterparty
+      ? (counterparty.getChainName() ?? counterparty.folded)
+      : (description.getChainName() ?? description.getWording());
+    return this.payeeKey;
+  }
 }
 
 // Keyed on the chart, which rarely changes, so that a save does not fold every text again.
-const getTextCache = memoizeByIdentity<Books['accounts'], Map<string, ComparableText>>(
-  () => new Map(),
-);
-
-function getComparableText(cache: Map<string, ComparableText>, raw: string): ComparableText {
-  let text = cache.get(raw);
-  if (!text) {
-    text = new ComparableText(raw);
-    cache.set(raw, text);
-  }
-  return text;
-}
+const getTextLookup = memoizeByIdentity<
+  Books['accounts'],
+  (name: string) => (description: string) => EntryText
+>(() => {
+  const getComparableText = memoizeByKey((raw: string) => new ComparableText(raw));
+  return memoizeByKey((name: string) => {
+    const counterparty = name === '' ? null : getComparableText(name);
+    return memoizeByKey(
+      (description: string) => new EntryText(getComparableText(description), counterparty),
+    );
+  });
+});
 
 export function getEntryText(books: Books, entry: Entry): EntryText {
-  const cache = getTextCache(books.accounts);
-  const name = getCounterpartyName(books, entry);
-  return {
-    description: getComparableText(cache, entry.description),
-    counterparty: name === '' ? null : getComparableText(cache, name),
-  };
-}
-
-/** Groups a payee's entries across spellings. It is "" for an entry with no text. */
-export function getEntryPayeeKey({description, counterparty}: EntryText): string {
-  if (!counterparty) return description.getChainName() ?? description.getWording();
-  return counterparty.getChainName() ?? counterparty.folded;
+  const getTextByDescription = getTextLookup(books.accounts)(getCounterpartyName(books, entry));
+  return getTextByDescription(entry.description);
 }

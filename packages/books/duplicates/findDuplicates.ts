@@ -1,13 +1,18 @@
 import {type Books, getAccount} from '../books';
-import {isAssetPurchase} from '../closing/assets';
-import {memoizeByIdentity} from '../collections';
 import {isTransactionEntry} from '../entries/entries';
+import {type Incremental, memoizeIncremental} from '../incremental';
 import type {Entry, EntryLine, Side} from '../records/entry';
 import {DuplicateIndex, type IndexedEntry} from './duplicateIndex';
 import type {EntryText} from './entryText';
 import {compareEntryTexts, getChainName, haveSamePronunciation} from './similarity';
 
-const getIndex = memoizeByIdentity((books: Books) => new DuplicateIndex(books));
+const indexCache = memoizeIncremental((books: Books) => DuplicateIndex.build(books));
+
+/** Does ahead of time the work that the first findDuplicates on these books would do at once. */
+export function* prepareDuplicateIndex(books: Books): Incremental<void> {
+  const index = yield* indexCache.prepare(books);
+  yield* index.groupByPayee();
+}
 
 function hasLinePair(
   left: Entry,
@@ -89,9 +94,11 @@ function describesSameTransaction(
 }
 
 /** The ledger's entry names the asset and a receipt or statement the shop, so their texts differ. */
-function isAssetAlsoExpensed(books: Books, left: Entry, right: Entry): boolean {
-  if (isAssetPurchase(left) === isAssetPurchase(right)) return false;
-  const [purchase, other] = isAssetPurchase(left) ? [left, right] : [right, left];
+function isAssetAlsoExpensed(books: Books, left: IndexedEntry, right: IndexedEntry): boolean {
+  if (left.isAssetPurchase === right.isAssetPurchase) return false;
+  const [purchase, other] = left.isAssetPurchase
+    ? [left.entry, right.entry]
+    : [right.entry, left.entry];
   return (
     purchase.counterpartyId === null &&
     purchase.importBatchId === null &&
@@ -126,7 +133,7 @@ export function findDuplicates(
   isEligible?: (entry: Entry, candidate: Entry) => boolean,
 ): Entry[] {
   if (!isTransactionEntry(candidate)) return [];
-  const index = getIndex(books);
+  const index = indexCache.get(books);
   const item = index.getItem(candidate);
   const sameOriginItems = index.listSameOriginItems(item);
   const duplicates: Entry[] = [];
@@ -136,7 +143,7 @@ export function findDuplicates(
     if (duplicates.includes(entry)) continue;
     const isMatch = sameOriginItems.includes(saved)
       ? !isFollowUp(candidate, entry)
-      : isDuplicate(index, item, saved) || isAssetAlsoExpensed(books, candidate, entry);
+      : isDuplicate(index, item, saved) || isAssetAlsoExpensed(books, item, saved);
     if (isMatch) duplicates.push(entry);
   }
   return duplicates;

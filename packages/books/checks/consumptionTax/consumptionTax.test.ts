@@ -5,6 +5,7 @@ import {
   listFindings,
   repeatMonthly,
 } from '../../../../test/support/checks';
+import {setYearSettings} from '../../../../test/support/reports';
 
 const TAXABLE = {taxStatus: 'general'};
 
@@ -89,4 +90,28 @@ test.each([
 ])('exempt-year sales of %s give %j', (sales, expected) => {
   const books = buildBooks([`2026-06-01 売上 | 現金 ${sales} / 売上高 ${sales}`]);
   expect(describeFindings(books, 'salesThreshold')).toEqual(expected);
+});
+
+describe('a business that became taxable on 1 October', () => {
+  const buildRegisteredBooks = entries =>
+    setYearSettings(buildBooks(entries, {taxStatus: 'general'}), 2026, {
+      isSpecialRuleEligible: true,
+      taxableFrom: {date: '2026-10-01', stockYen: 0},
+    });
+
+  test('is asked about tax categories only from that day', () => {
+    const books = buildRegisteredBooks([
+      '2026-09-30 火災保険 | 損害保険料 22,000 taxable10 / 現金 22,000',
+      '2026-10-01 賠償保険 | 損害保険料 11,000 taxable10 / 現金 11,000',
+    ]);
+    expect(describeFindings(books, 'wrongTaxCategory')).toEqual(['untaxedItem e2']);
+  });
+
+  test('counts its earlier sales toward ¥10,000,000 without removing tax', () => {
+    const books = buildRegisteredBooks([
+      '2026-09-30 売上 | 現金 9,000,001 / 売上高 9,000,001',
+      '2026-10-01 売上 | 現金 1,100,000 / 売上高 1,100,000',
+    ]);
+    expect(describeFindings(books, 'salesThreshold')).toEqual(['salesThreshold']);
+  });
 });

@@ -1,6 +1,6 @@
 import {ACCOUNT_ID} from '../../accounts/defaultChart';
 import {isTaxable} from '../../tax/rates';
-import {getYearSettings} from '../../years';
+import {getFirstTaxableDate} from '../../tax/taxablePeriod';
 import type {Finding} from '../finding';
 import {isSameAccountAndSide} from '../fixes';
 import {createTaxCategoryFinding} from '../misclassified';
@@ -55,9 +55,10 @@ function findLoneReducedRateSale(input: CheckInput): Finding | null {
 
 /** A category unlike that of a payee who otherwise always has the same one in that account. */
 export function checkOddTaxCategory(input: CheckInput): Finding[] {
-  if (getYearSettings(input.books, input.year).taxStatus === 'exempt') return [];
+  const firstTaxableDate = getFirstTaxableDate(input.books, input.year);
+  if (firstTaxableDate === null) return [];
   const findings = listPayeeExceptions(input);
   const loneSale = findLoneReducedRateSale(input);
   if (loneSale && !findings.some(({key}) => key === loneSale.key)) findings.push(loneSale);
-  return findings;
+  return findings.filter(({date}) => date !== null && date >= firstTaxableDate);
 }

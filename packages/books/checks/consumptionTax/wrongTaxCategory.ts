@@ -1,10 +1,13 @@
 import {ACCOUNT_ID} from '../../accounts/defaultChart';
 import {type Books, getAccount} from '../../books';
+import {memoizeByIdentity} from '../../collections';
+import type {EntryText} from '../../duplicates/entryText';
+import {collectIncrementally, type Incremental} from '../../incremental';
 import type {Account} from '../../records/account';
 import type {EntryLine} from '../../records/entry';
 import type {TaxCategory} from '../../records/fields';
 import {isTaxable} from '../../tax/rates';
-import {getYearSettings} from '../../years';
+import {getFirstTaxableDate} from '../../tax/taxablePeriod';
 import type {Cause, Finding} from '../finding';
 import {compileKeywords} from '../keywords';
 import {createTaxCategoryFinding} from '../misclassified';
@@ -73,14 +76,24 @@ const RATE_CAUSES: Partial<Record<TaxCategory, Cause>> = {
   taxable8: 'reducedRateItem',
 };
 
-function isTakeawayFood(description: string, {accountId}: EntryLine): boolean {
-  return (
-    FOOD_ACCOUNT_IDS.includes(accountId) &&
-    TAKEAWAY_FOOD.test(description) &&
-    !FOOD_RELATED.test(description) &&
-    !STANDARD_RATE_GOODS.test(description)
-  );
-}
+const describeText = memoizeByIdentity((text: EntryText) => {
+  const description = text.description.normalized;
+  // A liquor shop's name says nothing about the juice that it sold.
+  const goods = description.replace(text.counterparty?.normalized ?? '', '');
+  const namesUntaxedItem = (keywords: RegExp) =>
+    keywords.test(description) && !PAID_SERVICE.test(description);
+  return {
+    isStandardRateGoods: STANDARD_RATE_GOODS.test(goods) && !REDUCED_RATE_GOODS.test(goods),
+    isTakeawayFood:
+      TAKEAWAY_FOOD.test(description) &&
+      !FOOD_RELATED.test(description) &&
+      !STANDARD_RATE_GOODS.test(description),
+    isHome: HOME.test(description) && !PARKING.test(description),
+    isOutsideIncome: namesUntaxedItem(OUTSIDE_INCOME),
+    isOutsideCost: namesUntaxedItem(OUTSIDE_COST),
+    isNontaxableCost: namesUntaxedItem(NONTAXABLE_COST),
+  };
+});
 
 function findCategoryByAccount(account: Account, line: EntryLine): TaxCategory | undefined {
   if (account.paymentKind || account.type === 'liability' || account.type === 'equity')
@@ -91,19 +104,18 @@ function findCategoryByAccount(account: Account, line: EntryLine): TaxCategory |
 }
 
 function findCategoryByText({text}: Transaction, line: EntryLine): TaxCategory | undefined {
-  const description = text.description.normalized;
-  if (line.taxCategory === 'taxable8') {
-    // A liquor shop's name says nothing about the juice that it sold.
-    const goods = description.replace(text.counterparty?.normalized ?? '', '');
-    if (STANDARD_RATE_GOODS.test(goods) && !REDUCED_RATE_GOODS.test(goods)) return 'taxable10';
-  }
-  if (line.taxCategory === 'taxable10' && isTakeawayFood(description, line)) return 'taxable8';
-  if (line.accountId === ACCOUNT_ID.rent)
-    return HOME.test(description) && !PARKING.test(description) ? 'nontaxable' : undefined;
-  const isOutside = (line.side === 'credit' ? OUTSIDE_INCOME : OUTSIDE_COST).test(description);
-  const isNontaxable = line.side === 'debit' && NONTAXABLE_COST.test(description);
-  if (!(isOutside || isNontaxable) || PAID_SERVICE.test(description)) return undefined;
-  return isOutside ? 'outside' : 'nontaxable';
+  const facts = describeText(text);
+  if (line.taxCategory === 'taxable8' && facts.isStandardRateGoods) return 'taxable10';
+  if (
+    line.taxCategory === 'taxable10' &&
+    facts.isTakeawayFood &&
+    FOOD_ACCOUNT_IDS.includes(line.accountId)
+  )
+    return 'taxable8';
+  if (line.accountId === ACCOUNT_ID.rent) return facts.isHome ? 'nontaxable' : undefined;
+  if (line.side === 'credit') return facts.isOutsideIncome ? 'outside' : undefined;
+  if (facts.isOutsideCost) return 'outside';
+  return facts.isNontaxableCost ? 'nontaxable' : undefined;
 }
 
 function findExpectedCategory(books: Books, transaction: Transaction, line: EntryLine) {
@@ -128,18 +140,23 @@ function findExpectedCategory(books: Books, transaction: Transaction, line: Entr
 }
 
 /** A taxable category that the account or the goods rule out. At most one finding per entry. */
-export function checkWrongTaxCategory(input: CheckInput): Finding[] {
-  if (getYearSettings(input.books, input.year).taxStatus === 'exempt') return [];
-  const findings: Finding[] = [];
-  for (const transaction of listTransactions(input)) {
-    for (const line of transaction.entry.lines) {
+export function checkWrongTaxCategory(input: CheckInput): Finding[] | Incremental<Finding[]> {
+  const firstTaxableDate = getFirstTaxableDate(input.books, input.year);
+  if (firstTaxableDate === null) return [];
+  return collectIncrementally(listTransactions(input), transaction => {
+    const {entry} = transaction;
+    if (entry.date < firstTaxableDate) return null;
+    for (const line of entry.lines) {
       if (!isTaxable(line.taxCategory)) continue;
       const category = findExpectedCategory(input.books, transaction, line);
-      if (!category) continue;
-      const cause = RATE_CAUSES[category] ?? 'untaxedItem';
-      findings.push(createTaxCategoryFinding(cause, transaction.entry, line, category));
-      break;
+      if (category)
+        return createTaxCategoryFinding(
+          RATE_CAUSES[category] ?? 'untaxedItem',
+          entry,
+          line,
+          category,
+        );
     }
-  }
-  return findings;
+    return null;
+  });
 }

@@ -1,4 +1,7 @@
 import {ACCOUNT_ID} from '../../accounts/defaultChart';
+import {memoizeByIdentity} from '../../collections';
+import type {EntryText} from '../../duplicates/entryText';
+import {collectIncrementally, type Incremental} from '../../incremental';
 import type {Cause, Finding} from '../finding';
 import {compileKeywords} from '../keywords';
 import {createAccountFinding} from '../misclassified';
@@ -88,27 +91,28 @@ const SET_ASIDE_ACCOUNT_IDS: readonly string[] = [
   ACCOUNT_ID.depositsReceived,
 ];
 
-function findRule({searchText, expenseLine}: Expense): Rule | undefined {
-  return RULES.find(
-    ({keywords, exceptions, exceptAccountIds}) =>
-      keywords.test(searchText) &&
-      !exceptions.test(searchText) &&
-      !exceptAccountIds.includes(expenseLine.accountId),
+const listMatchingRules = memoizeByIdentity(({searchText}: EntryText) =>
+  RULES.filter(
+    ({keywords, exceptions}) => keywords.test(searchText) && !exceptions.test(searchText),
+  ),
+);
+
+function findRule({text, expenseLine}: Expense): Rule | undefined {
+  return listMatchingRules(text).find(
+    rule => !rule.exceptAccountIds.includes(expenseLine.accountId),
   );
 }
 
-export function checkPrivateExpense(input: CheckInput): Finding[] {
+export function checkPrivateExpense(input: CheckInput): Incremental<Finding[]> {
   const expenses = listExpenses(input);
   const hasStaff = expenses.some(({expenseLine}) => expenseLine.accountId === ACCOUNT_ID.wages);
-  const findings: Finding[] = [];
-  for (const expense of expenses) {
+  return collectIncrementally(expenses, expense => {
     const {entry, searchText, expenseLine} = expense;
     const cause = findRule(expense)?.cause;
     if (!cause || entry.lines.some(line => SET_ASIDE_ACCOUNT_IDS.includes(line.accountId)))
-      continue;
-    if (hasStaff && STAFF_HEALTH_CARE.test(searchText)) continue;
+      return null;
+    if (hasStaff && STAFF_HEALTH_CARE.test(searchText)) return null;
     const accountId = cause === 'staffTax' ? ACCOUNT_ID.depositsReceived : ACCOUNT_ID.ownerDrawings;
-    findings.push(createAccountFinding(cause, entry, expenseLine, {accountId}));
-  }
-  return findings;
+    return createAccountFinding(cause, entry, expenseLine, {accountId});
+  });
 }

@@ -3,7 +3,7 @@ import type {CheckInput} from '@aotoji/books/checks/transactions';
 import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
 
-/** Half a frame at 60 Hz. Once it has passed, pending taps and saves run before the next check. */
+/** Half a frame at 60 Hz. Once it has passed, pending taps and saves run before the next step. */
 const TIME_SLICE_MS = 8;
 
 export interface CheckResult {
