@@ -41,6 +41,7 @@ async function buildRequestBody(caller) {
     password: caller.password,
     newPassword: 'cedar stamp window rain',
     isEnabled: true,
+    userIds: [owner.id],
     ...owner.subscription,
     purchases: [owner.subscription],
     cursor: device.localBooks.getState().cursor,
@@ -80,7 +81,7 @@ async function listOwnerRows() {
     .filter(row => row.includes(owner.id));
 }
 
-test('only the health check and the sign-in routes are public', () => {
+test('only the health check, the sign-in routes and the deletion check are public', () => {
   const publicPaths = routes.filter(route => route.isPublic).map(route => route.path);
 
   assert.deepEqual(publicPaths, [
@@ -91,6 +92,7 @@ test('only the health check and the sign-in routes are public', () => {
     '/auth/mfa',
     '/auth/reset',
     '/auth/reset/confirm',
+    '/auth/deleted-users',
   ]);
 });
 

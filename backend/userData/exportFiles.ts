@@ -16,19 +16,24 @@ const BASE_BYTE_COUNT = 4_000;
 const BYTES_PER_REVISION = 220;
 
 export async function summarizeExport(database: Queryable, userId: string): Promise<ExportSummary> {
-  const counts = await queryOne<Pick<ExportSummary, 'postedEntryCount' | 'revisionCount'>>(
+  const recordSummary = await queryOne<Omit<ExportSummary, 'fileCount' | 'estimatedByteCount'>>(
     database,
     `SELECT
        (SELECT count(*)::int FROM entries WHERE user_id = $1 AND status = 'posted') AS "postedEntryCount",
-       (SELECT count(*)::int FROM revisions WHERE user_id = $1) AS "revisionCount"`,
+       (SELECT count(*)::int FROM revisions WHERE user_id = $1) AS "revisionCount",
+       ARRAY(
+         SELECT record_id FROM records WHERE user_id = $1 AND collection = 'evidence'
+         EXCEPT SELECT file_key FROM evidence_files WHERE user_id = $1
+       ) AS "missingFileKeys"`,
     [userId],
   );
   const files = await listFiles(database, userId);
   const fileByteCount = files.reduce((total, file) => total + file.byteCount, 0);
   return {
-    ...counts,
+    ...recordSummary,
     fileCount: files.length,
-    estimatedByteCount: BASE_BYTE_COUNT + counts.revisionCount * BYTES_PER_REVISION + fileByteCount,
+    estimatedByteCount:
+      BASE_BYTE_COUNT + recordSummary.revisionCount * BYTES_PER_REVISION + fileByteCount,
   };
 }
 

@@ -1,27 +1,19 @@
-import {deleteUserEndpoint, EXPORT_PATH, exportSummaryEndpoint} from '@aotoji/books/api/userData';
+import {
+  deletedUsersEndpoint,
+  deleteUserEndpoint,
+  EXPORT_PATH,
+  exportSummaryEndpoint,
+} from '@aotoji/books/api/userData';
 import {getJapanDate} from '@aotoji/books/dates';
 import {confirmPassword} from '../auth/credentials';
-import {createRateLimit, deleteRateLimits} from '../auth/rateLimits';
-import type {UserCredentials} from '../auth/users';
+import {createRateLimit} from '../auth/rateLimits';
 import type {BackendContext} from '../context';
-import {runTransaction} from '../database/pool';
-import {defineRoute, type Route} from '../http/route';
+import {definePublicRoute, defineRoute, type Route} from '../http/route';
+import {deleteUser, filterDeletedUserIds} from './deletion';
 import {generateExportFiles, summarizeExport} from './exportFiles';
 import {writeZip} from './zipWriter';
 
 const EXPORT_LIMIT = {name: 'export', maxCount: 10, windowSeconds: 60 * 60};
-
-/** Every table with a user_id cascades. Pending sign-ups and rate limits have none. */
-function deleteUser(
-  {pool, secretKey}: BackendContext,
-  {id, email}: UserCredentials,
-): Promise<void> {
-  return runTransaction(pool, async transaction => {
-    await transaction.query('DELETE FROM users WHERE id = $1', [id]);
-    await transaction.query('DELETE FROM auth_challenges WHERE email = $1', [email]);
-    await deleteRateLimits(transaction, secretKey, [id, email]);
-  });
-}
 
 function ignoreClientDisconnect(error: NodeJS.ErrnoException): void {
   if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
@@ -46,5 +38,8 @@ export function createUserDataRoutes(context: BackendContext): Route[] {
     defineRoute(deleteUserEndpoint, async ({input, userId}) =>
       deleteUser(context, await confirmPassword(context, userId, input.password)),
     ),
+    definePublicRoute(deletedUsersEndpoint, async ({input}) => ({
+      deletedUserIds: await filterDeletedUserIds(context.pool, input.userIds),
+    })),
   ];
 }

@@ -1,9 +1,15 @@
 import {changeMfaEndpoint, signUpEndpoint, userEndpoint} from '@aotoji/books/api/auth';
-import {deleteUserEndpoint, EXPORT_PATH, exportSummaryEndpoint} from '@aotoji/books/api/userData';
+import {
+  deletedUsersEndpoint,
+  deleteUserEndpoint,
+  EXPORT_PATH,
+  exportSummaryEndpoint,
+} from '@aotoji/books/api/userData';
 import {COLLECTIONS} from '@aotoji/books/books';
 import {getEntryAmountYen} from '@aotoji/books/entries/lines';
 import {sumYen} from '@aotoji/books/yen';
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import Papa from 'papaparse';
 import {seedBooks} from '../../dev/backend/seedBooks';
@@ -14,7 +20,7 @@ import {createTestUser, startTestBackend} from '../../test/support/backend';
 import {dumpTables} from '../../test/support/database';
 import {buildExpenseWrite, openSyncedDevice} from '../../test/support/device';
 import {createPopulatedUser} from '../../test/support/populatedUser';
-import {createScriptedReader} from '../../test/support/receipts';
+import {createBlankJpeg, createScriptedReader} from '../../test/support/receipts';
 
 const backend = await startTestBackend({reader: createScriptedReader()});
 after(() => backend.close());
@@ -106,6 +112,18 @@ test('the consultation history is exported', async () => {
   assert.deepEqual([question.text, answer.role], ['電車代は経費ですか', 'assistant']);
 });
 
+test('the summary names evidence whose file was refused', async () => {
+  const user = await createTestUser(backend);
+  const device = await openSyncedDevice(user);
+  await device.addReceipt('accepted', await createBlankJpeg());
+  await device.addReceipt('refused', Buffer.from('not an image'));
+
+  await device.processEvidence();
+  await device.sync();
+
+  assert.deepEqual((await user.api.call(exportSummaryEndpoint)).missingFileKeys, ['refused']);
+});
+
 test('deletion needs the password', async () => {
   const user = await createTestUser(backend);
 
@@ -116,9 +134,11 @@ test('deletion needs the password', async () => {
   await assert.doesNotReject(user.api.call(userEndpoint));
 });
 
-test('deletion leaves every table as it was before the user existed', async () => {
+test('deletion leaves every table but deleted_users as it was before the user existed', async () => {
   async function dumpUserTables() {
-    const {migrations, rate_limits, ...tables} = await dumpTables(backend.context.pool);
+    const {migrations, deleted_users, rate_limits, ...tables} = await dumpTables(
+      backend.context.pool,
+    );
     // Counters per IP address belong to no user.
     return {...tables, rate_limits: rate_limits.filter(row => !row.startsWith('(ip-'))};
   }
@@ -136,4 +156,25 @@ test('deletion leaves every table as it was before the user existed', async () =
   await user.api.call(deleteUserEndpoint, {password});
 
   assert.deepEqual(await dumpUserTables(), initialTables);
+});
+
+test('no table holds the id or address of a deleted user', async () => {
+  const {id, email, password, api} = await createTestUser(backend);
+
+  await api.call(deleteUserEndpoint, {password});
+
+  const dump = JSON.stringify(await dumpTables(backend.context.pool));
+  assert.doesNotMatch(dump, new RegExp([id, id.replaceAll('-', ''), email].join('|')));
+});
+
+test('a deleted user is reported as deleted, and an existing or unknown one is not', async () => {
+  const existingUser = await createTestUser(backend);
+  const {id, password, api} = await createTestUser(backend);
+  await api.call(deleteUserEndpoint, {password});
+
+  const result = await api.call(deletedUsersEndpoint, {
+    userIds: [existingUser.id, id, randomUUID()],
+  });
+
+  assert.deepEqual(result, {deletedUserIds: [id]});
 });

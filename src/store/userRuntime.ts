@@ -19,6 +19,7 @@ interface UserPreferences {
 
 // A sync from an earlier sign-in may still be writing, so one user never gets a second instance.
 const localBooksByUserId = new Map<string, Promise<LocalBooks>>();
+const stopSyncByUserId = new Map<string, () => Promise<void>>();
 
 function openLocalBooks({deviceName, createId}: Services, userId: string): Promise<LocalBooks> {
   const opening =
@@ -36,6 +37,18 @@ function openLocalBooks({deviceName, createId}: Services, userId: string): Promi
 
 function createUserStorage(userId: string) {
   return createAsyncStorage(`user-${userId}`);
+}
+
+/** Removes the user's books and files from the device, unsynced work included. */
+export async function eraseUserData({files}: Services, userId: string): Promise<void> {
+  await stopSyncByUserId.get(userId)?.();
+  stopSyncByUserId.delete(userId);
+  localBooksByUserId.delete(userId);
+  await Promise.all([
+    createUserStorage(userId).clear(),
+    files.removePath(userId),
+    files.removeTemporaryFiles(),
+  ]);
 }
 
 /** Opens one user's stored books and wires them to the backend. Needs no network. */
@@ -65,15 +78,9 @@ export async function openUserRuntime(
   async function stopSync(): Promise<void> {
     await Promise.all([recordSync.stop(), evidenceSync.stop()]);
   }
+  stopSyncByUserId.set(user.id, stopSync);
 
-  /** Removes everything of this user from the device, unsynced work included. */
-  async function eraseLocalData(): Promise<void> {
-    await stopSync();
-    localBooksByUserId.delete(user.id);
-    await Promise.all([storage.clear(), files.removePath(user.id), files.removeTemporaryFiles()]);
-  }
-
-  return {user, api, localBooks, preferences, recordSync, evidenceSync, stopSync, eraseLocalData};
+  return {user, api, localBooks, preferences, recordSync, evidenceSync, stopSync};
 }
 
 export type UserRuntime = Awaited<ReturnType<typeof openUserRuntime>>;

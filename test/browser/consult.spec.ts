@@ -30,7 +30,7 @@ test('the account suggested for a draft is applied and posted', async ({
 
   await sendQuestion(page, 'プレゼントを買いました');
   await expect(getLastAnswer(page)).toContainText('条件によります');
-  await expectFinishedScreen(page, 'consult/state-1');
+  await expectFinishedScreen(page, 'consult/draft-follow-up');
   await tapButton(page, '取引先・お客さま');
   await expect(getLastAnswer(page)).toContainText(/^経費になります.*税務上の助言ではありません/);
   await getButton(page, '下書きにこの科目を使う').last().click();
@@ -50,7 +50,7 @@ test('a starter question and its answer are still there after a restart', async 
   await openHome();
   await tapButton(page, 'AI相談');
   await expect(getVisibleText(page, '質問の例')).toBeVisible();
-  await expectFinishedScreen(page, 'consult/state-2');
+  await expectFinishedScreen(page, 'consult/starters');
   await tapButton(page, '16万円のパソコンは経費になる？');
   await expect(getLastAnswer(page)).toBeVisible();
 

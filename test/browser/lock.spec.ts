@@ -61,7 +61,7 @@ test('when biometrics fail, the password opens the books without the backend', a
   await page.reload();
   await unlockWithPassword(page, 'a wrong password');
   await expect(page.getByRole('alert')).toContainText('パスワードが違います');
-  await expectFinishedScreen(page, 'lock/state-1');
+  await expectFinishedScreen(page, 'lock/wrong-password');
 
   await unlockWithPassword(page, password);
 

@@ -12,11 +12,11 @@ test('onboarding with last year creates the books with their opening balances', 
 
   await page.getByLabel('屋号またはお名前').fill('こもれび図案室');
   await page.getByRole('radio', {name: /2026年（昨年）/}).click();
-  await expectFinishedScreen(page, 'onboarding/state-1');
+  await expectFinishedScreen(page, 'onboarding/business');
   await tapButton(page, '次へ');
-  await expectFinishedScreen(page, 'onboarding/state-2');
+  await expectFinishedScreen(page, 'onboarding/tax');
   await tapButton(page, '次へ');
-  await expectFinishedScreen(page, 'onboarding/state-3');
+  await expectFinishedScreen(page, 'onboarding/opening-balances');
   await page.getByLabel('現金').fill('48200');
   await page.getByLabel('普通預金').fill('１，８６４，３００円');
   await tapButton(page, '帳簿を始める');

@@ -17,7 +17,7 @@ test('@acceptance 10: a web-managed plan has no purchase buttons', async ({page,
 
   await expect(getVisibleText(page, /Webで管理されています/)).toBeVisible();
   await expect(getButton(page, /購入/)).toHaveCount(0);
-  await expectFinishedScreen(page, 'plan/state-1');
+  await expectFinishedScreen(page, 'plan/web-managed');
 });
 
 test('the screen shows the four tiers, the usage and the reset date', async ({page, openHome}) => {
@@ -28,7 +28,7 @@ test('the screen shows the four tiers, the usage and the reset date', async ({pa
   await expect(page.getByRole('radio')).toHaveText([/月3件/, /月30件/, /月200件/, /月1,000件/]);
   await expect(page.getByTestId('plan-usage')).toHaveText('0 / 3件');
   await expect(page.getByTestId('plan-reset-date')).toHaveText('2月1日');
-  await expectFinishedScreen(page, 'plan/state-2');
+  await expectFinishedScreen(page, 'plan/free');
 });
 
 test('buying a tier raises the limit', async ({page, openHome}) => {

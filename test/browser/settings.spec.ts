@@ -1,11 +1,9 @@
-import {pullEndpoint} from '@aotoji/books/api/sync';
-import {closeYearEndpoint} from '@aotoji/books/api/years';
 import {loadBooks} from '../../backend/sync/revisionRows';
 import {buildBooks} from '../support/books';
 import {expect, expectSynced, test} from '../support/browser';
 import {expectFinishedScreen} from '../support/finishedScreen';
 import {getButton, getVisibleText, tapButton} from '../support/page';
-import {fillField, openSetting, renameBusiness} from '../support/settings';
+import {closeFirstYear, fillField, openSetting, renameBusiness} from '../support/settings';
 
 async function saveAndLoadBooks(page, backend, user) {
   await tapButton(page, '保存');
@@ -14,9 +12,8 @@ async function saveAndLoadBooks(page, backend, user) {
   return loadBooks(backend.context.pool, user.id);
 }
 
-async function closeFirstYear(page, {api}) {
-  const {cursor} = await api.call(pullEndpoint, {cursor: null});
-  await api.call(closeYearEndpoint, {year: 2026, cursor, pendingChangeCount: 0});
+async function openWithClosedYear(page, user) {
+  await closeFirstYear(user);
   await page.reload();
 }
 
@@ -28,7 +25,7 @@ test('a new business name shows on Home', async ({page, openHome}) => {
   await openHome();
 
   await renameBusiness(page, 'こもれび図案室');
-  await expectFinishedScreen(page, 'settings/state-1');
+  await expectFinishedScreen(page, 'settings/list');
   await tapButton(page, '戻る');
 
   await expect(page.getByRole('heading', {name: 'こもれび図案室'})).toBeVisible();
@@ -40,7 +37,7 @@ test('the tax status changes for one year only', async ({page, backend, openHome
 
   await page.getByRole('radio', {name: '2027年'}).click();
   await page.getByRole('radio', {name: /簡易課税/}).click();
-  await expectFinishedScreen(page, 'settings/state-2');
+  await expectFinishedScreen(page, 'settings/tax-simplified');
   const {yearSettings} = await saveAndLoadBooks(page, backend, user);
 
   expect(yearSettings.get('2026')).toMatchObject({taxStatus: 'exempt'});
@@ -52,7 +49,7 @@ test('a corrected opening balance reaches Home and keeps the others', async ({pa
   await openSetting(page, /開始残高/);
 
   await fillField(page, '現金', '48200');
-  await expectFinishedScreen(page, 'settings/state-3');
+  await expectFinishedScreen(page, 'settings/opening-balances');
   await tapButton(page, '保存');
 
   await expect(page.getByTestId('cash-total')).toHaveText('¥48,200');
@@ -60,7 +57,7 @@ test('a corrected opening balance reaches Home and keeps the others', async ({pa
 });
 
 test('a closed year’s tax status is read-only', async ({page, openHome}) => {
-  await closeFirstYear(page, await openHome());
+  await openWithClosedYear(page, await openHome());
   await openSetting(page, /消費税の設定/);
 
   await page.getByRole('radio', {name: '2026年'}).click();
@@ -70,7 +67,7 @@ test('a closed year’s tax status is read-only', async ({page, openHome}) => {
 });
 
 test('a closed year’s notice leads to Year-end for that year', async ({page, openHome}) => {
-  await closeFirstYear(page, await openHome());
+  await openWithClosedYear(page, await openHome());
   await openSetting(page, /開始残高/);
 
   await tapButton(page, '決算を開く');
@@ -80,7 +77,10 @@ test('a closed year’s notice leads to Year-end for that year', async ({page, o
 });
 
 test('a closed year’s opening balances are read-only', async ({page, openHome}) => {
-  await closeFirstYear(page, await openHome({books: buildBooks([], {opening: {現金: 10_000}})}));
+  await openWithClosedYear(
+    page,
+    await openHome({books: buildBooks([], {opening: {現金: 10_000}})}),
+  );
 
   await openSetting(page, /開始残高/);
 
@@ -91,13 +91,13 @@ test('a closed year’s opening balances are read-only', async ({page, openHome}
 test('an added bank account is a payment method', async ({page, backend, openHome}) => {
   const user = await openHome();
   await openSetting(page, /勘定科目・口座/);
-  await expectFinishedScreen(page, 'settings/state-4');
+  await expectFinishedScreen(page, 'settings/accounts');
 
   await tapButton(page, '科目・口座を追加');
   await tapButton(page, /^種類/);
   await page.getByRole('radio', {name: /銀行口座/}).click();
   await fillField(page, '名前', 'みなと銀行');
-  await expectFinishedScreen(page, 'settings/state-5');
+  await expectFinishedScreen(page, 'settings/new-account');
   const {accounts} = await saveAndLoadBooks(page, backend, user);
 
   expect(findByName(accounts, 'みなと銀行')).toMatchObject({
@@ -155,13 +155,13 @@ test('a counterparty can be added as an unregistered supplier', async ({
   await tapButton(page, '取引先を追加');
   await fillField(page, '名前', '山田イラスト工房');
   await page.getByRole('switch', {name: /インボイス未登録/}).click();
-  await expectFinishedScreen(page, 'settings/state-6');
+  await expectFinishedScreen(page, 'settings/new-counterparty');
   const {counterparties} = await saveAndLoadBooks(page, backend, user);
 
   expect([...counterparties.values()]).toMatchObject([
     {name: '山田イラスト工房', isUnregisteredSupplier: true},
   ]);
-  await expectFinishedScreen(page, 'settings/state-7');
+  await expectFinishedScreen(page, 'settings/counterparties');
 });
 
 test('an unregistered supplier can be given a later registration date', async ({
@@ -212,7 +212,7 @@ test('the chosen language survives a restart', async ({page, openHome}) => {
 test('a library’s licence can be read', async ({page, openHome}) => {
   await openHome();
   await openSetting(page, /ライセンス/);
-  await expectFinishedScreen(page, 'settings/state-8');
+  await expectFinishedScreen(page, 'settings/licenses');
 
   await tapButton(page, /@babel\/runtime/);
 

@@ -19,7 +19,7 @@ test('sign-up with the e-mailed code leads to onboarding', async ({page, backend
   const email = `${randomUUID()}@example.com`;
   await page.goto('/app.html');
   await tapButton(page, '無料でアカウントを作る');
-  await expectFinishedScreen(page, 'signIn/state-1');
+  await expectFinishedScreen(page, 'signIn/sign-up');
 
   await fillField(page, 'メールアドレス', ` ${email.toUpperCase()} `);
   await fillField(page, 'パスワード', TEST_PASSWORD);
@@ -48,7 +48,7 @@ test('a wrong password is refused with a message', async ({page, backend}) => {
   await submitSignInForm(page, {email, password: NEW_PASSWORD});
 
   await expect(page.getByRole('alert')).toContainText('メールアドレスかパスワードが違います');
-  await expectFinishedScreen(page, 'signIn/state-2');
+  await expectFinishedScreen(page, 'signIn/wrong-password');
 });
 
 test('a password reset signs the user in', async ({page, backend}) => {
@@ -72,16 +72,16 @@ test('@acceptance 11: with an authenticator app, sign-in needs its code and refu
   const user = await openHome();
   await openSetting(page, /ログインとセキュリティ/);
   await expect(page.getByRole('radio', {name: /使わない/})).toBeChecked();
-  await expectFinishedScreen(page, 'signIn/state-3');
+  await expectFinishedScreen(page, 'signIn/security');
   await page.getByRole('radio', {name: /認証アプリ/}).click();
   await fillField(page, 'パスワード', user.password);
   await tapButton(page, '次へ');
   await expect(page.getByRole('img', {name: '認証アプリ用のQRコード'})).toBeVisible();
-  await expectFinishedScreen(page, 'signIn/state-4');
+  await expectFinishedScreen(page, 'signIn/authenticator-setup');
   const secret = (await page.getByTestId('totp-key').innerText()).replace(/\s/g, '');
   await fillField(page, CODE_LABEL, generateTotpCode(secret, -1));
   await expect(page.getByTestId('recovery-code')).toHaveCount(10);
-  await expectFinishedScreen(page, 'signIn/state-5');
+  await expectFinishedScreen(page, 'signIn/recovery-codes');
   await tapButton(page, '保存しました');
   await tapButton(page, '戻る');
   await signOutFromSettings(page);
@@ -89,7 +89,7 @@ test('@acceptance 11: with an authenticator app, sign-in needs its code and refu
   await submitSignInForm(page, user);
   await fillField(page, CODE_LABEL, getWrongCode(generateTotpCode(secret)));
   await expect(page.getByRole('alert')).toContainText('コードが違います');
-  await expectFinishedScreen(page, 'signIn/state-6');
+  await expectFinishedScreen(page, 'signIn/wrong-authenticator-code');
   await fillField(page, CODE_LABEL, generateTotpCode(secret));
 
   await expectSynced(page);
@@ -131,7 +131,7 @@ test('a changed password signs in', async ({page, openHome}) => {
   await tapButton(page, /パスワードを変更/);
   await fillField(page, '現在のパスワード', password);
   await fillField(page, '新しいパスワード', NEW_PASSWORD);
-  await expectFinishedScreen(page, 'signIn/state-7');
+  await expectFinishedScreen(page, 'signIn/change-password');
   await tapButton(page, '保存');
   await expect(page.getByTestId('toast')).toHaveText('パスワードを変更しました');
   await tapButton(page, '戻る');

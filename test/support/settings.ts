@@ -1,4 +1,7 @@
+import {pullEndpoint} from '@aotoji/books/api/sync';
+import {closeYearEndpoint} from '@aotoji/books/api/years';
 import {expect, type Page} from '@playwright/test';
+import type {TestUser} from './backend';
 import {getButton, tapButton} from './page';
 
 /** Screens below the top of the stack may hold a hidden field with the same label. */
@@ -24,4 +27,10 @@ export async function signOutFromSettings(page: Page) {
   await tapButton(page, 'ログアウト');
   await tapButton(page, 'ログアウトする');
   await expect(getButton(page, 'ログイン')).toBeVisible();
+}
+
+/** Closes 2026 on the backend, as another device would. */
+export async function closeFirstYear({api}: TestUser) {
+  const {cursor} = await api.call(pullEndpoint, {cursor: null});
+  await api.call(closeYearEndpoint, {year: 2026, cursor, pendingChangeCount: 0});
 }

@@ -13,6 +13,8 @@ export const exportSummaryEndpoint = {
     postedEntryCount: z.int(),
     revisionCount: z.int(),
     fileCount: z.int(),
+    /** Evidence records whose file the backend does not hold. */
+    missingFileKeys: z.array(z.string()),
     /** The archive is compressed as it is sent, so its exact size is unknown in advance. */
     estimatedByteCount: z.int(),
   }),
@@ -24,4 +26,12 @@ export const deleteUserEndpoint = {
   path: '/me/delete',
   request: passwordConfirmationSchema,
   response: z.void(),
+} satisfies Endpoint;
+
+/** Needs no token, because a signed-out device holds none. User ids are random and unguessable. */
+export const deletedUsersEndpoint = {
+  method: 'post',
+  path: '/auth/deleted-users',
+  request: z.object({userIds: z.array(z.guid())}),
+  response: z.object({deletedUserIds: z.array(z.string())}),
 } satisfies Endpoint;

@@ -108,10 +108,10 @@ export const settings: typeof ja = {
     itemCount: '{{formattedCount}}',
     caution:
       'Many photos make a large file, so Wi-Fi is best. The file has no password: keep it somewhere safe.',
-    refusedFiles:
-      'Files that the server refused are left out ({{count}}). Attach them to their entries again.',
-    rejectedChanges:
-      'Changes that never took effect are left out ({{count}}). They are only in this device’s history.',
+    deviceOnly:
+      'The server refused the items below, so they are only on this device and not in the ZIP file. Tap each to save it.',
+    rejectedChanges: 'Changes not applied',
+    rejectedChangesHint: '{{formattedCount}} in a JSON file',
     start: 'Export',
     syncing: 'Syncing unsent entries and photos…',
     downloading: 'Exporting… {{percent}}%',
@@ -128,14 +128,13 @@ export const settings: typeof ja = {
       'This does not cancel your paid plan. Cancel it in the store’s subscription settings.',
     webPlan: 'This does not cancel your paid plan. Cancel it on the website where you bought it.',
     otherDevices:
-      'Your other devices are signed out. Remove the app there to erase their copy of the books.',
+      'Your other devices erase their copy, unsent entries included, when the app is next open and online. Sync them before you export.',
     proceed: 'Continue to deletion',
     warning:
-      'All entries, history, evidence and consultations are erased from the server and this device. This cannot be undone.',
+      'All entries, history, evidence and consultations are erased from the server and all your devices. This cannot be undone.',
     submit: 'Delete my account',
     confirmTitle: 'Delete for good?',
     confirmMessage: 'All data of {{email}} will be erased.',
     confirm: 'Delete everything',
-    deleted: 'Your account has been deleted',
   },
 };

@@ -102,10 +102,10 @@ export const settings = {
     itemCount: '{{formattedCount}}件',
     caution:
       '写真が多いと大きなファイルになるため、Wi-Fiでの利用をおすすめします。パスワードはかかりません。安全な場所に保管してください。',
-    refusedFiles:
-      'サーバーが受け付けなかったファイル{{count}}件は含まれません。その仕訳に添付し直してください。',
-    rejectedChanges:
-      '帳簿に反映されなかった変更{{count}}件は、この端末の履歴にだけ残り、含まれません。',
+    deviceOnly:
+      '次のデータはサーバーが受け付けなかったため、この端末にしかなく、ZIPファイルには入りません。タップして別に保存してください。',
+    rejectedChanges: '反映されなかった変更',
+    rejectedChangesHint: '{{formattedCount}}件・JSONファイル',
     start: '書き出す',
     syncing: '未送信の記帳と写真を同期しています…',
     downloading: '書き出しています… {{percent}}%',
@@ -120,13 +120,13 @@ export const settings = {
     exportFirst: '先にデータを書き出す',
     storePlan: '有料プランは自動では解約されません。ストアの設定から解約してください。',
     webPlan: '有料プランは自動では解約されません。お申し込みをしたWebサイトで解約してください。',
-    otherDevices: 'ほかの端末に残る帳簿の控えは、その端末でアプリを削除すると消えます。',
+    otherDevices:
+      'ほかの端末の帳簿は、次にオンラインでアプリを開いたときに、未送信の記帳ごと消えます。書き出す前に、どの端末も同期してください。',
     proceed: '削除の手続きへ',
-    warning: '仕訳、履歴、証憑、相談を、サーバーとこの端末から消します。元には戻せません。',
+    warning: '仕訳、履歴、証憑、相談を、サーバーとすべての端末から消します。元には戻せません。',
     submit: 'アカウントを削除',
     confirmTitle: '本当に削除しますか？',
     confirmMessage: '{{email}} のデータがすべて消えます。',
     confirm: '完全に削除する',
-    deleted: 'アカウントを削除しました',
   },
 };

@@ -1,10 +1,13 @@
 import {createApiClient} from '@/api/client';
 import type {BiometricsKind, Services} from '@/services/types';
+import {eraseUserData} from '@/store/userRuntime';
 import {logoutEndpoint, type Session, setBiometricsEndpoint} from '@aotoji/books/api/auth';
 import {ApiError} from '@aotoji/books/api/errors';
+import {deletedUsersEndpoint} from '@aotoji/books/api/userData';
 import {t} from 'i18next';
 import {createStore} from 'zustand/vanilla';
 import {type DeviceSignIn, readDeviceSignIn, saveDeviceSignIn} from './deviceSignIn';
+import {addStoredUserId, listStoredUserIds, removeStoredUserId} from './storedUserIds';
 import {createTokenStorage} from './tokenStorage';
 
 export interface SessionState {
@@ -15,7 +18,7 @@ export interface SessionState {
   biometricsKind: BiometricsKind | null;
   /** Held from a sign-in until the offer of biometric unlock is answered. */
   offerPassword: string | null;
-  signOutReason: 'sessionExpired' | 'tooManyAttempts' | null;
+  signOutReason: 'sessionExpired' | 'tooManyAttempts' | 'accountDeleted' | null;
 }
 
 /** For best-effort work, whose failure must not stop a sign-out or an unlock. */
@@ -65,6 +68,8 @@ export function createSessionManager(services: Services) {
       biometrics.getAvailableKind(),
     ]);
     store.setState({deviceSignIn, biometricsKind});
+    // Storage written by version 0.1.0 names its last user only here.
+    if (deviceSignIn) ignoreFailure(addStoredUserId(deviceSignIn.user.id));
     if (!deviceSignIn?.isSignedIn) return store.setState({status: 'signedOut'});
     if (deviceSignIn.biometricsChoice === 'enabled') return store.setState({status: 'locked'});
     // An item restored from another device's backup cannot be decrypted.
@@ -79,6 +84,7 @@ export function createSessionManager(services: Services) {
       previous?.user.id === session.user.id && previous.biometricsChoice === 'declined';
     const biometricsChoice = hasDeclined ? 'declined' : 'undecided';
     const deviceSignIn = {user: session.user, isSignedIn: true, biometricsChoice} as const;
+    await addStoredUserId(session.user.id);
     await tokenStorage.saveToken(session.token);
     await saveDeviceSignIn(deviceSignIn);
     const offerPassword = biometricsKind && !hasDeclined ? password : null;
@@ -96,9 +102,24 @@ export function createSessionManager(services: Services) {
     return endSession(null);
   }
 
-  function forgetUser(): Promise<void> {
-    store.setState({deviceSignIn: null});
-    return endSession(null);
+  /** Removes everything of a deleted user. The id goes last, so an interrupted run is repeated. */
+  async function eraseUser(userId: string): Promise<void> {
+    if (store.getState().deviceSignIn?.user.id === userId) {
+      store.setState({deviceSignIn: null});
+      await endSession('accountDeleted');
+    }
+    await eraseUserData(services, userId);
+    await removeStoredUserId(userId);
+  }
+
+  /** Erases the signed-out users that the backend reports as deleted. */
+  async function eraseDeletedUsers(): Promise<void> {
+    const userIds = (await listStoredUserIds()).filter(
+      id => id !== store.getState().session?.user.id,
+    );
+    if (userIds.length === 0) return;
+    const {deletedUserIds} = await createSessionApi().call(deletedUsersEndpoint, {userIds});
+    for (const userId of userIds.filter(id => deletedUserIds.includes(id))) await eraseUser(userId);
   }
 
   /** Resolves to false if the biometric check fails. */
@@ -162,7 +183,8 @@ export function createSessionManager(services: Services) {
     startSession,
     endSession,
     signOut,
-    forgetUser,
+    eraseUser,
+    eraseDeletedUsers,
     enableBiometrics,
     declineBiometrics,
     disableBiometrics,

@@ -10,11 +10,13 @@ import {BiometricsOfferScreen} from './lock/BiometricsOfferScreen';
 import {LockGate} from './lock/LockGate';
 import {LockScreen} from './lock/LockScreen';
 import {SignInNavigator} from './signIn/SignInNavigator';
+import {useDeletedUserCheck} from './useDeletedUserCheck';
 import {SessionManagerContext, useSessionManager, useSessionState} from './useSession';
 
 function SessionContent({children}: {children: ReactNode}) {
   const {endSession} = useSessionManager();
   const {status, session, deviceSignIn, offerPassword} = useSessionState();
+  useDeletedUserCheck();
   if (status === 'loading') return <LoadingScreen />;
   // The key clears the prefilled address when its account is deleted.
   if (status === 'signedOut') return <SignInNavigator key={deviceSignIn?.user.id} />;

@@ -98,7 +98,12 @@ export function CredentialsScreen({
         )
       }
     >
-      {isSignIn && signOutReason && <Notice tone="warning" message={t(`auth.${signOutReason}`)} />}
+      {isSignIn && signOutReason && (
+        <Notice
+          tone={signOutReason === 'accountDeleted' ? 'neutral' : 'warning'}
+          message={t(`auth.${signOutReason}`)}
+        />
+      )}
       <Controller
         control={form.control}
         name="email"

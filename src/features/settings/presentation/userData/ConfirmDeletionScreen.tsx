@@ -1,16 +1,15 @@
 import {confirmAction} from '@/components/ui/Dialog';
 import {Notice} from '@/components/ui/Notice';
-import {showToast} from '@/components/ui/Toast';
 import {PasswordPromptScreen} from '@/features/auth/presentation/security/PasswordPromptScreen';
 import {useSessionManager} from '@/features/auth/presentation/useSession';
 import {useUserRuntime} from '@/store/hooks';
 import {useTranslation} from 'react-i18next';
-import {deleteUser} from '../../data/userData';
+import {deleteUser} from '../../data/deleteUser';
 
 export function ConfirmDeletionScreen() {
   const {t} = useTranslation();
   const runtime = useUserRuntime();
-  const {forgetUser} = useSessionManager();
+  const {eraseUser} = useSessionManager();
 
   async function confirmDeletion(password: string) {
     // The keyboard's return key submits the form too, so the form alone is not enough.
@@ -22,8 +21,7 @@ export function ConfirmDeletionScreen() {
     });
     if (!isConfirmed) return;
     await deleteUser(runtime, password);
-    await forgetUser();
-    showToast({message: t('settings.deletion.deleted')});
+    await eraseUser(runtime.user.id);
   }
 
   return (

@@ -1,6 +1,5 @@
-import {Badge} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
-import {Card, ListCard} from '@/components/ui/Card';
+import {Card} from '@/components/ui/Card';
 import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
 import {ProgressBar} from '@/components/ui/ProgressBar';
@@ -10,97 +9,42 @@ import {ErrorNotice} from '@/features/auth/presentation/form/ErrorNotice';
 import {showErrorToast, useAction} from '@/hooks/useAction';
 import {useServices} from '@/services/context';
 import {getToday} from '@/services/today';
-import {useApi, useLocalBooksState, useUserRuntime} from '@/store/hooks';
-import {exportSummaryEndpoint} from '@aotoji/books/api/userData';
-import {formatNumber} from '@aotoji/books/yen';
-import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Clock from 'lucide-react-native/icons/clock';
+import {useUserRuntime} from '@/store/hooks';
+import {useMutation} from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import Share from 'lucide-react-native/icons/share';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {downloadArchive, getArchivePath} from '../../data/userData';
-
-const CONTENTS = [
-  {key: 'postedEntryCount', icon: BookOpen},
-  {key: 'revisionCount', icon: Clock},
-  {key: 'fileCount', icon: Paperclip},
-] as const;
-
-function ArchiveContents() {
-  const {t} = useTranslation();
-  const api = useApi();
-  const cursor = useLocalBooksState(state => state.cursor);
-  const evidenceJobs = useLocalBooksState(state => state.evidenceJobs);
-  const {data: summary} = useQuery({
-    queryKey: ['exportSummary', cursor, evidenceJobs.length],
-    queryFn: () => api.call(exportSummaryEndpoint, undefined),
-    placeholderData: keepPreviousData,
-  });
-  const rejectedRevisionCount = useLocalBooksState(
-    state => state.conflicts.filter(({reason}) => reason !== 'lost').length,
-  );
-  const refusedFileCount = evidenceJobs.filter(job => !job.isUploaded && job.errorCode).length;
-  return (
-    <>
-      <ListCard>
-        {CONTENTS.map(({key, icon}) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            title={t(`settings.export.contents.${key}`)}
-            subtitle={t(`settings.export.contentHints.${key}`)}
-            trailing={
-              summary && (
-                <Badge
-                  label={t('settings.export.itemCount', {
-                    formattedCount: formatNumber(summary[key]),
-                  })}
-                />
-              )
-            }
-          />
-        ))}
-      </ListCard>
-      {refusedFileCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('settings.export.refusedFiles', {count: refusedFileCount})}
-        />
-      )}
-      {rejectedRevisionCount > 0 && (
-        <Notice
-          tone="neutral"
-          message={t('settings.export.rejectedChanges', {count: rejectedRevisionCount})}
-        />
-      )}
-    </>
-  );
-}
+import {downloadArchive, getArchivePath, getExportDirectory} from '../../data/dataExport';
+import {ArchiveContents} from './ArchiveContents';
+import {DeviceOnlyData} from './DeviceOnlyData';
+import {useExportSummary} from './useExportSummary';
 
 export function ExportScreen() {
   const {t} = useTranslation();
   const {files, share} = useServices();
   const runtime = useUserRuntime();
-  const archivePath = getArchivePath(runtime.user.id);
+  const userId = runtime.user.id;
+  const {summary, refetchSummary} = useExportSummary();
   // Null while syncing, before the download starts.
   const [percent, setPercent] = useState<number | null>(null);
 
   const shareArchive = useAction(async () => {
+    const archivePath = getArchivePath(userId);
     const uri = await files.findUri(archivePath);
     if (!uri) throw new Error(`No file at "${archivePath}"`);
     await share.shareFile({uri, name: `aotoji-${getToday()}.zip`, mime: 'application/zip'});
   });
   const download = useMutation({
     mutationFn: () => downloadArchive(runtime, setPercent),
+    // The screen may have been opened offline.
+    onSuccess: () => refetchSummary(),
     onSettled: () => setPercent(null),
   });
   // The archive is as large as all the evidence together, so it is not kept.
   useEffect(
-    () => () => void files.removePath(archivePath).catch(showErrorToast),
-    [files, archivePath],
+    () => () => void files.removePath(getExportDirectory(userId)).catch(showErrorToast),
+    [files, userId],
   );
 
   const progressLabel =
@@ -138,7 +82,8 @@ export function ExportScreen() {
       <Text variant="secondary" color="label">
         {t('settings.export.explanation')}
       </Text>
-      <ArchiveContents />
+      <ArchiveContents summary={summary} />
+      <DeviceOnlyData refusedFiles={summary?.refusedFiles ?? []} />
       <Text variant="caption" color="muted">
         {t('settings.export.caution')}
       </Text>
