@@ -1,5 +1,10 @@
 import {ApiError} from '@aotoji/books/api/errors';
-import {MAX_CHANGES_PER_PUSH, pullEndpoint, pushEndpoint} from '@aotoji/books/api/sync';
+import {
+  type Cursor,
+  MAX_CHANGES_PER_PUSH,
+  pullEndpoint,
+  pushEndpoint,
+} from '@aotoji/books/api/sync';
 import {type ApiClient, SLOW_REQUEST_TIMEOUT_MS} from '../api/client';
 import type {LocalBooks} from './localBooks';
 
@@ -7,13 +12,18 @@ type SyncApi = Pick<ApiClient, 'call'>;
 const CALL_OPTIONS = {timeoutMs: SLOW_REQUEST_TIMEOUT_MS};
 
 async function pullChanges(localBooks: LocalBooks, api: SyncApi): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const {cursor, hasCompletedFirstPull} = localBooks.getState();
-    const page = await api.call(pullEndpoint, {cursor}, CALL_OPTIONS);
-    if (page.changes.length > 0 || !hasCompletedFirstPull) await localBooks.applyPullPage(page);
-    hasMore = page.hasMore;
+  const fetchPage = (cursor: Cursor) => api.call(pullEndpoint, {cursor}, CALL_OPTIONS);
+  let page = await fetchPage(localBooks.getState().cursor);
+  while (page.hasMore) {
+    // The next page downloads while this one is stored. Neither outlives a failure of the other.
+    const storing = localBooks.applyPullPage(page);
+    const nextPage = fetchPage(page.cursor);
+    await Promise.allSettled([storing, nextPage]);
+    await storing;
+    page = await nextPage;
   }
+  if (page.changes.length > 0 || !localBooks.getState().hasCompletedFirstPull)
+    await localBooks.applyPullPage(page);
 }
 
 async function pushAndPull(localBooks: LocalBooks, api: SyncApi): Promise<void> {
