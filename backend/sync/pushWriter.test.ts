@@ -1,14 +1,7 @@
-import {createRevision} from '@aotoji/books/revisions/revision';
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {
-  createTestUser,
-  queryPostedLines,
-  startTestBackend,
-  TEST_NOW,
-} from '../../test/support/backend';
-import {buildExpenseWrite} from '../../test/support/device';
+import {createTestUser, queryPostedLines, startTestBackend} from '../../test/support/backend';
+import {buildChange, buildExpenseWrite} from '../../test/support/device';
 import {createLogger} from '../logger';
 import {saveWrites} from './appendChanges';
 import {withBusinessLock} from './businessLock';
@@ -19,16 +12,8 @@ const {pool} = backend.context;
 const writePush = createPushWriter(backend.context);
 after(() => backend.close());
 
-const AUTHOR = {
-  now: TEST_NOW.toISOString(),
-  deviceId: 'phone',
-  deviceName: 'Phone',
-  createId: randomUUID,
-};
-
 function buildPush(user, write, cursor = null) {
-  const change = {id: randomUUID(), revisions: [createRevision(write, undefined, AUTHOR)]};
-  return {userId: user.id, cursor, changes: [change]};
+  return {userId: user.id, cursor, changes: [buildChange(write)]};
 }
 
 function createTwoUsers() {

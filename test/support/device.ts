@@ -1,7 +1,8 @@
 import type {RecordWrite} from '@aotoji/books/books';
 import {createEntry, toEntryWrite} from '@aotoji/books/entries/entries';
 import {createLine} from '@aotoji/books/entries/lines';
-import {hash} from 'node:crypto';
+import {createRevision} from '@aotoji/books/revisions/revision';
+import {hash, randomUUID} from 'node:crypto';
 import {createMemoryStorage, openLocalBooks} from '../../dev/books/deviceStorage';
 import {createApiClient} from '../../src/api/client';
 import {getEvidencePath} from '../../src/sync/evidenceJob';
@@ -75,4 +76,15 @@ export function buildExpenseWrite(id: string, amountYen: number, fields = {}) {
       ...fields,
     }),
   );
+}
+
+/** A change that creates one record, as a device would push it. */
+export function buildChange(write: RecordWrite) {
+  const author = {
+    now: TEST_NOW.toISOString(),
+    deviceId: 'phone',
+    deviceName: 'Phone',
+    createId: randomUUID,
+  };
+  return {id: randomUUID(), revisions: [createRevision(write, undefined, author)]};
 }
