@@ -4,7 +4,7 @@ import {ACCOUNT_ID, DEFAULT_ACCOUNTS} from './accounts/defaultChart';
 import {type Books, getBusiness, type RecordWrite} from './books';
 import {getJapanDate, getYear} from './dates';
 import {toEntryWrite} from './entries/entries';
-import {buildOpeningEntry} from './entries/opening';
+import {buildOpeningEntry, reviseOpeningEntry} from './entries/opening';
 import {LIMITS} from './limits';
 import {BUSINESS_RECORD_ID} from './records/business';
 import {nameSchema, yearSchema} from './records/fields';
@@ -73,7 +73,7 @@ export function startFiscalYear(
   return [
     {collection: 'yearSettings', record: createYearSettings(year, settings)},
     year < Math.min(...years)
-      ? toEntryWrite(buildOpeningEntry(year, openingBalances, now))
+      ? reviseOpeningEntry(books, year, openingBalances, now)
       : {collection: 'businesses', record: {...getBusiness(books), currentYear: year}},
   ];
 }

@@ -1,7 +1,8 @@
 import {createTestUser} from '../support/backend';
-import {expect, test} from '../support/browser';
+import {expect, expectSynced, test} from '../support/browser';
 import {expectFinishedScreen} from '../support/finishedScreen';
-import {getVisibleText, setBrowserDate, tapButton} from '../support/page';
+import {getButton, getVisibleText, setBrowserDate, tapButton} from '../support/page';
+import {fillField} from '../support/settings';
 import {signIn} from '../support/signIn';
 
 test('onboarding with last year creates the books with their opening balances', async ({
@@ -40,4 +41,44 @@ test('an empty business name is refused', async ({page, backend}) => {
   await tapButton(page, '次へ');
 
   await expect(getVisibleText(page, '入力してください。')).toBeVisible();
+});
+
+test('balances that together pass the limit on amounts name it', async ({page, backend}) => {
+  await signIn(page, await createTestUser(backend, {isOnboarded: false}));
+  await fillField(page, '屋号またはお名前', 'こもれび図案室');
+  await tapButton(page, '次へ');
+  await tapButton(page, '次へ');
+
+  await fillField(page, '現金', '99999999999');
+  await fillField(page, '普通預金', '1');
+
+  await expect(page.getByRole('alert')).toContainText('上限の¥99,999,999,999');
+  await expect(getButton(page, '帳簿を始める')).toBeDisabled();
+  await expectFinishedScreen(page, 'onboarding/capital-too-large');
+});
+
+test('a failed first sync says why, and continues once the backend answers', async ({
+  page,
+  backend,
+}) => {
+  await page.route('**/sync/pull', route => route.abort());
+  await signIn(page, await createTestUser(backend));
+  await expect(getVisibleText(page, /サーバーにつながりません/)).toBeVisible();
+
+  await page.unroute('**/sync/pull');
+
+  await expectSynced(page);
+});
+
+test('an earlier year starts from Home with its own opening balances', async ({page, openHome}) => {
+  await openHome();
+  await tapButton(page, '2026年');
+  await page.getByRole('radio', {name: '2025年の帳簿を始める'}).click();
+
+  await fillField(page, '現金', '30000');
+  await expectFinishedScreen(page, 'onboarding/earlier-year');
+  await tapButton(page, '帳簿を始める');
+
+  await expect(getButton(page, '2025年')).toBeVisible();
+  await expect(page.getByTestId('cash-total')).toHaveText('¥30,000');
 });

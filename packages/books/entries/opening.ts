@@ -1,8 +1,9 @@
 import {ACCOUNT_ID} from '../accounts/defaultChart';
+import type {Books, RecordWrite} from '../books';
 import {getYearRange} from '../dates';
 import type {Entry} from '../records/entry';
 import {sumYen} from '../yen';
-import {createEntry} from './entries';
+import {createEntry, toEntryWrite} from './entries';
 import {createLine} from './lines';
 
 /** A business has one opening entry, dated 1 January of its first year. */
@@ -33,4 +34,15 @@ export function buildOpeningEntry(
     lines,
     createdAt,
   });
+}
+
+/** Replaces the opening entry's year and balances, and keeps its evidence and creation time. */
+export function reviseOpeningEntry(
+  books: Books,
+  year: number,
+  balances: Readonly<Record<string, number>>,
+  now: string,
+): RecordWrite {
+  const {createdAt = now, evidenceIds = []} = books.entries.get(OPENING_ENTRY_ID) ?? {};
+  return toEntryWrite({...buildOpeningEntry(year, balances, createdAt), evidenceIds});
 }

@@ -48,6 +48,7 @@ export const onboarding: typeof ja = {
       'If you opened during the year, use that day’s balances. Leave blank what you do not know.',
     addAccount: 'Add another balance',
     capital: 'Owner’s capital (元入金)',
+    capitalTooLarge: 'The capital is over the limit of {{max}}. Check the amounts.',
     capitalHint: 'What the business has, less what it owes.',
   },
   finish: 'Start my books',

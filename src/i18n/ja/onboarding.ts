@@ -2,8 +2,8 @@ export const onboarding = {
   firstSync: '帳簿を同期しています…',
   step: 'ステップ {{step}} / {{stepCount}}',
   business: {
-    title: '事業について教えてください',
-    subtitle: '屋号や消費税の設定は、あとから変えられます。',
+    title: '事業を登録しましょう',
+    subtitle: '設定はあとからでも変えられます。',
     name: '屋号またはお名前',
     namePlaceholder: '例：こもれび図案室',
     year: 'どの年から記帳しますか？',
@@ -43,6 +43,7 @@ export const onboarding = {
     subtitle: '年の途中で開業した方は、開業日の残高です。わからない欄は空のままで大丈夫です。',
     addAccount: 'ほかの残高を追加',
     capital: '事業の元手（元入金）',
+    capitalTooLarge: '元手が上限の{{max}}を超えています。金額を確かめてください。',
     capitalHint: '持っているものから、払う予定のものを引いた額です。',
   },
   finish: '帳簿を始める',

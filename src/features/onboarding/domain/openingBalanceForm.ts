@@ -3,7 +3,8 @@ import {ACCOUNT_ID} from '@aotoji/books/accounts/defaultChart';
 import {sumEntries} from '@aotoji/books/balances';
 import {type Books, getAccount} from '@aotoji/books/books';
 import {OPENING_ENTRY_ID} from '@aotoji/books/entries/opening';
-import {formatNumber, parseYen} from '@aotoji/books/yen';
+import {LIMITS} from '@aotoji/books/limits';
+import {formatNumber, parseYen, sumYen} from '@aotoji/books/yen';
 
 /** Typed amounts on each account's normal side, keyed by account id. */
 export type OpeningBalanceTexts = Record<string, string>;
@@ -15,23 +16,29 @@ const USUAL_ACCOUNT_IDS = [
   ACCOUNT_ID.otherPayables,
 ];
 
-/** The stored opening balances, plus empty fields for the usual accounts. */
-export function readOpeningBalanceTexts(books: Books): OpeningBalanceTexts {
-  const texts: OpeningBalanceTexts = Object.fromEntries(
-    USUAL_ACCOUNT_IDS.map(accountId => [accountId, '']),
-  );
-  const openingEntry = books.entries.get(OPENING_ENTRY_ID);
-  for (const [accountId, balanceYen] of sumEntries(
-    openingEntry?.status === 'posted' ? [openingEntry] : [],
-  )) {
-    if (accountId !== ACCOUNT_ID.ownerCapital)
-      texts[accountId] = formatNumber(Math.abs(balanceYen));
-  }
-  return texts;
+/** Converts a debit-positive balance to one on the account's normal side, and back. */
+function applyNormalSide(books: Books, accountId: string, amountYen: number): number {
+  return getAccount(books, accountId).type === 'asset' ? amountYen : -amountYen;
 }
 
-export function areOpeningBalancesValid(texts: OpeningBalanceTexts): boolean {
-  return Object.values(texts).every(text => validateAmountText(text, {isOptional: true}) === null);
+/** The stored opening balances on each account's normal side, with 0 for the usual accounts. */
+export function listOpeningBalances(books: Books): [accountId: string, amountYen: number][] {
+  const balances = new Map<string, number>(USUAL_ACCOUNT_IDS.map(accountId => [accountId, 0]));
+  const entry = books.entries.get(OPENING_ENTRY_ID);
+  for (const [accountId, balanceYen] of sumEntries(entry?.status === 'posted' ? [entry] : []))
+    balances.set(accountId, applyNormalSide(books, accountId, balanceYen));
+  balances.delete(ACCOUNT_ID.ownerCapital);
+  return [...balances];
+}
+
+/** A negative balance keeps its sign, so the form flags it instead of saving it as positive. */
+export function readOpeningBalanceTexts(books: Books): OpeningBalanceTexts {
+  return Object.fromEntries(
+    listOpeningBalances(books).map(([accountId, amountYen]) => [
+      accountId,
+      amountYen === 0 ? '' : formatNumber(amountYen),
+    ]),
+  );
 }
 
 /** Debit-positive balances, as buildOpeningEntry takes them. */
@@ -40,9 +47,25 @@ export function parseOpeningBalances(
   texts: OpeningBalanceTexts,
 ): Record<string, number> {
   return Object.fromEntries(
-    Object.entries(texts).map(([accountId, text]) => {
-      const amountYen = parseYen(text) ?? 0;
-      return [accountId, getAccount(books, accountId).type === 'asset' ? amountYen : -amountYen];
-    }),
+    Object.entries(texts).map(([accountId, text]) => [
+      accountId,
+      applyNormalSide(books, accountId, parseYen(text) ?? 0),
+    ]),
+  );
+}
+
+export function computeCapitalYen(books: Books, texts: OpeningBalanceTexts): number {
+  return sumYen(Object.values(parseOpeningBalances(books, texts)), balanceYen => balanceYen);
+}
+
+/** The capital is a line of the opening entry, so the limit on amounts applies to it too. */
+export function isCapitalTooLarge(books: Books, texts: OpeningBalanceTexts): boolean {
+  return Math.abs(computeCapitalYen(books, texts)) > LIMITS.amountYen;
+}
+
+export function areOpeningBalancesValid(books: Books, texts: OpeningBalanceTexts): boolean {
+  return (
+    Object.values(texts).every(text => validateAmountText(text, {isOptional: true}) === null) &&
+    !isCapitalTooLarge(books, texts)
   );
 }

@@ -1,7 +1,7 @@
 import {Button} from '@/components/ui/Button';
 import {ErrorScreen} from '@/components/ui/ErrorBoundary';
 import {LoadingScreen} from '@/components/ui/LoadingScreen';
-import {useSignOut} from '@/features/auth/presentation/useSignOut';
+import {useSessionManager} from '@/features/auth/presentation/useSession';
 import {useLocalBooksState, useUserRuntime} from '@/store/hooks';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,7 +11,7 @@ import {OnboardingScreen} from './OnboardingScreen';
 function FirstPullScreen() {
   const {t} = useTranslation();
   const {recordSync} = useUserRuntime();
-  const signOut = useSignOut();
+  const {signOut} = useSessionManager();
   const error = useStore(recordSync.store, state => state.error);
   if (!error) return <LoadingScreen message={t('onboarding.firstSync')} />;
   return (

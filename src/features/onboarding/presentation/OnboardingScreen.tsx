@@ -6,7 +6,7 @@ import {SwitchRow} from '@/components/ui/ListRow';
 import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
-import {useSignOut} from '@/features/auth/presentation/useSignOut';
+import {useSessionManager} from '@/features/auth/presentation/useSession';
 import {showErrorToast} from '@/hooks/useAction';
 import {validateText} from '@/i18n/validation';
 import {useHardwareBack} from '@/navigation/useHardwareBack';
@@ -54,7 +54,7 @@ function useCreateBusiness() {
 
 export function OnboardingScreen() {
   const {t} = useTranslation();
-  const signOut = useSignOut();
+  const {signOut} = useSessionManager();
   const createBusiness = useCreateBusiness();
   const [stepIndex, setStepIndex] = useState(0);
   const [name, setName] = useState('');
@@ -76,7 +76,7 @@ export function OnboardingScreen() {
   const showPreviousStep = () => setStepIndex(stepIndex - 1);
   useHardwareBack(stepIndex > 0 ? showPreviousStep : undefined);
 
-  function goForward() {
+  function submitStep() {
     setHasTriedNext(true);
     if (nameError) return;
     if (!isLastStep) return setStepIndex(stepIndex + 1);
@@ -100,9 +100,9 @@ export function OnboardingScreen() {
           <Button
             className="flex-1"
             label={t(isLastStep ? 'onboarding.finish' : 'common.next')}
-            isDisabled={isLastStep && !areOpeningBalancesValid(balanceTexts)}
+            isDisabled={isLastStep && !areOpeningBalancesValid(DEFAULT_CHART_BOOKS, balanceTexts)}
             isLoading={createBusiness.isPending}
-            onPress={goForward}
+            onPress={submitStep}
           />
         </>
       }

@@ -3,15 +3,21 @@ import {AmountField} from '@/components/form/AmountField';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import {HeroCard} from '@/components/ui/HeroCard';
+import {Notice} from '@/components/ui/Notice';
 import {Text} from '@/components/ui/Text';
 import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {validateAmountText} from '@/i18n/validation';
 import {type Books, getAccount} from '@aotoji/books/books';
-import {formatYen, sumYen} from '@aotoji/books/yen';
+import {LIMITS} from '@aotoji/books/limits';
+import {formatYen} from '@aotoji/books/yen';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {type OpeningBalanceTexts, parseOpeningBalances} from '../domain/openingBalanceForm';
+import {
+  computeCapitalYen,
+  isCapitalTooLarge,
+  type OpeningBalanceTexts,
+} from '../domain/openingBalanceForm';
 
 interface OpeningBalanceFieldsProps {
   books: Books;
@@ -23,10 +29,7 @@ export function OpeningBalanceFields({books, texts, onChange}: OpeningBalanceFie
   const {t} = useTranslation();
   const {formatAccount, explainAccount} = useFormatters();
   const picker = useSheet();
-  const capitalYen = sumYen(
-    Object.values(parseOpeningBalances(books, texts)),
-    balanceYen => balanceYen,
-  );
+  const capitalYen = computeCapitalYen(books, texts);
   return (
     <>
       <Card>
@@ -48,6 +51,12 @@ export function OpeningBalanceFields({books, texts, onChange}: OpeningBalanceFie
           onPress={picker.open}
         />
       </Card>
+      {isCapitalTooLarge(books, texts) && (
+        <Notice
+          tone="danger"
+          message={t('onboarding.opening.capitalTooLarge', {max: formatYen(LIMITS.amountYen)})}
+        />
+      )}
       <HeroCard label={t('onboarding.opening.capital')} value={formatYen(capitalYen)}>
         <Text variant="caption" color="hero-label">
           {t('onboarding.opening.capitalHint')}

@@ -4,14 +4,17 @@ import {Screen} from '@/components/ui/Screen';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {showToast} from '@/components/ui/Toast';
 import {useAction} from '@/hooks/useAction';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import type {ScreenProps} from '@/navigation/routes';
 import {useBooks, useSaveChange, useSelectYear} from '@/store/hooks';
 import {startFiscalYear} from '@aotoji/books/businessSetup';
-import {getYearSettings, listYears} from '@aotoji/books/years';
+import {getFirstYear} from '@aotoji/books/closing/openingAdjustment';
+import {getYearSettings} from '@aotoji/books/years';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   areOpeningBalancesValid,
+  type OpeningBalanceTexts,
   parseOpeningBalances,
   readOpeningBalanceTexts,
 } from '../domain/openingBalanceForm';
@@ -24,10 +27,12 @@ export function StartYearScreen({navigation, route}: ScreenProps<'StartYear'>) {
   const books = useBooks();
   const saveChange = useSaveChange();
   const selectYear = useSelectYear();
-  const [isEarlierYear] = useState(() => year < Math.min(...listYears(books)));
+  const [isEarlierYear] = useState(() => year < getFirstYear(books));
   const adjacentSettings = getYearSettings(books, isEarlierYear ? year + 1 : year - 1);
   const [taxChoice, setTaxChoice] = useState<TaxChoice>(adjacentSettings);
-  const [balanceTexts, setBalanceTexts] = useState(() => readOpeningBalanceTexts(books));
+  const [editedTexts, setEditedTexts] = useState<OpeningBalanceTexts | null>(null);
+  const balanceTexts = editedTexts ?? (isEarlierYear ? readOpeningBalanceTexts(books) : {});
+  const allowLeaving = useDiscardGuard(editedTexts !== null);
 
   const startYear = useAction(async () => {
     await saveChange((currentBooks, {now}) =>
@@ -40,6 +45,7 @@ export function StartYearScreen({navigation, route}: ScreenProps<'StartYear'>) {
     );
     await selectYear(year);
     showToast({message: t('onboarding.startYear.started', {year})});
+    allowLeaving();
     navigation.goBack();
   });
 
@@ -50,7 +56,7 @@ export function StartYearScreen({navigation, route}: ScreenProps<'StartYear'>) {
         <Button
           className="flex-1"
           label={t('onboarding.finish')}
-          isDisabled={!areOpeningBalancesValid(balanceTexts)}
+          isDisabled={!areOpeningBalancesValid(books, balanceTexts)}
           isLoading={startYear.isPending}
           onPress={startYear.run}
         />
@@ -63,7 +69,7 @@ export function StartYearScreen({navigation, route}: ScreenProps<'StartYear'>) {
             message={t('onboarding.startYear.earlierMessage', {year, nextYear: year + 1})}
           />
           <SectionHeader title={t('onboarding.opening.title', {year})} />
-          <OpeningBalanceFields books={books} texts={balanceTexts} onChange={setBalanceTexts} />
+          <OpeningBalanceFields books={books} texts={balanceTexts} onChange={setEditedTexts} />
         </>
       ) : (
         <Notice message={t('onboarding.startYear.laterMessage', {previousYear: year - 1})} />

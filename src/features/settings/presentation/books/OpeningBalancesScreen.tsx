@@ -6,6 +6,7 @@ import {Skeleton} from '@/components/ui/Skeleton';
 import {Text} from '@/components/ui/Text';
 import {
   areOpeningBalancesValid,
+  listOpeningBalances,
   type OpeningBalanceTexts,
   parseOpeningBalances,
   readOpeningBalanceTexts,
@@ -16,10 +17,10 @@ import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks, useLocalBooksState, useUserRuntime} from '@/store/hooks';
 import type {BuildWrites} from '@/sync/localBooks';
 import {getAccount} from '@aotoji/books/books';
-import {toEntryWrite} from '@aotoji/books/entries/entries';
-import {buildOpeningEntry, OPENING_ENTRY_ID} from '@aotoji/books/entries/opening';
-import {getYearState, listYears} from '@aotoji/books/years';
-import {formatYen, parseYen} from '@aotoji/books/yen';
+import {getFirstYear} from '@aotoji/books/closing/openingAdjustment';
+import {reviseOpeningEntry} from '@aotoji/books/entries/opening';
+import {getYearState} from '@aotoji/books/years';
+import {formatYen} from '@aotoji/books/yen';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClosedYearNotice} from './ClosedYearNotice';
@@ -40,11 +41,11 @@ function ReadOnlyBalances({year}: {year: number}) {
       <SectionHeader title={t('onboarding.opening.title', {year})} />
       {isLoaded ? (
         <ListCard>
-          {Object.entries(readOpeningBalanceTexts(books)).map(([accountId, text]) => (
+          {listOpeningBalances(books).map(([accountId, amountYen]) => (
             <ListRow
               key={accountId}
               title={formatAccount(getAccount(books, accountId))}
-              trailing={<Text variant="bodyStrong">{formatYen(parseYen(text) ?? 0)}</Text>}
+              trailing={<Text variant="bodyStrong">{formatYen(amountYen)}</Text>}
             />
           ))}
         </ListCard>
@@ -61,17 +62,15 @@ function BalancesForm({year}: {year: number}) {
   const [editedTexts, setEditedTexts] = useState<OpeningBalanceTexts | null>(null);
   const texts = editedTexts ?? readOpeningBalanceTexts(books);
 
-  const buildWrites: BuildWrites = (currentBooks, {now}) => {
-    const {createdAt = now, evidenceIds = []} = currentBooks.entries.get(OPENING_ENTRY_ID) ?? {};
-    const entry = buildOpeningEntry(year, parseOpeningBalances(currentBooks, texts), createdAt);
-    return [toEntryWrite({...entry, evidenceIds})];
-  };
+  const buildWrites: BuildWrites = (currentBooks, {now}) => [
+    reviseOpeningEntry(currentBooks, year, parseOpeningBalances(currentBooks, texts), now),
+  ];
 
   return (
     <RecordFormScreen
       title={t('settings.opening.title')}
       isEdited={editedTexts !== null}
-      isValid={areOpeningBalancesValid(texts)}
+      isValid={areOpeningBalancesValid(books, texts)}
       buildWrites={buildWrites}
     >
       <Text variant="secondary" color="label">
@@ -85,7 +84,7 @@ function BalancesForm({year}: {year: number}) {
 /** Only the first year has opening balances of its own; later years carry them over. */
 export function OpeningBalancesScreen() {
   const books = useBooks();
-  const year = Math.min(...listYears(books));
+  const year = getFirstYear(books);
   return getYearState(books, year) === 'closed' ? (
     <ReadOnlyBalances year={year} />
   ) : (
