@@ -1,3 +1,4 @@
+import {askEndpoint} from '@aotoji/books/api/consult';
 import {queryPostedLines} from '../support/backend';
 import {expect, expectSynced, test} from '../support/browser';
 import {expectFinishedScreen} from '../support/finishedScreen';
@@ -90,8 +91,21 @@ test('a refused question disables sending and is kept for a retry', async ({page
   await expect(page.getByRole('alert')).toContainText('一時的に止めています');
   await expect(getButton(page, '送信')).toBeDisabled();
   await expect(getQuestionField(page)).toHaveValue('名刺代は？');
+  await expectFinishedScreen(page, 'consult/refused');
   await tapButton(page, 'もう一度試す');
   await expect(getLastAnswer(page)).toContainText('広告宣伝費');
+});
+
+test('history that failed to load is fetched again after an answer', async ({page, openHome}) => {
+  const {api} = await openHome();
+  await api.call(askEndpoint, {text: '国民年金は？'});
+  await page.route('**/ai/history', route => route.abort(), {times: 1});
+  await tapButton(page, 'AI相談');
+  await expect(getVisibleText(page, /読み込めませんでした/)).toBeVisible();
+
+  await sendQuestion(page, '名刺代は？');
+
+  await expect(page.getByTestId('answer')).toHaveCount(2);
 });
 
 test('a question over the length limit names the limit', async ({page, openHome}) => {

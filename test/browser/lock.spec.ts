@@ -106,7 +106,7 @@ test('a short time in the background does not lock', async ({page, backend}) => 
 
 test('the lock can be turned on later in Settings', async ({page, openHome}) => {
   const {password} = await openHome();
-  await openSetting(page, /ログインとセキュリティ/);
+  await openSetting(page, /セキュリティ/);
 
   await page.getByRole('switch').click();
   await fillField(page, 'パスワード', password);
@@ -120,7 +120,7 @@ test('the lock can be turned on later in Settings', async ({page, openHome}) => 
 
 test('the lock can be turned off', async ({page, backend}) => {
   await signInWithBiometrics(page, backend);
-  await openSetting(page, /ログインとセキュリティ/);
+  await openSetting(page, /セキュリティ/);
 
   await Promise.all([page.waitForResponse('**/me/biometrics'), page.getByRole('switch').click()]);
   await page.reload();
@@ -130,7 +130,7 @@ test('the lock can be turned off', async ({page, backend}) => {
 
 test('the fallback follows a password change', async ({page, backend}) => {
   const {password} = await signInWithBiometrics(page, backend);
-  await openSetting(page, /ログインとセキュリティ/);
+  await openSetting(page, /セキュリティ/);
   await tapButton(page, /パスワードを変更/);
   await fillField(page, '現在のパスワード', password);
   await fillField(page, '新しいパスワード', 'cedar stamp window rain');

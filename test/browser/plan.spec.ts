@@ -1,3 +1,6 @@
+import {runTransaction} from '../../backend/database/pool';
+import {chargeQuota} from '../../backend/plans/quota';
+import {TEST_NOW} from '../support/backend';
 import {expect, test} from '../support/browser';
 import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
@@ -29,6 +32,19 @@ test('the screen shows the four tiers, the usage and the reset date', async ({pa
   await expect(page.getByTestId('plan-usage')).toHaveText('0 / 3件');
   await expect(page.getByTestId('plan-reset-date')).toHaveText('2月1日');
   await expectFinishedScreen(page, 'plan/free');
+});
+
+test('a used-up quota is stated in words', async ({page, backend, openHome}) => {
+  const user = await openHome();
+  await runTransaction(backend.context.pool, transaction =>
+    chargeQuota(transaction, user.id, ['first', 'second', 'third'], TEST_NOW),
+  );
+  await page.reload();
+
+  await openSetting(page, /^プラン/);
+
+  await expect(getVisibleText(page, /上限に達しました/)).toBeVisible();
+  await expectFinishedScreen(page, 'plan/quota-used-up');
 });
 
 test('buying a tier raises the limit', async ({page, openHome}) => {

@@ -70,7 +70,7 @@ test('@acceptance 11: with an authenticator app, sign-in needs its code and refu
   openHome,
 }) => {
   const user = await openHome();
-  await openSetting(page, /ログインとセキュリティ/);
+  await openSetting(page, /セキュリティ/);
   await expect(page.getByRole('radio', {name: /使わない/})).toBeChecked();
   await expectFinishedScreen(page, 'signIn/security');
   await page.getByRole('radio', {name: /認証アプリ/}).click();
@@ -97,7 +97,7 @@ test('@acceptance 11: with an authenticator app, sign-in needs its code and refu
 
 test('with e-mailed codes turned on, sign-in asks for one', async ({page, backend, openHome}) => {
   const user = await openHome();
-  await openSetting(page, /ログインとセキュリティ/);
+  await openSetting(page, /セキュリティ/);
   await page.getByRole('radio', {name: /メールのコード/}).click();
   await fillField(page, 'パスワード', user.password);
   await tapButton(page, '次へ');
@@ -123,11 +123,27 @@ test('a recovery code stands in for the authenticator app', async ({page, backen
   await tapButton(page, '確認する');
 
   await expect(getButton(page, '今はしない')).toBeVisible();
+  await expectFinishedScreen(page, 'signIn/biometrics-offer');
+});
+
+test('an expired code can be replaced without waiting', async ({page, backend}) => {
+  const user = await createTestUser(backend);
+  await enableMfa(backend, user, 'email');
+  await page.goto('/app.html');
+  await submitSignInForm(page, user);
+  await page.getByLabel(CODE_LABEL).waitFor();
+  await backend.context.pool.query('DELETE FROM auth_challenges WHERE user_id = $1', [user.id]);
+
+  await enterMailedCode(page, backend, user.email);
+
+  await expect(page.getByRole('alert')).toContainText('新しいコードでやり直して');
+  await expect(getButton(page, 'コードを再送する')).toBeEnabled();
+  await expectFinishedScreen(page, 'signIn/expired-code');
 });
 
 test('a changed password signs in', async ({page, openHome}) => {
   const {email, password} = await openHome();
-  await openSetting(page, /ログインとセキュリティ/);
+  await openSetting(page, /セキュリティ/);
   await tapButton(page, /パスワードを変更/);
   await fillField(page, '現在のパスワード', password);
   await fillField(page, '新しいパスワード', NEW_PASSWORD);

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {create} from 'zustand';
 import {Button} from './Button';
@@ -42,6 +42,7 @@ function settleDialog(): void {
 export function DialogHost() {
   const {t} = useTranslation();
   const {request, isConfirmed} = useDialogStore();
+  const {width, height} = useWindowDimensions();
   if (!request) return null;
   const cancelDialog = () => answerDialog(false);
   return (
@@ -55,6 +56,8 @@ export function DialogHost() {
       backdropTransitionInTiming={120}
       backdropTransitionOutTiming={120}
       backdropOpacity={0.45}
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       // The library's own backdrop reads element.ref, which React 19 reports as an error.
       customBackdrop={

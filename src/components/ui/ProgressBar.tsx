@@ -6,10 +6,19 @@ interface ProgressBarProps {
   /** Read by screen readers. */
   label: string;
   isOnHero?: boolean;
+  /** For a bar whose being full is bad news, such as a used-up quota. */
+  isWarning?: boolean;
 }
 
-export function ProgressBar({fraction, label, isOnHero = false}: ProgressBarProps) {
+export function ProgressBar({
+  fraction,
+  label,
+  isOnHero = false,
+  isWarning = false,
+}: ProgressBarProps) {
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const normalClass = isOnHero ? 'bg-hero-gain' : 'bg-primary';
+  const warningClass = isOnHero ? 'bg-hero-loss' : 'bg-warning';
   return (
     <View
       accessible
@@ -21,7 +30,7 @@ export function ProgressBar({fraction, label, isOnHero = false}: ProgressBarProp
       className={`h-1.5 overflow-hidden rounded-full ${isOnHero ? 'bg-hero-track' : 'bg-track'}`}
     >
       <View
-        className={`h-full rounded-full ${isOnHero ? 'bg-hero-gain' : 'bg-primary'}`}
+        className={`h-full rounded-full ${isWarning ? warningClass : normalClass}`}
         style={{width: `${percent}%`}}
       />
     </View>

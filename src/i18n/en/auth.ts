@@ -7,7 +7,7 @@ export const auth: typeof ja = {
   password: 'Password',
   currentPassword: 'Current password',
   newPassword: 'New password',
-  passwordHint: 'At least 8 characters. A few words making 15 or more is safer.',
+  passwordHint: 'At least 8 characters. A phrase of 15 or more is safer.',
   passwordTooShort: 'Use at least {{min}} characters.',
   showPassword: 'Show what I typed',
   hidePassword: 'Hide what I typed',
@@ -41,7 +41,7 @@ export const auth: typeof ja = {
     secondStepTitle: 'Two-step sign-in',
     label: '6-digit code',
     instructions: {
-      email: 'We sent a message to {{email}}. The code works for 10 minutes.',
+      email: 'We sent a code, valid for 10 minutes, to\n{{email}}',
       sms: 'Enter the code from the text message.',
       totp: 'Enter the code shown in your authenticator app.',
     },
@@ -59,7 +59,7 @@ export const auth: typeof ja = {
     kinds: {faceId: 'Face ID', touchId: 'Touch ID', generic: 'biometrics'},
     title: 'Lock with {{kind}}',
     explanation: 'Checks that it is you when the app opens, and after a minute away.',
-    fallback: 'If that fails, your password opens the books, even without a connection.',
+    fallback: 'If you cannot use {{kind}}, your password opens the books, even offline.',
     enable: 'Use {{kind}}',
     decline: 'Not now',
     enabled: 'The lock is on',
@@ -81,7 +81,7 @@ export const auth: typeof ja = {
     methodHints: {
       none: 'Sign in with the password alone',
       email: 'We send a code at each sign-in',
-      totp: 'The safest way, and the one we advise',
+      totp: 'The safest way (recommended)',
     },
     setupTitles: {
       none: 'Turn off two-step sign-in',
@@ -95,7 +95,7 @@ export const auth: typeof ja = {
     changePassword: 'Change password',
     changePasswordHint: 'Signs your other devices out',
     passwordChanged: 'Password changed',
-    moveAuthenticator: 'Set up the app again',
+    moveAuthenticator: 'Change authenticator',
     moveAuthenticatorHint: 'For example on a new phone',
   },
   totp: {
@@ -113,7 +113,7 @@ export const auth: typeof ja = {
     remaining: '{{count}} left · tap to replace them',
     explanation:
       'Each code signs you in once without the authenticator app. They are shown only now, so keep them somewhere safe, away from this phone.',
-    replaceWarning: 'Your present recovery codes will stop working.',
+    replaceWarning: 'Your current recovery codes will stop working.',
     replace: 'Replace the codes',
     copy: 'Copy all',
     done: 'I have saved them',

@@ -13,7 +13,6 @@ export const home: typeof ja = {
   checkClear: 'All clear',
   none: 'None',
   quota: 'Automatic entries this month',
-  quotaUsage: '{{used}} / {{limit}}',
   journal: 'Journal',
   reports: 'Reports',
   yearEnd: 'Year-end',

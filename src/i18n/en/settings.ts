@@ -21,7 +21,7 @@ export const settings: typeof ja = {
     methodHint: 'Double entry, with tax included in amounts',
   },
   tax: {
-    title: 'Consumption tax status',
+    title: 'Consumption tax',
   },
   opening: {
     title: 'Opening balances',

@@ -11,7 +11,6 @@ export const home = {
   checkClear: '問題なし',
   none: 'なし',
   quota: '今月の自動仕訳',
-  quotaUsage: '{{used}} / {{limit}}件',
   journal: '仕訳帳',
   reports: 'レポート',
   yearEnd: '決算',

@@ -14,7 +14,7 @@ export const settings = {
     title: '事業の情報',
     nameHint: 'ホームとレポートに表示されます。',
     fiscalYear: '会計期間',
-    fiscalYearHint: '1月1日〜12月31日（個人事業は固定）',
+    fiscalYearHint: '1月1日〜12月31日（固定）',
     method: '記帳のしかた',
     methodHint: '複式簿記・税込経理',
   },
@@ -27,7 +27,7 @@ export const settings = {
   },
   accounts: {
     title: '勘定科目・口座',
-    hint: '科目、銀行口座、カードの追加',
+    hint: '科目、口座、カードの追加',
     search: '名前や内容で探す',
     add: '科目・口座を追加',
     edit: '科目・口座の設定',
@@ -87,17 +87,17 @@ export const settings = {
   },
   export: {
     title: 'データの書き出し',
-    hint: '帳簿、履歴、証憑をまとめて保存',
+    hint: '帳簿と証憑をまとめて保存',
     explanation: 'すべての年のデータを、ひとつのZIPファイルにします。あおとじがなくても開けます。',
     contents: {
       postedEntryCount: '仕訳帳',
-      revisionCount: 'すべての記録と履歴',
+      revisionCount: '記録と履歴',
       fileCount: '証憑ファイル',
     },
     contentHints: {
       postedEntryCount: '表計算ソフトで開けるCSV',
       revisionCount: '訂正・削除、科目、相談の履歴も',
-      fileCount: 'レシートの写真、PDF、明細',
+      fileCount: '写真、PDF、明細',
     },
     itemCount: '{{formattedCount}}件',
     caution:
@@ -114,7 +114,7 @@ export const settings = {
   },
   deletion: {
     title: 'アカウントの削除',
-    retentionTitle: '帳簿には7年間の保存義務があります',
+    retentionTitle: '帳簿は7年間の保存が必要です',
     retention:
       '事業をやめても、帳簿と領収書は法律で保存が必要です。{{year}}年分は{{endYear}}年3月末まで残してください。削除したあとは取り出せません。',
     exportFirst: '先にデータを書き出す',

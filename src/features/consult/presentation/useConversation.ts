@@ -35,6 +35,7 @@ export function useConversation(draft: AttachedDraft | undefined) {
     onSuccess(exchange) {
       setNewExchanges(current => [...current, exchange]);
       AccessibilityInfo.announceForAccessibility(exchange.text);
+      if (history.isError) void history.refetch();
       return queryClient.invalidateQueries({queryKey: HISTORY_QUERY_KEY, refetchType: 'none'});
     },
   });

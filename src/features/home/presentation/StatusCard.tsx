@@ -18,7 +18,7 @@ import {useIsNarrowScreen} from './useIsNarrowScreen';
 function QuotaRow() {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
-  const {plan} = usePlan();
+  const {plan, remainingCount} = usePlan();
   return (
     <Pressable
       role="button"
@@ -31,11 +31,15 @@ function QuotaRow() {
         </Text>
         <Text testID="quota-usage" variant="captionStrong">
           {plan
-            ? t('home.quotaUsage', {used: formatNumber(plan.used), limit: formatNumber(plan.limit)})
+            ? t('plan.usage', {used: formatNumber(plan.used), limit: formatNumber(plan.limit)})
             : '—'}
         </Text>
       </View>
-      <ProgressBar fraction={plan ? plan.used / plan.limit : 0} label={t('home.quota')} />
+      <ProgressBar
+        isWarning={remainingCount === 0}
+        fraction={plan ? plan.used / plan.limit : 0}
+        label={t('home.quota')}
+      />
     </Pressable>
   );
 }

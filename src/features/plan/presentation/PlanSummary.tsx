@@ -12,14 +12,23 @@ export function PlanSummary({plan, isReadingRefused}: {plan: Plan; isReadingRefu
   const {t} = useTranslation();
   const {formatMonthDay, formatFullDate} = useFormatters();
   const {remainingCount, error, refetch} = usePlan();
+  const isExhausted = remainingCount === 0;
   const usage = t('plan.usage', {used: formatNumber(plan.used), limit: formatNumber(plan.limit)});
   return (
     <>
-      {isReadingRefused && remainingCount === 0 && (
-        <Notice tone="warning" message={t('plan.readingRefused')} />
+      {isExhausted && (
+        <Notice
+          tone="warning"
+          message={t(isReadingRefused ? 'plan.readingRefused' : 'plan.errors.quota_exceeded')}
+        />
       )}
       <HeroCard testID="plan-tier" label={t('plan.current')} value={t(`plan.tiers.${plan.tier}`)}>
-        <ProgressBar isOnHero fraction={plan.used / plan.limit} label={t('plan.usageLabel')} />
+        <ProgressBar
+          isOnHero
+          isWarning={isExhausted}
+          fraction={plan.used / plan.limit}
+          label={t('plan.usageLabel')}
+        />
         <HeroTiles
           tiles={[
             {testID: 'plan-usage', label: t('plan.usageLabel'), value: usage},

@@ -1,12 +1,13 @@
+import {CardListItem} from '@/components/ui/CardListItem';
 import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
 
 interface CardListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
-  emptyState?: ReactElement;
+  emptyState?: ReactNode;
 }
 
 /** A virtualized list that looks like one ListCard. */
@@ -18,17 +19,12 @@ export function CardList<Item>({items, getKey, renderRow, emptyState}: CardListP
       keyboardShouldPersistTaps="handled"
       // After a change of filter, the list starts from its first row.
       maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.content}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View className="px-5 pt-1">{emptyState}</View>}
       renderItem={({item, index}) => (
-        <View
-          className={`border-x border-border bg-card px-4 ${index === 0 ? 'rounded-t-2xl border-t' : ''} ${index === items.length - 1 ? 'rounded-b-2xl border-b' : ''}`}
-        >
-          <View className={`border-border ${index > 0 ? 'border-t' : ''}`}>{renderRow(item)}</View>
-        </View>
+        <CardListItem index={index} itemCount={items.length}>
+          {renderRow(item)}
+        </CardListItem>
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({content: {paddingHorizontal: 20, paddingBottom: 24}});

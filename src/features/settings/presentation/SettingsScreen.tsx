@@ -7,7 +7,8 @@ import {useMainNavigation} from '@/navigation/routes';
 import {useBooks, useSelectedYear, useUserRuntime} from '@/store/hooks';
 import {usePlan} from '@/store/usePlan';
 import {getBusiness} from '@aotoji/books/books';
-import {getYearSettings, listYears} from '@aotoji/books/years';
+import {getFirstYear} from '@aotoji/books/closing/openingAdjustment';
+import {getYearSettings} from '@aotoji/books/years';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gem from 'lucide-react-native/icons/gem';
@@ -47,7 +48,7 @@ function BooksSection() {
       <ListRow
         icon={Wallet}
         title={t('settings.opening.title')}
-        subtitle={t('onboarding.opening.title', {year: Math.min(...listYears(books))})}
+        subtitle={t('onboarding.opening.title', {year: getFirstYear(books)})}
         onPress={() => navigate('OpeningBalances')}
       />
       <ListRow

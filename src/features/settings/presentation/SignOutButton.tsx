@@ -1,6 +1,6 @@
 import {Button} from '@/components/ui/Button';
 import {confirmAction} from '@/components/ui/Dialog';
-import {useSignOut} from '@/features/auth/presentation/useSignOut';
+import {useSessionManager} from '@/features/auth/presentation/useSession';
 import {useAction} from '@/hooks/useAction';
 import {useLocalBooksState} from '@/store/hooks';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 
 export function SignOutButton() {
   const {t} = useTranslation();
-  const signOut = useSignOut();
+  const {signOut} = useSessionManager();
   const hasUnsyncedWork = useLocalBooksState(
     state => state.pendingChangeCount > 0 || state.evidenceJobs.some(job => !job.isUploaded),
   );

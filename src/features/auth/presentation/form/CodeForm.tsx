@@ -1,6 +1,7 @@
+import {FormField} from '@/components/form/FormField';
 import {TextField} from '@/components/form/TextField';
 import {Button} from '@/components/ui/Button';
-import {Text} from '@/components/ui/Text';
+import {ErrorNotice} from '@/components/ui/ErrorNotice';
 import {useAction} from '@/hooks/useAction';
 import {CODE_LENGTH} from '@aotoji/books/api/auth';
 import {ApiError} from '@aotoji/books/api/errors';
@@ -8,7 +9,6 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CodeBoxes} from './CodeBoxes';
-import {ErrorNotice} from './ErrorNotice';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -54,39 +54,36 @@ export function CodeForm({codeKind, onSubmit, onRestart, autoFocus = true}: Code
   return (
     <>
       {codeKind === 'recovery' ? (
-        <>
-          <TextField
-            label={t('auth.code.recoveryLabel')}
-            value={code}
-            onChangeText={setCode}
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoFocus
-          />
-          <Button
-            label={t('auth.code.submit')}
-            isDisabled={code.trim() === ''}
-            isLoading={isPending}
-            onPress={() => submitCode(code)}
-          />
-        </>
+        <TextField
+          label={t('auth.code.recoveryLabel')}
+          value={code}
+          onChangeText={setCode}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+        />
       ) : (
-        <>
-          <Text variant="label" color="label" className="-mb-2">
-            {t(isPending ? 'auth.code.checking' : 'auth.code.label')}
-          </Text>
+        <FormField label={t(isPending ? 'auth.code.checking' : 'auth.code.label')}>
           <CodeBoxes
             value={code}
             onChange={changeDigits}
             hasError={error !== null && code === ''}
             autoFocus={autoFocus}
           />
-        </>
+        </FormField>
       )}
       <ErrorNotice error={error} />
+      {codeKind === 'recovery' && !isExpired && (
+        <Button
+          label={t('auth.code.submit')}
+          isDisabled={code.trim() === ''}
+          isLoading={isPending}
+          onPress={() => submitCode(code)}
+        />
+      )}
       {(codeKind === 'sent' || isExpired) && (
         <Button
-          variant="secondary"
+          variant={isExpired ? 'primary' : 'secondary'}
           size="compact"
           label={
             isResendDelayed ? t('auth.code.resendIn', {seconds: remainingSeconds}) : restartLabel

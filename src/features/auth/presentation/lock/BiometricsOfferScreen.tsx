@@ -27,7 +27,7 @@ export function BiometricsOfferScreen({password}: {password: string}) {
     >
       <BiometricsIcon />
       <Text variant="secondary" color="label" className="text-center">
-        {t('auth.biometrics.fallback')}
+        {t('auth.biometrics.fallback', {kind})}
       </Text>
       <Button
         label={t('auth.biometrics.enable', {kind})}

@@ -1,11 +1,11 @@
 import {Button} from '@/components/ui/Button';
+import {ErrorNotice} from '@/components/ui/ErrorNotice';
 import {useAction} from '@/hooks/useAction';
 import {passwordConfirmationSchema} from '@aotoji/books/api/auth';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AuthShell} from '../AuthShell';
-import {ErrorNotice} from '../form/ErrorNotice';
 import {PasswordField} from '../form/PasswordField';
 import {useAuthForm} from '../form/useAuthForm';
 import {useBiometricsName, useSessionManager, useSessionState} from '../useSession';

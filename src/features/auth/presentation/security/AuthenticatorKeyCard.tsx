@@ -39,7 +39,7 @@ export function AuthenticatorKeyCard({secret, uri}: {secret: string; uri: string
       >
         <QRCode
           value={uri}
-          size={152}
+          size={192}
           color={colors.viewer}
           backgroundColor={colors['on-primary']}
         />

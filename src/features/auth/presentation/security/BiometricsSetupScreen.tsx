@@ -17,7 +17,7 @@ export function BiometricsSetupScreen({navigation}: ScreenProps<'BiometricsSetup
         if (await enableBiometrics(password)) navigation.goBack();
       }}
     >
-      <Notice message={t('auth.biometrics.fallback')} />
+      <Notice message={t('auth.biometrics.fallback', {kind})} />
     </PasswordPromptScreen>
   );
 }

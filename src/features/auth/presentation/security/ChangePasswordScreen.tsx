@@ -1,5 +1,6 @@
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
+import {ErrorNotice} from '@/components/ui/ErrorNotice';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {showToast} from '@/components/ui/Toast';
@@ -7,7 +8,6 @@ import type {ScreenProps} from '@/navigation/routes';
 import {useApi} from '@/store/hooks';
 import {changePasswordEndpoint} from '@aotoji/books/api/auth';
 import {useTranslation} from 'react-i18next';
-import {ErrorNotice} from '../form/ErrorNotice';
 import {PasswordField} from '../form/PasswordField';
 import {useAuthForm} from '../form/useAuthForm';
 import {useSessionManager} from '../useSession';

@@ -1,11 +1,11 @@
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
+import {ErrorNotice} from '@/components/ui/ErrorNotice';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
 import {passwordConfirmationSchema} from '@aotoji/books/api/auth';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorNotice} from '../form/ErrorNotice';
 import {PasswordField} from '../form/PasswordField';
 import {useAuthForm} from '../form/useAuthForm';
 

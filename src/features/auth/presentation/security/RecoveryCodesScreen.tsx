@@ -9,6 +9,7 @@ import {replaceRecoveryCodesEndpoint} from '@aotoji/books/api/auth';
 import Copy from 'lucide-react-native/icons/copy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {PasswordPromptScreen} from './PasswordPromptScreen';
 import {useCopyText} from './useCopyText';
 import {useUser} from './useUser';
@@ -26,11 +27,15 @@ export function RecoveryCodesScreen({codes}: {codes: readonly string[]}) {
     >
       <Notice tone="warning" message={t('auth.recovery.explanation')} />
       <Card>
-        {codes.map(code => (
-          <Text key={code} testID="recovery-code" selectable className="text-center">
-            {code}
-          </Text>
-        ))}
+        <View className="items-center rounded-xl bg-track py-3">
+          <View className="gap-2">
+            {codes.map(code => (
+              <Text key={code} testID="recovery-code" selectable variant="secondary">
+                {code}
+              </Text>
+            ))}
+          </View>
+        </View>
         <Button
           variant="secondary"
           size="compact"

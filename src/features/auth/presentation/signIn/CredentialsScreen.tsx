@@ -1,6 +1,7 @@
 import {createApiClient} from '@/api/client';
 import {TextField} from '@/components/form/TextField';
 import {Button} from '@/components/ui/Button';
+import {ErrorNotice} from '@/components/ui/ErrorNotice';
 import {Notice} from '@/components/ui/Notice';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useServices} from '@/services/context';
@@ -16,7 +17,6 @@ import {
   submitCredentials,
 } from '../../data/signInSteps';
 import {AuthShell} from '../AuthShell';
-import {ErrorNotice} from '../form/ErrorNotice';
 import {PasswordField} from '../form/PasswordField';
 import {useAuthForm} from '../form/useAuthForm';
 import {useSessionManager, useSessionState} from '../useSession';

@@ -82,6 +82,7 @@ export function AccountFormScreen({route}: ScreenProps<'AccountForm'>) {
       title={t(isNew ? 'settings.accounts.add' : 'settings.accounts.edit')}
       isEdited={isEdited}
       isValid={!nameError}
+      isReadOnly={isDefaultAccountId(accountId) && !isProfitAndLossAccount(account)}
       buildWrites={currentBooks => [{collection: 'accounts', record: buildAccount(currentBooks)}]}
     >
       <Card>

@@ -1,7 +1,8 @@
 import {SearchField} from '@/components/form/SearchField';
 import {Badge} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
-import {Chip, ChipRow} from '@/components/ui/Chip';
+import {Chip} from '@/components/ui/Chip';
+import {ChipScroller} from '@/components/ui/ChipScroller';
 import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
@@ -66,7 +67,7 @@ export function AccountListScreen({navigation}: ScreenProps<'Accounts'>) {
           value={query}
           onChangeText={setQuery}
         />
-        <ChipRow>
+        <ChipScroller>
           {accountTypeSchema.options.map(type => (
             <Chip
               key={type}
@@ -75,7 +76,7 @@ export function AccountListScreen({navigation}: ScreenProps<'Accounts'>) {
               onPress={() => setTypeFilter(type === typeFilter ? null : type)}
             />
           ))}
-        </ChipRow>
+        </ChipScroller>
       </View>
       <CardList
         key={typeFilter}

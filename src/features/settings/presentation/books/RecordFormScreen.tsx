@@ -13,6 +13,8 @@ interface RecordFormScreenProps {
   title: string;
   isEdited: boolean;
   isValid?: boolean;
+  /** Hides the save button. */
+  isReadOnly?: boolean;
   buildWrites: BuildWrites;
   children: ReactNode;
 }
@@ -22,6 +24,7 @@ export function RecordFormScreen({
   title,
   isEdited,
   isValid = true,
+  isReadOnly = false,
   buildWrites,
   children,
 }: RecordFormScreenProps) {
@@ -39,13 +42,15 @@ export function RecordFormScreen({
     <Screen
       title={title}
       footer={
-        <Button
-          className="flex-1"
-          label={t('common.save')}
-          isDisabled={!isEdited || !isValid}
-          isLoading={saveForm.isPending}
-          onPress={saveForm.run}
-        />
+        !isReadOnly && (
+          <Button
+            className="flex-1"
+            label={t('common.save')}
+            isDisabled={!isEdited || !isValid}
+            isLoading={saveForm.isPending}
+            onPress={saveForm.run}
+          />
+        )
       }
     >
       {children}

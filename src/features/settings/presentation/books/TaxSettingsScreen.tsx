@@ -5,7 +5,7 @@ import {Text} from '@/components/ui/Text';
 import {type TaxChoice, TaxStatusFields} from '@/features/onboarding/presentation/TaxStatusFields';
 import {useBooks, useSelectedYear} from '@/store/hooks';
 import type {Books, RecordWrite} from '@aotoji/books/books';
-import {getYearSettings, getYearState, listYears} from '@aotoji/books/years';
+import {changeYearSettings, getYearSettings, getYearState, listYears} from '@aotoji/books/years';
 import Lock from 'lucide-react-native/icons/lock';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,16 +19,21 @@ export function TaxSettingsScreen() {
   const [year, setYear] = useState(useSelectedYear());
   const {edits: editsByYear, isEdited, applyEdits} = useEdits<Record<number, TaxChoice>>();
   const settings = {...getYearSettings(books, year), ...editsByYear[year]};
+  const isClosed = getYearState(books, year) === 'closed';
 
   function buildWrites(currentBooks: Books): RecordWrite[] {
-    return Object.entries(editsByYear).map(([editedYear, fields]) => ({
-      collection: 'yearSettings',
-      record: {...getYearSettings(currentBooks, Number(editedYear)), ...fields},
-    }));
+    return Object.entries(editsByYear).map(([editedYear, fields]) =>
+      changeYearSettings(currentBooks, Number(editedYear), fields ?? {}),
+    );
   }
 
   return (
-    <RecordFormScreen title={t('settings.tax.title')} isEdited={isEdited} buildWrites={buildWrites}>
+    <RecordFormScreen
+      title={t('settings.tax.title')}
+      isEdited={isEdited}
+      isReadOnly={isClosed && !isEdited}
+      buildWrites={buildWrites}
+    >
       <ChipRow>
         {listYears(books).map(option => (
           <Chip
@@ -39,7 +44,7 @@ export function TaxSettingsScreen() {
           />
         ))}
       </ChipRow>
-      {getYearState(books, year) === 'closed' ? (
+      {isClosed ? (
         <>
           <ClosedYearNotice year={year} />
           <ListCard>

@@ -1,11 +1,10 @@
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
-import {ListRow} from '@/components/ui/ListRow';
+import {ErrorNotice} from '@/components/ui/ErrorNotice';
 import {Notice} from '@/components/ui/Notice';
 import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
-import {ErrorNotice} from '@/features/auth/presentation/form/ErrorNotice';
 import {showErrorToast, useAction} from '@/hooks/useAction';
 import {useServices} from '@/services/context';
 import {getToday} from '@/services/today';
