@@ -146,6 +146,41 @@ describe('private use', () => {
   });
 });
 
+describe('an item that households buy too', () => {
+  testConversations({
+    コピー用紙: 'yes 消耗品費',
+    アスクルで買ったコピー用紙: 'yes 消耗品費',
+    書類整理用のバインダー: 'yes 消耗品費',
+    '大工です。棚を作るためのドリル': 'yes 消耗品費',
+    巣箱を作るためのドリル: 'depends 消耗品費',
+    '巣箱を作るためのドリル > はい': 'yes 消耗品費',
+    'Seeds for my balcony': 'depends 消耗品費',
+    仕事じゃないけど買ったマイク: 'no 事業主貸',
+    勤め先で使う電卓: 'no 事業主貸',
+    'A mouse for my day job': 'no 事業主貸',
+  });
+});
+
+describe('a journey', () => {
+  testConversations({
+    スキーで使った高速代: 'no 事業主貸',
+    スキーの取材で使った高速代: 'yes 旅費交通費',
+    幼稚園の撮影の仕事で使った高速代: 'yes 旅費交通費',
+    帰省で泊まったビジネスホテル: 'no 事業主貸',
+    'Flight to a funeral, I made some work calls': 'depends 旅費交通費',
+    'Train to visit my uncle': 'no 事業主貸',
+  });
+});
+
+describe('a word with two meanings', () => {
+  testConversations({
+    アルバイトの日当: 'yes 給料賃金',
+    従業員の出張の日当: 'yes 旅費交通費',
+    借入の返済のうち利息部分: 'yes 利子割引料',
+    "A box of sweets I brought to a customer's office": 'yes 接待交際費',
+  });
+});
+
 describe('who it was for', () => {
   testConversations({
     取引先との打ち合わせのランチ: 'yes 会議費',

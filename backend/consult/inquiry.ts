@@ -63,11 +63,24 @@ function isOftenPrivate({accountId, followUp}: Topic): boolean {
   );
 }
 
+/** Whether the cost is that of getting to something private, as in キャンプで入れたガソリン代. */
+function isPrivateJourney(
+  [subject, ...occasions]: readonly Topic[],
+  facts: readonly Fact[],
+): boolean {
+  return (
+    (subject?.accountId === ACCOUNT_ID.travel || subject?.accountId === ACCOUNT_ID.vehicleCosts) &&
+    occasions.some(({accountId}) => accountId === ACCOUNT_ID.ownerDrawings) &&
+    !hasAnyFact({facts}, 'business', 'trade', 'creator', 'performance')
+  );
+}
+
 export function parseQuestion(rawText: string): ParsedQuestion {
   const text = normalizeQuestion(rawText);
   const topics = isTaskRequest(text) ? [] : rankTopics(text);
   const facts = readFacts(text);
   if (topics.slice(1).some(isOftenPrivate)) facts.push('privateOccasion');
+  if (isPrivateJourney(topics, facts)) facts.push('personal');
   return {text, topics, facts, price: readPrice(text)};
 }
 

@@ -28,6 +28,19 @@ const PRIVATE_COST_HINTS: {hints: Fact[]; unless: Fact[]}[] = [
   {hints: ['eating'], unless: ['client', 'staff', 'meeting', 'guests', 'crew', 'trial']},
 ];
 
+const WORK_SIGNS: Fact[] = [
+  'business',
+  'workTask',
+  'trade',
+  'performance',
+  'creator',
+  'instructor',
+  'fieldWork',
+  'trial',
+  'promotion',
+  'branded',
+];
+
 function reviseRuling(
   ruling: Ruling,
   changes: Pick<Ruling, 'verdict'> & Partial<Pick<Ruling, 'accountId' | 'followUp'>>,
@@ -109,7 +122,14 @@ const applyDoubt: Rule = (ruling, inquiry) => {
   const mayBePrivate = PRIVATE_COST_HINTS.some(
     ({hints, unless}) => hasAnyFact(inquiry, ...hints) && !hasAnyFact(inquiry, ...unless),
   );
-  return mayBePrivate ? reviseRuling(ruling, askPurpose, 'unclearUse') : ruling;
+  // Private purposes cannot all be listed, so any purpose that is not recognized as work is doubted.
+  const hasUnknownPurpose =
+    ruling.topic.isAlsoBoughtPrivately &&
+    hasAnyFact(inquiry, 'statedPurpose') &&
+    !hasAnyFact(inquiry, ...WORK_SIGNS);
+  return mayBePrivate || hasUnknownPurpose
+    ? reviseRuling(ruling, askPurpose, 'unclearUse')
+    : ruling;
 };
 
 /** Whether one unit reaches the topic's threshold, or null if the user has to be asked. */

@@ -18,6 +18,8 @@ export interface Topic extends Record<Language, TopicText> {
   id: string;
   /** The verdict when the question states no fact that changes it. No rule changes "no". */
   verdict: Exclude<Verdict, 'information' | 'out-of-scope'>;
+  /** Households buy it too, so "yes" becomes a question if a purpose other than work is stated. */
+  isAlsoBoughtPrivately?: true;
   /** What to ask while the verdict is "depends". */
   followUp?: FollowUpKind;
   accountId: DefaultAccountId;

@@ -1,7 +1,7 @@
 const RELATIVE =
-  '(?:家族|妻|(?<![丈工])夫|嫁|旦那|主人|奥さん|配偶者|子ども|子供|こども|息子|娘|孫|両親|親戚|親族|身内|親|[父母]親?|兄弟|兄|姉|弟|妹|[甥姪](?:っ子)?|いとこ|[叔伯][父母]|恋人|彼女|彼氏)(?:たち|達)?';
+  '(?:家族|妻|(?<![丈工])夫|嫁|旦那|主人|奥さん|配偶者|子ども|子供|こども|息子|娘|孫|両親|親戚|親族|身内|親|[父母]親?|兄弟|兄|姉|弟|妹|[甥姪](?:っ子)?|いとこ|[叔伯][父母]|お[じば]あ?い?ちゃん|[長次][男女]|(?:うち|上|下)の子|赤ちゃん|家内|婚約者|恋人|彼女|彼氏)(?:たち|達)?';
 const ENGLISH_RELATIVE =
-  '(?:family|wife|husband|spouse|kids?|child|children|son|daughter|parents?|mother|father|mom|mum|dad|brother|sister|relatives?|cousin|girlfriend|boyfriend)';
+  '(?:family|wife|husband|spouse|kids?|child|children|son|daughter|parents?|mother|father|mom|mum|dad|brother|sister|relatives?|cousins?|aunt|uncle|nieces?|nephews?|grand(?:ma|pa|mother|father|parents?|kids?|children|son|daughter)|in-laws|toddler|fianc[eé]e?|girlfriend|boyfriend)';
 const STAFF = '(?:従業員|スタッフ|(?<!会)社員|バイト|(?<![アデ])パート(?!ナ))';
 const DWELLING = '(?:アパート|ワンルーム|(?:賃貸)?マンション(?:の[一1]室)?)';
 const NOT_LIVING_THERE = '住んで[はも]?(?:い?ない|い?ません|おら)';
@@ -22,6 +22,9 @@ const NOT_A_CONTACTS =
 export const OVERRIDING_PATTERNS = {
   notForWork: [
     /(?:仕事|事業|業務)(?:と|に|で)?は?(?:まったく|全く|一切|特に|直接|ほとんど|ほぼ)?(?:無関係|関係[のがは]?(?:な|無|あり?ませ)|使わ[なず]|使いませ|使ってい?(?:な|ませ)|用では(?:な|あり))/,
+    /(?:仕事|事業|業務|副業)用?(?:じゃ|では)(?:な[いく](?!と)|ありません)/,
+    // A cost of the asker's employment is not a cost of their business.
+    /(?:勤め先|勤務先|本業の会社|(?:パート|バイト)先)(?:の会社)?(?:で[使着履]|[へに]の?通|の(?:飲み会|同僚|上司|制服))|\b(?:for|to|at) my (?:day job|employer)\b/,
     /(?:住む|住んでい?る)だけ|(?:家|自宅)では仕事[はを]?し(?:てい?)?(?:ない|ません)|(?:私用|プライベート|趣味|生活)(?:専用|(?:で|に)?(?:しか|だけ(?!で(?:は)?なく|じゃ)|のみ))/,
     new RegExp(`${RELATIVE}の?(?:分|旅費|航空券|宿泊|交通費)`),
     /\b(?:not|never|n't|nothing|unrelated)(?: \w+){0,3} (?:for|to|with) (?:my |the )?(?:work|business|job)\b|\bnot work.related/,
@@ -36,10 +39,12 @@ export const OVERRIDING_PATTERNS = {
     /転用/,
     /\bconvert\w* (?:\w+ ){0,4}to business use/,
   ],
-  /** Read only to be removed: the proposed account and when, how or by whom something was paid say nothing of its purpose. */
+  /** Read only to be removed: the proposed account, when, how or by whom something was paid, and work done in passing say nothing of its purpose. */
   irrelevant: [
     /(?:仕事|作業|打ち合わせ)(?:(?=帰り|終わり)|の(?=合間)|の後|のあと|の前|の休憩|が終わ)|個人事業主?|(?:自宅|住まい|家)(?:とは?別|以外)/,
-    /(?:事業|仕事|店|個人|プライベート|私用|家族|妻|夫)(?:用|名義)?の?(?:口座|通帳|カード|クレカ|クレジットカード|財布|お金|現金)(?:で|から)/,
+    /(?:事業|仕事|店|個人|プライベート|私用|家族|妻|夫)(?:用|名義)?の?(?:口座|通帳|[a-zァ-ー]{0,6}カード|クレカ|suica|paypay|アカウント|財布|お金|現金)(?:で|から)/,
+    /ビジネス(?=ホテル|クラス)|編集(?=ソフト)|(?:仕事|事業|店)[はをに]は?(?:手伝|関わ|かかわ)ってい?(?:な|ませ)|仕事の(?:話|メール|電話|連絡)も/,
+    /\bbusiness(?= (?:hotel|class))|\bprivate(?= (?:lesson|tutor|student))|\b(?:a couple of|a few|a bit of|some) work (?:e-?mails?|calls?|talk)\b/,
     /(?:従業員|スタッフ|社員)[はがのも]?(?:い(?:ない|ません)|おらず|なし|ゼロ|雇って(?:い?な|い?ませ|おら))/,
     /会議費|接待(?:交際)?費|(?:広告)?宣伝費|事業主[貸借]|(?:取材|資料|研究)[費代](?=[にで]|として)/,
     new RegExp(`${DWELLING}(?=.*${NOT_LIVING_THERE})|${NOT_LIVING_THERE}`),
@@ -55,8 +60,8 @@ export const PURPOSE_PATTERNS = {
   confirmed: [],
   /** Any business activity. */
   business: [
-    /仕事|業務|事業|商売|ビジネス|案件|納品|受注|常駐|営業|集客|宣伝|取材|撮影|ロケ|収録|制作|製作|開発|執筆|編集|配信|施術|施工|工事[でに]|作業|商品|作品|販売|出荷|出品|出店|出展|仕入|請求書|見積|(?<!(?:ホーム|宅|家|ローン)の)契約書|屋号|本業|専門(?:書|分野)|原稿|売上|報酬|入金|引かれ|業界|実務|技術|スキル|(?:セミナー|研修|勉強会|展示会)(?:に行|への|まで|会場)|(?:確定|青色)申告|経理|税務|融資|(?:レッスン|授業)で|指導|教え(?:る|て[いまる])|演奏|メニュー|デザイン|プログラミング|マーケティング|開業|(?:在宅|テレ|リモート|デスク)ワーク|教室の|在庫|せどり|動画の|フリーランス[のにへ]/,
-    /\b(?:work|working|business|job|project|gig|shoot|professional|invoices?|contracts?)\b/,
+    /仕事|業務|事業|副業|商売|ビジネス|事務|注文|購入者|売れた|図面|帳簿|領収書の|案件|納品|受注|常駐|営業|集客|宣伝|取材|撮影|ロケ|収録|制作|製作|開発|執筆|編集|配信|施術|施工|工事[でに]|作業|商品|作品|販売|出荷|出品|出店|出展|仕入|請求書|見積|(?<!(?:ホーム|宅|家|ローン)の)契約書|屋号|本業|専門(?:書|分野)|原稿|売上|報酬|入金|引かれ|業界|実務|技術|スキル|(?:セミナー|研修|勉強会|展示会)(?:に行|への|まで|会場)|(?:確定|青色)申告|経理|税務|融資|(?:レッスン|授業)で|指導|教え(?:る|て[いまる])|演奏|メニュー|デザイン|プログラミング|マーケティング|開業|(?:在宅|テレ|リモート|デスク)ワーク|教室の|在庫|せどり|動画の|フリーランス[のにへ]/,
+    /\b(?:work|working|business|job|project|gig|shoot|professional|invoices?|contracts?|orders|buyers?|freelanc\w+|bookkeeping|coding|editing)\b/,
   ],
   /** The asker names their trade, which is weaker evidence than an activity. */
   trade: [
@@ -93,12 +98,12 @@ export const PURPOSE_PATTERNS = {
     /\b(?:both|partly|half|mixed use)\b|\b(?:also|sometimes)(?: \w+){0,4} (?:private|personal|work|family)|\b(?:private|personal)(?:ly| use)? (?:too|as well)|\b(?:work|business) and (?:for )?(?:private|personal|play|leisure)|(?:^| )[2-9]\d%/,
   ],
   personal: [
-    /私用|私的|私物|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|別荘|(?:ペット|ゲーム)用|(?:愛|飼い)[犬猫]|推し|晩酌|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行[で用のにし先中]|(?:週末|土日)は|ドライブ[にで]/,
-    /\b(?:personal|personally|private|privately|hobby|for fun|leisure|vacation|holiday|sightseeing|divorce|inheritance)\b/,
+    /私用|私的|私物|プライベート|個人的|個人用|趣味|娯楽|遊び|遊ぶ|休日|休暇|休みの日|レジャー|(?:夕飯|夕食|晩ご飯|晩ごはん)の(?:材料|食材|買い|おかず)|送り迎え|普段使い|ふだん使い|自宅用|自分用|家用(?!車)|観光|帰省|通院|デート|ご褒美|暇つぶし|別荘|(?:ペット|ゲーム)用|(?:愛|飼い)[犬猫]|推し|晩酌|[にて]あげ[るた]|墓参|草野球|部活|不用品を|寝る前|実家[にへ]送|相続|離婚|運動会|入学式|卒業式|七五三|家庭菜園|日曜大工|diy|(?:病院|歯医者|ジム|美容院|保育園|幼稚園)(?:[にへ](?:行|通|送)|まで|への)|旅行[で用のにし先中]|(?:週末|土日)は|ドライブ[にで]|に(?:ハマ|はま)っ|が好きで|を習って|法事|宿題|自由研究|[卒入]園|成人式|(?:ゲーム|映画|動画|ドラマ|アニメ)(?:鑑賞|視聴|を?(?:する|やる|見る|観る)(?:ため|用))/,
+    /\b(?:personal|personally|private|privately|hobby|for fun|leisure|vacation|holiday|honeymoon|sightseeing|divorce|inheritance|homework|because i (?:love|like|enjoy)|to (?:unwind|relax)|for (?:gaming|pleasure)|to (?:play|watch) (?:games|movies|films|tv|netflix|anime))\b/,
   ],
   family: [
     new RegExp(
-      `${NOT_A_CONTACTS}(?:${RELATIVE}|夫婦)(?:[とのでを]|[へに](?!${AS_SUPPLIER})|が(?![^。]{0,8}(?:払|契約|所有))|用|だけ|[\\d二]人|ふたり)|家族旅行`,
+      `${NOT_A_CONTACTS}(?:${RELATIVE}|夫婦)(?:[とのでを]|[へに](?!${AS_SUPPLIER})|が(?![^。]{0,8}(?:払|契約|所有))|用|部屋|だけ|[\\d二]人|ふたり)|家族旅行`,
     ),
     new RegExp(`(?<!(?:client|customer|employee)'s )\\b${ENGLISH_RELATIVE}\\b`),
   ],
@@ -106,7 +111,7 @@ export const PURPOSE_PATTERNS = {
     new RegExp(
       `(?<!(?:同業者?|取引先)の)(?:友人|友達|友だち|親友|ママ友|同級生|幼なじみ|恩師|ご近所|お隣|(?:知人|知り合い)(?!の(?:社長|経営者|業者|フリーランス)))(?!${AS_SUPPLIER})`,
     ),
-    /\b(?:with|for|to) (?:an? |my |some )?(?:old )?friends?\b|\bfriend's\b/,
+    /\b(?:with|for|to) (?:an? |my |some )?(?:old |best )?(?:friends?|mates?|budd(?:y|ies)|neighbou?rs?)\b|\b(?:friend|mate|buddy)'s\b/,
   ],
   client: [
     /取引先|得意[先様さ]|仕入先|外注(?:先|さん)|発注元|依頼主|元請|下請|協力会社|協力業者|客先|顧客|クライアント|お客|常連|見込み客|担当者|編集者|施主|生徒|接待|仕事相手|仕事関係|仕事の相手|取材(?:相手|先|協力)/,
@@ -135,7 +140,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   premises: [
     /事務所|オフィス(?!チェア)|事業所|仕事場|作業場|仕事部屋|作業部屋|工房|アトリエ|工場|倉庫|厨房|客席|待合|受付|応接|テナント|施術室|畑|田んぼ|農園|ハウスの|階[がは]お?店/,
     /店(?:舗|内|先|頭|用|の|に(?:置|飾|付|つけ|取|設|入)|で(?:使|出|流|着|履|提供|販売|売))/,
-    /(?:サロン|教室|カフェ|美容室|整体院|治療院|スタジオ|居酒屋|食堂|塾|(?<![部床本酒])屋)(?:で(?:使|出|流|提供)|に(?![行通寄泊入こい])|用)|(?:サロン|(?<![部床本酒古])屋)の/,
+    /(?:サロン|教室|カフェ|美容室|整体院|治療院|スタジオ|居酒屋|食堂|塾|(?<![部床本酒])屋)(?:で(?:使|出|流|提供)|に(?![行通寄泊入こい])|用)|(?:サロン|(?<![部床本酒古])屋)の|(?:美容室|[体療骨]院|カフェ|食堂)の(?:水道|電気|ガス|光熱|家賃)/,
     /\b(?:my|our|the) (?:\w+ )?(?:shop|store|office|salon|studio|workshop|caf[eé]|restaurant|bakery|classroom|farm|waiting room)\b|\b(?:office|shop) (?:rent|electricity|internet)/,
   ],
   cafe: [
@@ -148,6 +153,16 @@ export const CIRCUMSTANCE_PATTERNS = {
   ],
 
   // The occasion.
+  /** The question says what the cost was for, in whatever words. */
+  statedPurpose: [
+    /ため|と思って|(?<![費利使専務])用[のにで]|[にで](?:使[うっい]|借り|必要|履く|着る)|[ぁ-ん][にで]買|に[一-鿿]{1,2}(?:する|[すくるむう])(?![のとかんこ。、?]|$)|[るうくす]のに[^、。]*を/,
+    /\bfor (?![¥\d]|(?:my|the) (?:printer|laptop|computer|pc)\b)|\bso (?:that )?(?:i|we) can\b|\bbecause\b|\buse (?:\w+ )?(?:as|to)\b|(?<!how|ok|need|have|want) to (?:\w+ ){1,2}(?:my|our|the|an?|up)\b/,
+  ],
+  /** A purpose that is usually work, though too weak to make a doubtful item an expense. */
+  workTask: [
+    /書類|レシート|伝票|データ|バックアップ|プレゼン|zoom|コード|コーディング|イラスト|作画|ラフ|製図|録音|発送|梱包|包装|dm|募集|授業|レッスン|講座|セミナー|ワークショップ|高所|足場|養生|内装|栽培|収穫|作物|稲|防除/,
+    /\b(?:programming|design|documents?|receipts|presentations?|zoom|calls|products|lessons|teaching|podcast|my (?:\w+ )?school)\b/,
+  ],
   trip: [/出張|遠征|仕事で行/, /\b(?:business|work) trip/],
   routine: [
     /仕事中|作業中|勤務中|配達中|移動中|休憩|毎日|毎朝|日々|残業|徹夜|夜食|ながら|合間|終わりの|帰りの|コンビニ|現場で|外回り/,
@@ -198,7 +213,10 @@ export const CIRCUMSTANCE_PATTERNS = {
     /\b(?:for|to) (?:my |our )?(?:visitors|guests|customers)\b|\bwaiting (?:room|area)\b/,
   ],
   crew: [/差し入れ|職人(?:さん|たち)?[にへ]|出演者|モデルさん/, /\bcrew\b/],
-  helper: [/応援|手伝|職人|外注|アシスタント|助手/, /\b(?:helper|subcontractor)\b/],
+  helper: [
+    /応援|手伝|職人|外注|アシスタント|助手/,
+    /\b(?:helper|subcontractor|freelancer)\b|\bpaid an? (?:\w+ )?\w+(?:er|tor|ist)\b/,
+  ],
   peer: [
     /同業|仕事仲間|フリーランス(?:の)?(?:仲間|同士)|情報交換|人脈|(?:仕事|案件|受注)[をがにの]?(?:くれ|もらえ|紹介|つなが|繋が)/,
     /\b(?:peers?|fellow|other freelancers)\b/,
@@ -219,11 +237,13 @@ export const CIRCUMSTANCE_PATTERNS = {
   /** The cost is the employees', not that of an owner who mentions having some. */
   forStaff: [
     new RegExp(
-      `^(?!.*(?:自分|私|本人|事業主)[もの](?!負担)).*${STAFF}(?:さん|たち|全員|みんな|\\d+[人名])?(?:[のにへ]|分|向け|で行|と(?!一緒|同じ)|から|を連れ|が(?:受|使|通))`,
+      `^(?!.*(?:自分|私|本人|事業主)[もの](?!負担)).*${STAFF}(?:さん|たち|全員|みんな|\\d+[人名]){0,2}(?:[のにへ]|分|向け|で行|と(?!一緒|同じ)|から|を連れ|が(?:受|使|通))`,
     ),
     /事業主負担|法定福利/,
     /\b(?:for|of|from|with) (?:all )?(?:my |our |the |an )?(?:employees?|staff)\b|\b(?:employee'?s?'?|staff) (?:health|check|flu|social|pension|insurance)/,
   ],
+  /** A 日当 that pays for a day's work and not for a trip. */
+  dayWage: [new RegExp(`^(?!.*(?:出張|遠征|旅費)).*${STAFF}.*日当`)],
   staffPayee: [new RegExp(`${STAFF}(?:さん|の子|の人)?[にへ]`)],
   separateHousehold: [
     /生計[がはをの]?別|別生計|生計を一にし(?:てい)?ない|独立して暮/,
@@ -246,7 +266,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   ],
   gift: [
     /贈|プレゼント|ギフト|土産|お祝い|祝い|お礼|お詫び|見舞|渡し|渡す|持参|持って(?:い|行)/,
-    /\b(?:gifts?|presents?|gave)\b/,
+    /\b(?:gifts?|presents?|gave|brought (?:\w+ ){0,3}to)\b/,
   ],
   promotion: [
     /配る|配っ|配布|キャンペーン|抽選|販促|フォロワー|視聴者/,
@@ -332,7 +352,11 @@ export const CIRCUMSTANCE_PATTERNS = {
   insured: [/保険/, /\binsur/],
   loan: [/返済/, /\brepay/],
   interest: [/利息|利子|金利/, /\binterest\b/],
-  principal: [/元本|元金|返済[額\d]|うち利息|利息込|利息を含/, /\bprincipal\b/],
+  interestOnly: [/(?:利息|利子)の?(?:部?分|だけ)/, /\binterest (?:part|portion)\b/],
+  principal: [
+    /元本|元金|返済[額\d]|うち利息(?!の?(?:部?分|だけ))|利息込|利息を含/,
+    /\bprincipal\b/,
+  ],
   received: [/預金|口座に|受け取|入金|付い|ついた|つきま/, /\b(?:earned|received|savings)\b/],
   bankrupt: [/倒産|破産/, /\b(?:bankrupt\w*|insolvent)\b/],
 };

@@ -47,7 +47,7 @@ const PROPOSED_ACCOUNT = new RegExp(
 /** Tested against the text after a term. The first match decides. */
 const JAPANESE_ROLES: [RegExp, Role][] = [
   [
-    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^開業|^の?(?:[屋店師士家業院]|農家|作家|講師|教室|職人|ライター|カメラマン|インストラクター)(?:です|で、|。|を|として)/u,
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^の[ァ-ー\p{sc=Han}]{1,6}の(?:仕事|案件)で|^開業|^の?(?:[屋店師士家業院]|農家|作家|講師|教室|職人|ライター|カメラマン|インストラクター)(?:です|で、|。|を|として)/u,
     'unrelated',
   ],
   [/^[代費料]?(?:じゃなく|ではなく|でなく|以外|とは別|は別として)/, 'unrelated'],
@@ -76,6 +76,8 @@ const JAPANESE_ROLES: [RegExp, Role][] = [
 ];
 
 const ENGLISH_TRADE_PREFIX = /\b(?:i run|i own|i am|i'm|i teach|as) (?:an? )?(?:\w+ )?$/;
+/** A container that only measures the item, as in "a box of sweets". */
+const ENGLISH_QUANTITY = /^(?:box|bag|cup|pot|plate)(?:e?s)? of /;
 const ENGLISH_SUBJECT_PREFIX =
   /(?:\b(?:paid|pay|paying|spent|cost|price|yen)|\d) (?:for|on|of) (?:\w+ ){0,2}$/;
 const ENGLISH_PURPOSE_PREFIX = /\b(?:for|with|to|at|on|in|from|of|during|while) (?:\w+ ){0,2}$/;
@@ -97,14 +99,20 @@ function getJapaneseRole(text: string, {startIndex, endIndex}: Mention): Role {
 
 function getEnglishRole(
   text: string,
-  {startIndex, endIndex}: Mention,
+  {startIndex, endIndex, topic}: Mention,
   mentions: readonly Mention[],
 ): Role {
   const prefix = text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
   const isVerb =
     /\b(?:i|to|it|that) $/.test(prefix) &&
     /^(?:book|fine|watch)$/.test(text.slice(startIndex, endIndex));
-  if (isVerb || ENGLISH_TRADE_PREFIX.test(prefix)) return 'unrelated';
+  const isQuantity = ENGLISH_QUANTITY.test(text.slice(startIndex, endIndex + CONTEXT_LENGTH));
+  // "an illustrator" and "a client's office" are not the software of those names.
+  const isCommonNoun =
+    /(?:\b(?:an|the|my|our|their)|'s) $/.test(prefix) &&
+    /^(?:office|illustrator)(?! (?:subscription|licen|plan))/.test(text.slice(startIndex)) &&
+    topic.id === 'softwareSubscription';
+  if (isVerb || isQuantity || isCommonNoun || ENGLISH_TRADE_PREFIX.test(prefix)) return 'unrelated';
   if (ENGLISH_PURPOSE_PREFIX.test(prefix) && !ENGLISH_SUBJECT_PREFIX.test(prefix)) return 'purpose';
   return mentions.some(other => other.startIndex === endIndex + 1) ? 'modifier' : 'subject';
 }

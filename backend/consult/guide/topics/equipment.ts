@@ -4,6 +4,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'computer',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     isAmountRequired: true,
@@ -25,6 +26,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'tablet',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     isAmountRequired: true,
@@ -66,6 +68,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'monitor',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     isAmountRequired: true,
@@ -87,6 +90,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'peripherals',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'receipt',
@@ -106,6 +110,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'computerParts',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'purchase',
@@ -145,6 +150,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'printer',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'purchase',
@@ -186,6 +192,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'shootingGear',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'purchase',
@@ -248,6 +255,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'desk',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'purchase',
@@ -412,6 +420,7 @@ export const EQUIPMENT_TOPICS: readonly Topic[] = [
   {
     id: 'software',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'software',
     variants: {game: 'leisureMedia', recurring: 'softwareSubscription'},

@@ -107,7 +107,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
     },
     en: {
       title: 'Coworking space',
-      terms: 'coworking, coworking space, shared office, hot desk',
+      terms: 'coworking, coworking space, coworking desk, shared office, hot desk, desk rental',
       reason: 'Fees for a coworking space or shared office count.',
     },
   },
@@ -130,6 +130,7 @@ export const PREMISES_TOPICS: readonly Topic[] = [
   {
     id: 'venue',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'rent',
     variants: {meeting: 'meetingRoom'},
     proof: 'receipt',

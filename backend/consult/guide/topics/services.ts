@@ -512,6 +512,7 @@ export const SERVICES_TOPICS: readonly Topic[] = [
   {
     id: 'bankFee',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'fees',
     proof: 'statement',
     ja: {

@@ -4,6 +4,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'stationery',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'receipt',
@@ -23,6 +24,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'printingSupplies',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     proof: 'receipt',
     ja: {
@@ -40,6 +42,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'seal',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'receipt',
@@ -113,6 +116,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'safetyGear',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'receipt',
@@ -208,6 +212,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'packaging',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'shipping',
     proof: 'receipt',
     ja: {
@@ -226,6 +231,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'shipping',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'shipping',
     proof: 'receipt',
     ja: {
@@ -245,6 +251,7 @@ export const SUPPLIES_TOPICS: readonly Topic[] = [
   {
     id: 'postage',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'communication',
     proof: 'receipt',
     ja: {

@@ -379,7 +379,7 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     id: 'loanPrincipal',
     verdict: 'no',
     accountId: 'loansPayable',
-    variants: {home: 'mortgage', interest: 'loanInstalment'},
+    variants: {home: 'mortgage', interestOnly: 'loanInterest', interest: 'loanInstalment'},
     proof: 'loan',
     ja: {
       title: '借入金の返済',

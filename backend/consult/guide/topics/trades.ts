@@ -134,6 +134,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
   {
     id: 'artSupplies',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     proof: 'receipt',
     ja: {
@@ -383,6 +384,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
   {
     id: 'tools',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'purchase',
@@ -402,6 +404,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
   {
     id: 'buildingMaterials',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'purchases',
     proof: 'stock',
     ja: {
@@ -440,6 +443,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
   {
     id: 'farmInputs',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     proof: 'stock',
     ja: {
@@ -459,6 +463,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
   {
     id: 'farmTools',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'purchase',
@@ -495,6 +500,7 @@ export const TRADES_TOPICS: readonly Topic[] = [
   {
     id: 'teachingMaterials',
     verdict: 'yes',
+    isAlsoBoughtPrivately: true,
     accountId: 'supplies',
     assetAccountId: 'equipment',
     proof: 'receipt',

@@ -160,7 +160,7 @@ export const TRAVEL_TOPICS: readonly Topic[] = [
     id: 'perDiem',
     verdict: 'no',
     accountId: 'ownerDrawings',
-    variants: {forStaff: 'staffTravel', helper: 'outsourcing'},
+    variants: {dayWage: 'wages', forStaff: 'staffTravel', helper: 'outsourcing'},
     ja: {
       title: '自分への日当',
       terms: '日当、出張手当、出張日当',
