@@ -97,7 +97,7 @@ test('a faulty year reaches all-clear through the fixes, offline', async ({
   await getSheet(page).getByRole('button', {name: '対応済みにする'}).click();
   await tapButton(page, 'チェックに戻る');
 
-  await expect(page.getByTestId('readiness')).toHaveText('申告の準備ができました');
+  await expect(page.getByTestId('readiness')).toHaveText('申告の準備完了');
   await expect(getButton(page, 'レポートを見る')).toBeVisible();
   await expectFinishedScreen(page, 'check/all-clear');
   await unblockApi();

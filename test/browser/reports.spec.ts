@@ -7,6 +7,7 @@ import {buildBooks} from '../support/books';
 import {expect, test} from '../support/browser';
 import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
+import {setYearSettings} from '../support/reports';
 
 const BOOKS = postAllSteps(
   addYearEndRecords(
@@ -206,7 +207,7 @@ test('interim payments are deducted from the tax due', async ({page, openHome}) 
   await openHome({books: BOOKS});
   await openReport(page, 'consumptionTax');
   await tapButton(page, /^中間納付/);
-  await page.getByRole('textbox', {name: '消費税（国税）'}).fill('78,000');
+  await page.getByRole('textbox', {name: '国の消費税'}).fill('78,000');
   await page.getByRole('textbox', {name: '地方消費税'}).fill('２２０００');
 
   await tapButton(page, /^保存/);
@@ -218,11 +219,12 @@ test('choosing a category for takeaway sales turns the estimate into the tax due
   page,
   openHome,
 }) => {
+  const books = buildBooks(
+    ['2026-03-01 売上 | 現金 10,920,000 / 売上高 6,600,000 + 売上高 4,320,000 taxable8'],
+    {taxStatus: 'simplified', simplifiedCategory: 4},
+  );
   await openHome({
-    books: buildBooks(
-      ['2026-03-01 売上 | 現金 10,920,000 / 売上高 6,600,000 + 売上高 4,320,000 taxable8'],
-      {taxStatus: 'simplified', simplifiedCategory: 4},
-    ),
+    books: setYearSettings(books, 2026, {taxableFrom: {date: '2026-01-01', stockYen: 0}}),
   });
   await openReport(page, 'consumptionTax');
   await expectFinishedScreen(page, 'reports/tax-estimate');
@@ -251,7 +253,7 @@ test('an exempt business is told that it has no consumption tax', async ({page, 
   await openHome({books: buildBooks()});
   await openReport(page, 'consumptionTax');
 
-  await expect(getVisibleText(page, '2026年に納める消費税はありません')).toBeVisible();
+  await expect(getVisibleText(page, '2026年分は免税です')).toBeVisible();
 });
 
 test('the CSV button shares the report as a named file', async ({page, openHome}) => {

@@ -1,7 +1,8 @@
 import {postAllSteps} from '../../dev/inspect/books/yearEnd';
 import {queryPostedLines} from '../support/backend';
-import {buildBooks} from '../support/books';
+import {buildBooks, buildReading} from '../support/books';
 import {expect, expectSynced, test} from '../support/browser';
+import {addReceiptDraft, startYear} from '../support/checks';
 import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
 import {buildAsset, closeYears, saveAssets} from '../support/yearEnd';
@@ -297,6 +298,30 @@ test('closing shows what is still open, then makes the steps read-only', async (
   await tapButton(page, /^家事按分/);
   await expect(getVisibleText(page, /^60%$/)).toBeVisible();
   await expect(getButton(page, '記帳する')).toBeHidden();
+});
+
+test('closing does not list a photographed receipt of the next year', async ({page, openHome}) => {
+  await openHome({
+    books: addReceiptDraft(startYear(buildBooks(), 2027), buildReading({date: '2027-01-05'})),
+  });
+
+  await openStep(page, /^年を締める/);
+
+  await expect(page.getByTestId('open-items').getByRole('button')).toHaveText([/^青色申告決算書/]);
+});
+
+test('the ledger shows a large remaining value in full', async ({page, openHome}) => {
+  await openHome({
+    books: saveAssets(
+      buildBooks(),
+      buildAsset({costYen: 9_999_999_999, method: 'decliningBalance', origin: PURCHASE}),
+    ),
+  });
+
+  await openStep(page, /^減価償却/);
+
+  await expect(getButton(page, /^パソコン/)).toContainText('残り ¥7,500,000,000');
+  await expectFinishedScreen(page, 'yearEnd/large-asset');
 });
 
 test('closing without a connection says so and leaves the year open', async ({page, openHome}) => {

@@ -28,6 +28,10 @@ const ENTRY_PLANNERS: Record<PostingStep, (books: Books, year: number) => Planne
   inventory: (books, year) => [planInventoryEntry(books, year)],
 };
 
+export function isPending({status}: {status: StepStatus}): boolean {
+  return status === 'todo' || status === 'outOfDate';
+}
+
 const groupBySource = memoizeByIdentity((entries: readonly PostedEntry[]) =>
   groupBy(entries, entry => entry.source),
 );
@@ -42,7 +46,7 @@ function compareWithPlan(postedEntries: PostedEntry[], plannedEntries: PlannedEn
 
 /** Inventory also depends on the count: it is due before one exists, and a count of zero is done. */
 function getInventoryStatus(books: Books, year: number, entryStatus: StepStatus): StepStatus {
-  if (entryStatus === 'outOfDate' || entryStatus === 'todo') return entryStatus;
+  if (isPending({status: entryStatus})) return entryStatus;
   const count = books.inventoryCounts.get(String(year));
   const openingYen = computeOpeningStockYen(books, year);
   if (count?.posted) return count.openingYen === openingYen ? 'done' : 'outOfDate';

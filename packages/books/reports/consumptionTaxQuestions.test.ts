@@ -5,7 +5,8 @@ import {computeConsumptionTaxSummary} from './consumptionTax';
 import {listTaxQuestions} from './consumptionTaxQuestions';
 
 const GENERAL = {taxStatus: 'general'};
-const SERVICES = {taxStatus: 'simplified', simplifiedCategory: 5};
+const WHOLE_YEAR = {taxableFrom: {date: '2026-01-01', stockYen: 0}};
+const SERVICES = {...WHOLE_YEAR, taxStatus: 'simplified', simplifiedCategory: 5};
 
 function buildSalesYear(year, amountYen) {
   const sale = `${year}-03-01 売上 | 現金 ${amountYen} / 売上高 ${amountYen}`;
@@ -23,19 +24,19 @@ describe.each([
     books: buildBooks([], {year: 2025}),
     settings: GENERAL,
     question: 'taxableFrom',
-    answer: {taxableFrom: {date: '2026-01-01', stockYen: 0}},
+    answer: WHOLE_YEAR,
   },
   {
-    situation: 'invoice registration in books that start this year',
+    situation: 'a first year of books',
     books: buildBooks(),
-    settings: {...GENERAL, isSpecialRuleEligible: true},
+    settings: GENERAL,
     question: 'taxableFrom',
     answer: {taxableFrom: {date: '2026-10-01', stockYen: 0}},
   },
   {
     situation: 'a posted interim payment',
     books: buildBooks(['2026-08-31 消費税 中間納付 | 租税公課 400,000 / 普通預金 400,000']),
-    settings: GENERAL,
+    settings: {...GENERAL, ...WHOLE_YEAR},
     question: 'interimTax',
     answer: {interimTax: {nationalYen: 312_000, localYen: 88_000}},
   },

@@ -5,9 +5,10 @@ import type {YearSettings} from '../records/yearSettings';
 import {findSalesCategory, type SalesGroup} from '../tax/salesCategories';
 import {
   estimateBaseYearSalesYen,
-  EXEMPTION_MAX_SALES_YEN,
+  exceedsExemptionLimit,
   SIMPLIFIED_MAX_SALES_YEN,
 } from '../tax/salesLimits';
+import {mayBeFirstTaxableYear} from '../tax/taxablePeriod';
 import {isExemptYear} from '../tax/taxFacts';
 import {getYearSettings, getYearState} from '../years';
 import {computeConsumptionTaxSummary, type ConsumptionTaxSummary} from './consumptionTax';
@@ -52,11 +53,13 @@ export function listTaxQuestions(
   const settings = getYearSettings(books, year);
   const isSimplified = settings.taxStatus === 'simplified';
   const baseSalesYen = estimateBaseYearSalesYen(books, year) ?? 0;
-  const isTaxableBySales = baseSalesYen > EXEMPTION_MAX_SALES_YEN;
+  const isTaxableBySales = exceedsExemptionLimit(books, year);
   const questions: TaxQuestion[] = [];
+  // Books that start this year say nothing either way, which is no reason to reopen a closed year.
   const mayHaveRegistered =
-    isExemptYear(books, year - 1) ||
-    (settings.isSpecialRuleEligible && getYearState(books, year - 1) === 'notStarted');
+    getYearState(books, year) === 'closed'
+      ? isExemptYear(books, year - 1)
+      : mayBeFirstTaxableYear(books, year);
   if (!settings.taxableFrom && mayHaveRegistered && !isTaxableBySales)
     questions.push('taxableFrom');
   if (!settings.interimTax && hasInterimPayments(books, year)) questions.push('interimTax');

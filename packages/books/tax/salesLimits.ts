@@ -25,3 +25,7 @@ export function estimateBaseYearSalesYen(books: Books, year: number): number | n
     ? null
     : estimateTaxableSalesYen(books, baseYear);
 }
+
+export function exceedsExemptionLimit(books: Books, year: number): boolean {
+  return (estimateBaseYearSalesYen(books, year) ?? 0) > EXEMPTION_MAX_SALES_YEN;
+}

@@ -1,7 +1,8 @@
 import type {Books} from '../books';
 import {getYear, getYearRange} from '../dates';
 import type {YearSettings} from '../records/yearSettings';
-import {getYearSettings} from '../years';
+import {getYearSettings, getYearState} from '../years';
+import {isExemptYear} from './taxFacts';
 
 /** 1 January, unless the business became taxable later in the year. Null for an exempt year. */
 export function getFirstTaxableDate(books: Books, year: number): string | null {
@@ -17,4 +18,8 @@ export function findMidYearStart({year, taxableFrom}: YearSettings) {
 export function isTaxableOn(books: Books, date: string): boolean {
   const firstDate = getFirstTaxableDate(books, getYear(date));
   return firstDate !== null && date >= firstDate;
+}
+
+export function mayBeFirstTaxableYear(books: Books, year: number): boolean {
+  return isExemptYear(books, year - 1) || getYearState(books, year - 1) === 'notStarted';
 }

@@ -70,7 +70,7 @@ export const check: typeof ja = {
       advice: 'A mistake here changes your return. Check the date, amount and account.',
     },
     amountUnconfirmed: {
-      problem: 'The amount is not settled.',
+      problem: 'The amount is not confirmed.',
       advice: 'Your totals are not right until it is. Enter the amount on the receipt or invoice.',
     },
     noEvidence: {
@@ -84,7 +84,7 @@ export const check: typeof ja = {
         'Trains and buses give none, so a record of the date, route and purpose is enough. If it is right, mark it resolved.',
     },
     similarEntries: {
-      problem: 'Two similar entries have one amount and close dates.',
+      problem: 'Two similar entries have the same amount and close dates.',
       advice: 'If they are one transaction, it is counted twice. Merging keeps all evidence.',
     },
     sameDocument: {
@@ -98,7 +98,7 @@ export const check: typeof ja = {
     },
     unpostedDrafts: {
       problem: 'Drafts waiting: {{total}}.',
-      advice: 'A draft is in no total. Post or discard each one.',
+      advice: 'Drafts are left out of every total. Post or discard each one.',
     },
     unbalancedEntry: {
       problem: 'Debits and credits differ by {{amount}}.',
@@ -202,7 +202,7 @@ export const check: typeof ja = {
     privateTax: {
       problem: 'Personal tax of {{amount}} is in {{account}}.',
       advice:
-        'Income and resident taxes are not deductible, and would bring back taxes. Move it to {{expectedAccount}}.',
+        'Income and resident taxes are not deductible, so more tax would fall due later. Move it to {{expectedAccount}}.',
     },
     staffTax: {
       problem: '{{amount}} of tax withheld from others is in {{account}}.',
@@ -215,7 +215,7 @@ export const check: typeof ja = {
     personalDeduction: {
       problem: '{{amount}} of personal pension, insurance or the like is in {{account}}.',
       advice:
-        'It is no expense, though most such payments are personal deductions on your return. Move it to {{expectedAccount}}.',
+        'It is not an expense, though most such payments are personal deductions on your return. Move it to {{expectedAccount}}.',
     },
     ownPay: {
       problem: '{{amount}} of your own pay is in {{account}}.',
@@ -232,9 +232,9 @@ export const check: typeof ja = {
         'Only the interest is an expense. Split off the principal shown on your repayment schedule.',
     },
     depositExpensed: {
-      problem: 'A deposit is in {{account}}.',
+      problem: 'A security deposit is in {{account}}.',
       advice:
-        'Money that you will get back is no expense. Move the refundable part to {{expectedAccount}}.',
+        'Money that you will get back is not an expense. Move the refundable part to {{expectedAccount}}.',
     },
     topUpExpensed: {
       problem: 'A top-up of {{amount}} is in {{account}}.',
@@ -288,7 +288,7 @@ export const check: typeof ja = {
         'It changes your consumption tax. If the receipt or invoice says 8%, change it to “{{expectedTaxCategory}}”.',
     },
     oddTaxCategory: {
-      problem: 'It is otherwise “{{expectedTaxCategory}}”, but here “{{actualTaxCategory}}”.',
+      problem: 'It is usually “{{expectedTaxCategory}}”, but this one is “{{actualTaxCategory}}”.',
       advice:
         'It changes your consumption tax. Compare it with the rate on the invoice or receipt.',
     },
@@ -352,9 +352,9 @@ export const check: typeof ja = {
     moveAccount: 'Change the account',
     splitLine: 'Split it off',
     setTaxCategory: 'Change the category',
-    grossUp: 'Gross it up',
+    grossUp: 'Use the invoice amount',
     settleInvoice: 'Make it a payment',
-    payPrivately: 'Paid privately',
+    payPrivately: 'I paid privately',
     addEntry: 'Add the month',
     postStep: 'Post it now',
     reapplyChange: 'Apply it again',
@@ -373,8 +373,8 @@ export const check: typeof ja = {
     historyNote: 'This change is recorded in the entry’s history.',
     payPrivatelyHint:
       'These were paid on days when cash fell short. Apply this only if you did pay them yourself. If a withdrawal or sale is missing, enter that instead.',
-    account: 'Right account',
-    amount: 'Right amount',
+    account: 'Correct account',
+    amount: 'Correct amount',
     part: 'Of which {{name}}',
     withholding: 'tax withheld',
     belowParts: 'Enter more than the parts below ({{amount}}), or correct them.',
@@ -392,7 +392,7 @@ export const check: typeof ja = {
     all: 'Mark all {{total}} resolved',
     notDuplicate: 'Not a duplicate',
     explanation: 'Your books stay as they are. The item returns if its amounts or dates change.',
-    errorWarning: 'This includes a certain error. Filing without fixing it gives wrong figures.',
+    errorWarning: 'This includes a definite error. Filing without fixing it gives wrong figures.',
     reason: 'Reason (optional)',
     reasons: {
       correct: 'Checked and correct',

@@ -58,7 +58,7 @@ export const reports: typeof ja = {
   copy: 'Copy {{row}}, {{column}}: {{amount}}',
   copied: 'Copied {{amount}}',
   nextPage: 'Next ({{title}})',
-  emptyTitle: 'Nothing is posted in this period',
+  emptyTitle: 'Nothing to report',
   emptyMessage: 'Choose another period, or post an entry.',
   draftsExcluded: 'Drafts count in no report until you post them. This period has {{count}}.',
   openDrafts: 'Review drafts',
@@ -222,10 +222,14 @@ export const reports: typeof ja = {
     exemptTitle: 'No consumption tax is due for {{year}}',
     exemptMessage:
       'An exempt business files no consumption tax return. Change the setting if you are a registered invoice issuer, or if taxable sales two years earlier exceeded ¥10,000,000.',
+    doubtfulTitle: 'Consumption tax may be due',
+    doubtfulMessage:
+      'You are set as exempt, but your books show sales over ¥10,000,000 two years earlier. If they were taxable, you must file a return: change the setting.',
     openSettings: 'Consumption tax settings',
     payable: 'Consumption tax due ({{method}})',
     refundable: 'Consumption tax refund ({{method}})',
-    bySpecialRule: 'Due if you choose the {{method}}',
+    specialRuleRefund: 'Refund if you choose the {{method}}',
+    specialRuleDue: 'Due if you choose the {{method}}',
     methods: {
       general: 'general method',
       simplified: 'simplified method',
@@ -281,7 +285,7 @@ export const reports: typeof ja = {
       interimTax:
         'You seem to have made interim payments. Enter them under “Interim payments” below before you copy any figure.',
       salesCategory:
-        'Sales at 8% normally belong to category 1, 2 or 3. Choose their category below before you copy any figure.',
+        'Sales at 8% are category 3 for takeaway food that you make, and 2 for goods that you retail. Choose their category below before you copy any figure.',
       simplifiedLimit:
         'Your books show sales over ¥50,000,000 two years earlier. If they were taxable, the simplified method is not allowed: choose the general method in the settings below.',
       specialRuleLimit:
@@ -346,6 +350,8 @@ export const reports: typeof ja = {
     layoutNote:
       'Line numbers are those of the 2025 form for general use. Check each line’s name as you copy.',
     mergedNote: 'The form has only six blank lines, so line ㉛ includes: {{accounts}}.',
+    closedStepsNotice:
+      'The year was closed with unfinished steps, which these figures leave out: {{steps}}',
     stepsNotice:
       'These figures will change, because year-end steps are still to be posted: {{steps}}',
     steps: {

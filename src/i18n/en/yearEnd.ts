@@ -9,16 +9,16 @@ export const yearEnd: typeof ja = {
   findingCount: '{{count}} to look at',
   nextStep: 'Next: {{step}}',
   guide: 'Work from the top. You can run any step again until the year is closed.',
-  closedNotice: '{{year}} is closed. To correct it, reopen it under “Close the year” in Year-end.',
+  closedNotice: '{{year}} is closed. To correct it, reopen it from the “Close the year” step.',
   closedYearSettings: '{{year}} is closed. To change this setting, reopen the year under Year-end.',
   runningYearNotice:
     '{{year}} is not over yet. Do these steps in January; you can register assets at any time.',
   businessUseRatio: 'Business use',
-  statuses: {notNeeded: 'None', todo: 'To do', done: 'Done', outOfDate: 'Out of date'},
+  statuses: {notNeeded: 'Not needed', todo: 'To do', done: 'Done', outOfDate: 'Out of date'},
   steps: {
     apportion: {
       title: 'Household share',
-      summary: 'Rent, power, phone (家事按分)',
+      summary: 'Rent, phone (家事按分)',
       explanation:
         'Only the business part of a cost that you share with your home is an expense. Set a percentage, and the year’s private share is taken out in one entry.',
     },
@@ -91,7 +91,7 @@ export const yearEnd: typeof ja = {
       'This asset would exceed the small-amount cap of ¥250,000 for each month in business (¥3,000,000 a year). Check the months, or choose another method.',
   },
   ledger: {
-    title: 'Assets and their expense for {{year}}',
+    title: 'Asset ledger',
     remaining: '{{amount}} left',
     add: 'Register an asset',
     otherYears: 'Assets of other years',
@@ -99,7 +99,7 @@ export const yearEnd: typeof ja = {
     emptyMessage:
       'Register anything that cost ¥100,000 or more, and assets that you were already depreciating.',
     roundingNotice:
-      'Amounts are rounded down. The tax agency’s filing site rounds up, so it shows ¥1 more for some assets. Each asset’s schedule gives that figure.',
+      'Amounts are rounded down. The tax agency’s filing site rounds up, so it shows ¥1 or ¥2 more for some assets. Each asset’s schedule gives that figure.',
     accountHigher:
       '{{account}} is {{amount}} above the ledger. Look for an asset that is not registered.',
     accountLower:
@@ -135,6 +135,7 @@ export const yearEnd: typeof ja = {
     method: 'Method',
     methodPending: 'Enter the cost and date to see the methods that you can use.',
     methodExpense: 'Expense for {{year}}: {{amount}}',
+    overCapHint: 'The small-amount rule is not offered, because it would exceed this year’s cap.',
     businessMonths: 'Months in business in {{year}}',
     businessMonthsHint:
       'The small-amount cap is {{amount}}. Only a year that you open or close has fewer than 12: opening in October gives 3.',
@@ -322,7 +323,8 @@ export const yearEnd: typeof ja = {
     life: 'Choose a kind, or enter 2 to 50 years.',
     age: 'Enter a number of months, such as 36.',
     quantity: 'Enter a number such as 12 or 2.5, up to {{max}} and with at most three decimals.',
-    countRequired: 'Enter items or a total. If nothing is left, enter 0 under “One total”.',
+    itemRequired: 'Add an item, or use “One total”.',
+    totalRequired: 'Enter the total at purchase cost with tax, or 0 if nothing is left.',
     tooOld:
       'Assets acquired before April 1, 2007 use older methods and cannot be registered. Work out the depreciation on the tax agency’s filing site and post it as an entry.',
     usedBeforeAcquired: 'Choose the day of purchase or a later one.',

@@ -56,7 +56,7 @@ export const reports = {
   copy: '{{row}}の{{column}} {{amount}} をコピー',
   copied: '{{amount}} をコピーしました',
   nextPage: '次へ（{{title}}）',
-  emptyTitle: 'この期間の記帳はありません',
+  emptyTitle: '集計する取引がありません',
   emptyMessage: '期間を変えるか、取引を記帳してください。',
   draftsExcluded: 'この期間の下書き{{count}}件は、記帳するまで集計に入りません。',
   openDrafts: '下書きを確認する',
@@ -218,13 +218,17 @@ export const reports = {
     note: '開始残高の売掛金と買掛金は、その後の入金と支払いをもとに取引先へ振り分けています。',
   },
   consumptionTax: {
-    exemptTitle: '{{year}}年に納める消費税はありません',
+    exemptTitle: '{{year}}年分は免税です',
     exemptMessage:
       '免税事業者は消費税を申告しません。インボイスの登録をした方や、2年前の課税売上が1,000万円を超える方は、設定を変えてください。',
+    doubtfulTitle: '消費税の申告が必要かもしれません',
+    doubtfulMessage:
+      '免税の設定ですが、帳簿では2年前の売上が1,000万円を超えています。課税売上が1,000万円を超えていれば課税事業者です。設定を変えてください。',
     openSettings: '消費税の設定',
     payable: '納める消費税（{{method}}）',
     refundable: '還付される消費税（{{method}}）',
-    bySpecialRule: '{{method}}を選んだ場合に納める額',
+    specialRuleRefund: '{{method}}を選んだ場合の還付額',
+    specialRuleDue: '{{method}}を選んだ場合に納める額',
     methods: {
       general: '一般課税',
       simplified: '簡易課税',
@@ -232,7 +236,7 @@ export const reports = {
       thirtyPercent: '3割特例',
     },
     calculation: '{{method}}での計算',
-    national: '消費税（国税）',
+    national: '国の消費税',
     local: '地方消費税',
     lines: {
       taxBaseYen: '課税標準額',
@@ -246,7 +250,7 @@ export const reports = {
       localYen: '地方消費税（譲渡割額）',
       localInterimYen: '中間納付譲渡割額',
       localDueYen: '納付譲渡割額',
-      dueYen: '消費税と地方消費税の合計',
+      dueYen: '国と地方の合計',
     },
     estimate: '概算：{{label}}',
     refundNote: 'マイナスは還付です。',
@@ -279,7 +283,7 @@ export const reports = {
       interimTax:
         '中間納付があったようです。申告書に写す前に、下の「中間納付」に金額を入れてください。',
       salesCategory:
-        '8%の売上は、ふつう第1種から第3種です。申告書に写す前に、下でその売上の種類を選んでください。',
+        '8%の売上は、自分で作った持ち帰り品なら第3種、仕入れた品の小売なら第2種です。申告書に写す前に、下でその売上の種類を選んでください。',
       simplifiedLimit:
         '帳簿では2年前の売上が5,000万円を超えています。課税売上が5,000万円を超えると簡易課税は使えないため、「消費税の設定」を一般課税にしてください。',
       specialRuleLimit:
@@ -289,7 +293,7 @@ export const reports = {
       title: '課税事業者になった日',
       wholeYear: '{{year}}年1月1日か、それより前',
       midYear: '{{year}}年の途中',
-      midYearHint: '免税だった方が、インボイスの登録をしたとき',
+      midYearHint: 'インボイスの登録で課税になった方',
       date: 'インボイスの登録日',
       dateError: '{{year}}年の日付を選んでください。',
       stock: '登録日の前日の在庫（任意）',
@@ -343,6 +347,7 @@ export const reports = {
     layoutNote:
       '番号は令和7年分の青色申告決算書（一般用）のものです。書き写すときは科目名も確かめてください。',
     mergedNote: '空欄の6行に入りきらないため、次の科目は雑費に含めています：{{accounts}}。',
+    closedStepsNotice: '{{steps}}が済まないまま締めているため、その分は数字に入っていません。',
     stepsNotice: '{{steps}}の記帳が済んでいないため、数字はまだ変わります。',
     steps: {
       apportion: '家事按分',

@@ -58,7 +58,7 @@ function createMonthFinding({books, year}: CheckInput, series: Series, month: nu
       accountId: model.expenseLine.accountId,
       date: fix.date,
       amountYen: model.amountYen,
-      details: {payee: getPayeeName(books, model.entry)},
+      details: {payee: getPayeeName(books, fix.entry)},
       fix: isIdTaken ? null : fix,
     }),
   ];

@@ -41,10 +41,10 @@ function GroupCard({group, actions}: {group: FindingGroup; actions: FindingActio
         <Text role="heading" aria-level={2} variant="bodyStrong" className="flex-1">
           {t(`check.checks.${check}`)}
         </Text>
-        <Badge
-          tone={tone}
-          label={isError ? t('check.mustFix') : t('common.itemCount', {count: findings.length})}
-        />
+        {isError && <Badge tone={tone} label={t('check.mustFix')} />}
+        {!isError && findings.length > 1 && (
+          <Badge tone={tone} label={t('common.itemCount', {count: findings.length})} />
+        )}
       </View>
       {findings[0] && <FindingDetails finding={findings[0]} actions={actions} />}
       {findings.length > 1 && (

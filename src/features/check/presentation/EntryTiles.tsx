@@ -35,22 +35,27 @@ function getOrigin(entry: Entry) {
 /** Where an entry came from, its date, its description and its amount. */
 export function EntryFacts({entry}: {entry: Entry}) {
   const {t} = useTranslation();
-  const {formatMonthDay, formatFullDate, joinParts} = useFormatters();
+  const {formatMonthDay, formatFullDate} = useFormatters();
   const books = useBooks();
   const year = useSelectedYear();
   const formatDate = (date: string) =>
     getYear(date) === year ? formatMonthDay(date) : formatFullDate(date);
   const amountYen = getEntryAmountYen(entry);
   const title = entry.description || getCounterpartyName(books, entry);
+  const captions = [
+    t(`check.origins.${getOrigin(entry)}`),
+    entry.date ? formatDate(entry.date) : t('common.noDate'),
+    ...(entry.status === 'posted' ? [] : [t(`common.statuses.${entry.status}`)]),
+  ];
   return (
-    <View className="shrink grow">
-      <Text variant="caption" color="muted">
-        {joinParts(
-          t(`check.origins.${getOrigin(entry)}`),
-          entry.date ? formatDate(entry.date) : t('common.noDate'),
-          entry.status !== 'posted' && t(`common.statuses.${entry.status}`),
-        )}
-      </Text>
+    <View className="shrink">
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {captions.map(caption => (
+          <Text key={caption} variant="caption" color="muted">
+            {caption}
+          </Text>
+        ))}
+      </View>
       {title !== '' && (
         <Text variant="secondary" numberOfLines={2}>
           {title}
@@ -79,7 +84,7 @@ export function EntryTiles({entries}: {entries: readonly Entry[]}) {
             role="button"
             disabled={!savedEntry}
             onPress={() => savedEntry && openEntry(savedEntry)}
-            className="min-h-11 flex-1 flex-row rounded-xl bg-page px-3 py-2 active:opacity-60"
+            className="min-h-11 flex-1 flex-row justify-between rounded-xl bg-page px-3 py-2 active:opacity-60"
           >
             <EntryFacts entry={entry} />
             {savedEntry && entries.length === 1 && (

@@ -57,10 +57,7 @@ export function useFindingLinks(finding: ReportedFinding, year: number): Finding
       case 'yearEndStep':
         return createLink('inventory', () => navigate('Inventory'));
       case 'needsReview':
-      case 'amountUnconfirmed':
       case 'unbalancedEntry':
-      case 'receiptMismatch':
-      case 'digitSlip':
         return entry?.status === 'draft'
           ? createLink('review', () => openEntry(entry))
           : createLink('edit', () => navigate('SimpleEntry', {entryId: entry?.id}));

@@ -136,7 +136,7 @@ export interface Report {
   /** Empty where the period holds nothing to report. */
   pages: ReportPage[];
   /** Says why `pages` is empty, where the report does not apply to this business. */
-  notApplicable?: {title: string; message: string; action: ReportAction};
+  notApplicable?: {tone: Tone; title: string; message: string; action: ReportAction};
   /** Its figures get typed into a tax return, so a tap on one copies it. */
   isCopyable?: boolean;
   /** The sales for which the screen offers a choice of simplified category. */

@@ -41,6 +41,8 @@ export function createReportContext(input: ReportInput): ReportContext {
   const {books, year, request, language, t} = input;
   const period = {year, month: request.month ?? null};
   const isYearToDate = isYearToDateReport(request.reportId);
+  // A month's ledger ends at the year-to-date balance, so it also explains a year-to-date figure.
+  const ledgerMonth = isYearToDate && period.month === 12 ? null : period.month;
   return {
     ...input,
     range: isYearToDate ? getYearToDateRange(period) : getPeriodRange(period),
@@ -53,7 +55,7 @@ export function createReportContext(input: ReportInput): ReportContext {
     getCounterpartyLabel: counterpartyId =>
       getCounterpartyName(books, {counterpartyId}) || t('reports.noCounterparty'),
     getMonthName: month => formatDate(getMonthRange(year, month).from, t('reports.monthFormat')),
-    linkToLedgers: (accountIds, month = isYearToDate ? null : period.month) => ({
+    linkToLedgers: (accountIds, month = ledgerMonth) => ({
       kind: 'report',
       request: {reportId: 'generalLedger', month, accountIds},
     }),

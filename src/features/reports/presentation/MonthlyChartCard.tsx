@@ -8,8 +8,8 @@ import {ReportRow} from './ReportRow';
 
 /** A bar is narrower than a thumb, so a tap only selects it; the rows below open its entries. */
 export function MonthlyChartCard({context, chart}: {context: ReportContext; chart: MonthlyChart}) {
-  const {t, createColumns, getMonthName} = context;
-  const [month, setMonth] = useState<number | null>(null);
+  const {request, t, createColumns, getMonthName} = context;
+  const [month, setMonth] = useState(request.month ?? null);
   const columns = createColumns({item: 'title', amount: 'amount'});
   return (
     <BarChart

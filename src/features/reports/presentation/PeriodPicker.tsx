@@ -21,11 +21,13 @@ interface PeriodPickerProps extends Period {
 
 function MonthStepper({year, month, isYearToDate, onChange}: PeriodPickerProps & {month: number}) {
   const {t} = useTranslation();
-  const {formatYearMonth} = useFormatters();
+  const {formatMonth, formatYearMonth} = useFormatters();
   const sheet = useSheet();
   const getLabel = (labelledMonth: number) => {
-    const label = formatYearMonth(getMonthRange(year, labelledMonth).from);
-    return isYearToDate ? t('reports.period.through', {month: label}) : label;
+    const {from} = getMonthRange(year, labelledMonth);
+    return isYearToDate
+      ? t('reports.period.through', {month: formatMonth(from)})
+      : formatYearMonth(from);
   };
   return (
     <View className="flex-row items-center gap-2">

@@ -9,6 +9,7 @@ import type {ScreenProps} from '@/navigation/routes';
 import {useBooks, useSelectedYear} from '@/store/hooks';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -45,8 +46,7 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
     return (
       <Screen title={t(`reports.names.${reportId}`)} headerRight={<YearSwitch />}>
         <EmptyState
-          icon={CircleCheck}
-          tone="success"
+          icon={explanation.tone === 'success' ? CircleCheck : TriangleAlert}
           {...explanation}
           action={{label: action.label, onPress: () => openLink(action.link)}}
         />

@@ -109,8 +109,8 @@ test.each([
 });
 
 test.each([
-  [{}, 'yearEnd.validation.countRequired'],
-  [{mode: 'total', totalText: ''}, 'yearEnd.validation.countRequired'],
+  [{}, 'yearEnd.validation.itemRequired'],
+  [{mode: 'total', totalText: ''}, 'yearEnd.validation.totalRequired'],
   [{mode: 'total', totalText: '0'}, null],
 ])('the closing stock %j has the error %s', (changes, expectedError) => {
   const values = {...readInventoryForm(BOOKS, 2026), ...changes};

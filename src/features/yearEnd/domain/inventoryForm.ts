@@ -43,8 +43,8 @@ function validateClosingStock(
   closingYen: number,
 ): string | null {
   // Zero stock must be typed, so that an untouched form is never posted as a count.
-  if (mode === 'total' ? totalText.trim() === '' : items.length === 0)
-    return t('yearEnd.validation.countRequired');
+  if (mode === 'items' && items.length === 0) return t('yearEnd.validation.itemRequired');
+  if (mode === 'total' && totalText.trim() === '') return t('yearEnd.validation.totalRequired');
   if (mode === 'total') return validateAmountText(totalText, {isOptional: true});
   return closingYen > LIMITS.amountYen
     ? t('common.validation.amountTooLarge', {max: formatYen(LIMITS.amountYen)})

@@ -4,9 +4,8 @@ import {useAction} from '@/hooks/useAction';
 import {useMainNavigation} from '@/navigation/routes';
 import {useSaveChange} from '@/store/hooks';
 import type {BuildWrites} from '@/sync/localBooks';
-import type {StepStatus} from '@aotoji/books/closing/steps';
+import {isPending, type StepStatus} from '@aotoji/books/closing/steps';
 import {useTranslation} from 'react-i18next';
-import {isPending} from './useYearEndSteps';
 
 const LABEL_KEYS = {
   todo: 'yearEnd.step.post',

@@ -9,13 +9,14 @@ import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
 import {getToday} from '@/services/today';
 import {useBooks, useSelectedYear} from '@/store/hooks';
+import {isPending} from '@aotoji/books/closing/steps';
 import {getYear} from '@aotoji/books/dates';
 import {getYearState} from '@aotoji/books/years';
 import {formatYen} from '@aotoji/books/yen';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {StepRow} from './StepRow';
-import {isPending, useYearEndSteps} from './useYearEndSteps';
+import {useYearEndSteps} from './useYearEndSteps';
 
 export function YearEndScreen() {
   const {t} = useTranslation();

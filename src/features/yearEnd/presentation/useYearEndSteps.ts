@@ -28,10 +28,6 @@ const STEP_SCREENS = {
   inventory: 'Inventory',
 } as const;
 
-export function isPending({status}: {status: StepStatus}): boolean {
-  return status === 'todo' || status === 'outOfDate';
-}
-
 function summarizeYear(books: Books, year: number) {
   return {
     plans: POSTING_STEPS.map(step => {

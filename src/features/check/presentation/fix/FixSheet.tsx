@@ -11,12 +11,12 @@ import {areWritesStale, buildUndoWrites} from '@aotoji/books/checks/fixEffects';
 import {buildFixWrites, type Fix} from '@aotoji/books/checks/fixes';
 import type {ReportedFinding} from '@aotoji/books/checks/report';
 import {resolveFinding} from '@aotoji/books/checks/resolutions';
-import {assertWritesAllowed} from '@aotoji/books/revisions/validation';
+import {assertWritesAllowed, ChangeRejectedError} from '@aotoji/books/revisions/validation';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFindingText} from '../useFindingText';
 import {FixFields} from './FixFields';
-import {EditPreview, ProfitChange} from './FixPreview';
+import {EditPreview, EntryVersionCard, ProfitChange} from './FixPreview';
 import {MergePreview} from './MergePreview';
 import {useFixForm} from './useFixForm';
 
@@ -29,12 +29,13 @@ interface FixSheetProps {
 }
 
 /** Why the writes could not be saved, such as a closed year, or null if they can. */
-function describeRejection(books: Books, writes: readonly RecordWrite[]): string | null {
+function findRejection(books: Books, writes: readonly RecordWrite[]): ChangeRejectedError | null {
   try {
     assertWritesAllowed(books, writes);
     return null;
   } catch (error) {
-    return describeError(error);
+    if (error instanceof ChangeRejectedError) return error;
+    throw error;
   }
 }
 
@@ -48,7 +49,10 @@ export function FixSheet({finding, proposedFix, books, onClose}: FixSheetProps) 
   const {fix} = form;
   const hasInvalidPart = form.partFields.some(field => field.error !== null);
   const previewWrites = hasInvalidPart ? [] : buildFixWrites(books, fix, openedAt);
-  const rejection = describeRejection(books, previewWrites);
+  const rejection = findRejection(books, previewWrites);
+  const currentEntry = 'entry' in fix ? books.entries.get(fix.entry.id) : undefined;
+  // Any other rejection may mean an unknown account, which a preview cannot name.
+  const canPreview = rejection === null || rejection.code === 'year_closed';
 
   const applyFix = useAction(async () => {
     setIsSubmitted(true);
@@ -92,8 +96,11 @@ export function FixSheet({finding, proposedFix, books, onClose}: FixSheetProps) 
         {fix.kind === 'payPrivately' ? t('check.fix.payPrivatelyHint') : problem}
       </Text>
       <FixFields form={form} isSubmitted={isSubmitted} />
-      {rejection !== null && <Notice tone="danger" message={rejection} />}
-      {rejection === null && previewWrites.length > 0 && (
+      {rejection !== null && <Notice tone="danger" message={describeError(rejection)} />}
+      {previewWrites.length === 0 && currentEntry && (
+        <EntryVersionCard books={books} entry={currentEntry} label={t('check.fix.before')} />
+      )}
+      {previewWrites.length > 0 && canPreview && (
         <>
           <ProfitChange books={books} writes={previewWrites} />
           {fix.kind === 'merge' ? (

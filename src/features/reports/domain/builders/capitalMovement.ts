@@ -91,7 +91,7 @@ export function buildCapitalMovement(context: ReportContext): Report {
         },
         {
           label: t('reports.capitalMovement.putIn'),
-          color: 'outline',
+          color: 'label',
           valuesYen: months.map(month => month.contributionsYen),
           linkToMonth: month => linkToLedgers([ACCOUNT_ID.ownerContributions], month),
         },

@@ -16,6 +16,7 @@ import {
 } from '@aotoji/books/tax/consumptionTaxReturn';
 import {FULL_CREDIT_PERCENT} from '@aotoji/books/tax/creditRates';
 import {isTaxable} from '@aotoji/books/tax/rates';
+import {exceedsExemptionLimit} from '@aotoji/books/tax/salesLimits';
 import {findMidYearStart} from '@aotoji/books/tax/taxablePeriod';
 import {getYearSettings} from '@aotoji/books/years';
 import {formatYen} from '@aotoji/books/yen';
@@ -188,10 +189,13 @@ function createHeadline(
   if (specialRuleResult) {
     tiles.push({
       id: 'special-rule',
-      label: t('reports.consumptionTax.bySpecialRule', {
-        method: getMethodName(context, specialRuleResult),
-      }),
-      amountYen: specialRuleResult.dueYen,
+      label: t(
+        `reports.consumptionTax.${specialRuleResult.dueYen < 0 ? 'specialRuleRefund' : 'specialRuleDue'}`,
+        {
+          method: getMethodName(context, specialRuleResult),
+        },
+      ),
+      amountYen: Math.abs(specialRuleResult.dueYen),
       link: linkToSources(summary, specialRuleResult, 'dueYen'),
       effect: specialRuleResult.dueYen < ownResult.dueYen ? 'gain' : undefined,
     });
@@ -238,11 +242,13 @@ export function buildConsumptionTax(context: ReportContext): Report {
   const {books, year, range, request, t} = context;
   const summary = computeConsumptionTaxSummary(books, range);
   if (!summary) {
+    const exemption = exceedsExemptionLimit(books, year) ? 'doubtful' : 'exempt';
     return {
       pages: [],
       notApplicable: {
-        title: t('reports.consumptionTax.exemptTitle', {year}),
-        message: t('reports.consumptionTax.exemptMessage'),
+        tone: exemption === 'exempt' ? 'success' : 'warning',
+        title: t(`reports.consumptionTax.${exemption}Title`, {year}),
+        message: t(`reports.consumptionTax.${exemption}Message`),
         action: {
           label: t('reports.consumptionTax.openSettings'),
           link: {kind: 'screen', name: 'TaxSettings'},

@@ -125,7 +125,7 @@ function createChart({books, year, t}: ReportContext, title: string): MonthlyCha
       },
       {
         label: t('reports.columns.costs'),
-        color: 'outline',
+        color: 'label',
         valuesYen: months.map(month => month.totalCostYen),
         linkToMonth: month => linkToTransactions(month, 'expense'),
       },

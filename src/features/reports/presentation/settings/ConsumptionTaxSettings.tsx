@@ -5,8 +5,9 @@ import {useMainNavigation} from '@/navigation/routes';
 import {useBooks} from '@/store/hooks';
 import {findSpecialRule} from '@aotoji/books/tax/creditRates';
 import type {SalesGroup} from '@aotoji/books/tax/salesCategories';
+import {mayBeFirstTaxableYear} from '@aotoji/books/tax/taxablePeriod';
 import {getTaxFacts, isExemptYear} from '@aotoji/books/tax/taxFacts';
-import {getYearSettings, getYearState} from '@aotoji/books/years';
+import {getYearSettings} from '@aotoji/books/years';
 import {useTranslation} from 'react-i18next';
 import {InterimTaxRow} from './InterimTaxRow';
 import {SalesCategoryRow} from './SalesCategoryRow';
@@ -27,8 +28,6 @@ export function ConsumptionTaxSettings({
   const settings = getYearSettings(books, year);
   const specialRule = findSpecialRule(year);
   const {unregisteredSuppliers} = getTaxFacts(books, year);
-  const mayBeFirstTaxableYear =
-    isExemptYear(books, year - 1) || getYearState(books, year - 1) === 'notStarted';
   return (
     <ListCard>
       <ListRow
@@ -36,7 +35,9 @@ export function ConsumptionTaxSettings({
         subtitle={t(`onboarding.tax.statuses.${settings.taxStatus}`)}
         onPress={() => navigation.push('TaxSettings')}
       />
-      {(mayBeFirstTaxableYear || settings.taxableFrom) && <TaxableFromRow settings={settings} />}
+      {(mayBeFirstTaxableYear(books, year) || settings.taxableFrom) && (
+        <TaxableFromRow settings={settings} />
+      )}
       {salesGroups.map(group => (
         <SalesCategoryRow
           key={`${group.accountId}/${group.taxCategory}`}

@@ -91,15 +91,14 @@ export function TaxableFromRow({settings}: {settings: YearSettings}) {
   const {requireOpenYear} = useChangeYearSettings(year);
   const sheet = useSheet();
   const start = findMidYearStart(settings);
+  const answer = start
+    ? formatFullDate(start.date)
+    : t('reports.consumptionTax.taxableFrom.wholeYear', {year});
   return (
     <>
       <ListRow
         title={t('reports.consumptionTax.taxableFrom.title')}
-        subtitle={
-          start
-            ? formatFullDate(start.date)
-            : t('reports.consumptionTax.taxableFrom.wholeYear', {year})
-        }
+        subtitle={settings.taxableFrom ? answer : t('common.choose')}
         onPress={requireOpenYear(sheet.open)}
       />
       {sheet.control.isOpen && <TaxableFromSheet {...sheet.control} settings={settings} />}

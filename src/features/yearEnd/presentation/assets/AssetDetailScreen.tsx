@@ -52,13 +52,13 @@ function AssetDetail({asset}: {asset: FixedAsset}) {
         isEditable && (
           <>
             <Button
-              className="flex-1"
+              className="shrink grow"
               variant="secondary"
               label={t('yearEnd.disposal.title')}
               onPress={() => navigation.navigate('FixedAssetDisposal', {assetId: asset.id})}
             />
             <Button
-              className="flex-1"
+              className="grow"
               label={t('common.edit')}
               onPress={() => navigation.navigate('FixedAssetForm', {assetId: asset.id})}
             />
@@ -90,7 +90,7 @@ function AssetDetail({asset}: {asset: FixedAsset}) {
           },
           {
             label: t('yearEnd.schedule.closing'),
-            color: 'outline',
+            color: 'label',
             valuesYen: rows.map(row => row.closingYen),
           },
         ]}

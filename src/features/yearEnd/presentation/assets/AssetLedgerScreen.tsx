@@ -5,7 +5,6 @@ import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {SectionHeader} from '@/components/ui/SectionHeader';
-import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
 import {type ScreenProps, useMainNavigation} from '@/navigation/routes';
 import {useBooks, useSelectedYear} from '@/store/hooks';
@@ -38,19 +37,21 @@ function HeldAssetRow({row}: {row: ScheduleRow}) {
   const {joinParts} = useFormatters();
   const navigation = useMainNavigation();
   const disposalKind = row.disposal?.priceYen ? 'sale' : 'scrap';
+  const status = joinParts(
+    t(`yearEnd.methods.${row.method}`),
+    row.disposal
+      ? t(`yearEnd.disposal.kinds.${disposalKind}`)
+      : t('yearEnd.ledger.remaining', {amount: formatYen(row.closingYen)}),
+  );
+  const expense = t('yearEnd.asset.methodExpense', {
+    year: row.year,
+    amount: formatYen(row.expenseYen),
+  });
   return (
     <ListRow
       icon={getAssetIcon(row.accountId)}
       title={row.name}
-      subtitle={joinParts(
-        t(`yearEnd.methods.${row.method}`),
-        row.disposal
-          ? t(`yearEnd.disposal.kinds.${disposalKind}`)
-          : t('yearEnd.ledger.remaining', {amount: formatYen(row.closingYen)}),
-      )}
-      numberOfLines={2}
-      trailing={<Text variant="label">{formatYen(row.expenseYen)}</Text>}
-      hasChevron={false}
+      subtitle={`${expense}\n${status}`}
       onPress={() => navigation.navigate('FixedAssetDetail', {assetId: row.assetId})}
     />
   );
@@ -65,7 +66,6 @@ function OtherAssetRow({asset}: {asset: FixedAsset}) {
       tone="neutral"
       title={asset.name}
       subtitle={joinParts(formatYearMonth(asset.acquiredOn), formatYen(asset.costYen))}
-      numberOfLines={2}
       onPress={() => navigation.navigate('FixedAssetDetail', {assetId: asset.id})}
     />
   );
@@ -106,7 +106,7 @@ export function AssetLedgerScreen({navigation}: ScreenProps<'FixedAssets'>) {
           onPress={() => navigation.navigate('FixedAssetForm')}
         />
       )}
-      {rows.length > 0 && <SectionHeader title={t('yearEnd.ledger.title', {year})} />}
+      {rows.length > 0 && <SectionHeader title={t('yearEnd.ledger.title')} />}
     </View>
   );
 

@@ -27,7 +27,7 @@ export function MethodFields({
   const {errors, facts, methods, origin, isLocked} = state;
   const isOverCap =
     facts !== null && findMethodProblem(books, facts, 'smallAmount') === 'overYearlyCap';
-  const capHint = isOverCap ? t('yearEnd.methodProblems.overYearlyCap') : undefined;
+  const capHint = isOverCap ? t('yearEnd.asset.overCapHint') : undefined;
 
   function describeMethod(method: DepreciationMethod): string {
     const hint = t(`yearEnd.methodHints.${method}`);

@@ -57,7 +57,7 @@ function YearRow({row, isSelected}: {row: ScheduleRow; isSelected: boolean}) {
         </Text>
       )}
       {differsOnFilingSite(row) && (
-        <Text variant="caption" color="warning">
+        <Text variant="caption" color={isSelected ? 'warning' : 'muted'}>
           {t(isShared ? 'yearEnd.schedule.filingSiteShared' : 'yearEnd.schedule.filingSite', {
             amount: formatYen(row.roundedUpDepreciationYen),
             expense: formatYen(row.roundedUpExpenseYen),

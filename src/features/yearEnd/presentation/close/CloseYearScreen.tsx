@@ -9,8 +9,9 @@ import {useAction} from '@/hooks/useAction';
 import type {ScreenProps} from '@/navigation/routes';
 import {getToday} from '@/services/today';
 import {useBooks, useSelectedYear, useSelectYear} from '@/store/hooks';
-import type {Books} from '@aotoji/books/books';
+import {listYearDrafts} from '@aotoji/books/checks/unfinished/yearDrafts';
 import {findCloseProblem} from '@aotoji/books/closing/closeYear';
+import {isPending} from '@aotoji/books/closing/steps';
 import {getYear} from '@aotoji/books/dates';
 import {getYearState} from '@aotoji/books/years';
 import {formatYen} from '@aotoji/books/yen';
@@ -18,19 +19,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {StepBadge} from '../StepBadge';
-import {isPending, useYearEndSteps} from '../useYearEndSteps';
+import {useYearEndSteps} from '../useYearEndSteps';
 import {ClosingHistory} from './ClosingHistory';
 import {OpenItems} from './OpenItems';
 import {ReopenCard} from './ReopenCard';
 import {RolloverCards} from './RolloverCards';
 import {useYearRequests} from './useYearRequests';
-
-/** An undated draft may belong to any year, so it counts too. */
-function countDrafts(books: Books, year: number): number {
-  return [...books.entries.values()].filter(
-    ({status, date}) => status === 'draft' && (date === null || getYear(date) === year),
-  ).length;
-}
 
 export function CloseYearScreen({navigation}: ScreenProps<'CloseYear'>) {
   const {t} = useTranslation();
@@ -45,7 +39,7 @@ export function CloseYearScreen({navigation}: ScreenProps<'CloseYear'>) {
   const isClosed = getYearState(books, year) === 'closed';
   const problem = findCloseProblem(books, year, getToday());
   const pendingSteps = steps.filter(step => step.id !== 'close' && isPending(step));
-  const draftCount = countDrafts(books, year);
+  const draftCount = listYearDrafts({books, year}).length;
   const isRunning = year === getYear(getToday());
 
   async function confirmClosing() {

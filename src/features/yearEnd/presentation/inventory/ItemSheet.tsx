@@ -7,7 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {evaluateItemForm, type ItemFormValues} from '../../domain/inventoryForm';
 
-const SHEET_HEIGHT = 500;
+const SHEET_HEIGHT = 540;
 
 interface ItemSheetProps extends SheetControl {
   values: ItemFormValues;

@@ -3,7 +3,7 @@ import {Text} from '@/components/ui/Text';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-export const INVENTORY_STAGES = ['opening', 'count', 'review'] as const;
+const INVENTORY_STAGES = ['opening', 'count', 'review'] as const;
 export type InventoryStage = (typeof INVENTORY_STAGES)[number];
 
 export function StageHeader({stage}: {stage: InventoryStage}) {
