@@ -1,7 +1,6 @@
 import {computeOpeningBalances} from '../balances';
 import type {Books, RecordWrite} from '../books';
-import {toEntryWrite} from '../entries/entries';
-import {buildOpeningEntry, OPENING_ENTRY_ID} from '../entries/opening';
+import {reviseOpeningEntry} from '../entries/opening';
 import {listYears} from '../years';
 
 export function getFirstYear(books: Books): number {
@@ -19,6 +18,5 @@ export function adjustOpeningBalance(
   const year = getFirstYear(books);
   const balances = Object.fromEntries(computeOpeningBalances(books, year));
   balances[accountId] = (balances[accountId] ?? 0) + signedYen;
-  const createdAt = books.entries.get(OPENING_ENTRY_ID)?.createdAt ?? now;
-  return [toEntryWrite(buildOpeningEntry(year, balances, createdAt))];
+  return [reviseOpeningEntry(books, year, balances, now)];
 }

@@ -13,7 +13,9 @@ import type {TrialBalanceRow} from './trialBalance';
 export interface Posting {
   entry: PostedEntry;
   line: EntryLine;
-  /** After this posting, on the account's normal side. */
+  /** Positive on the account's normal side, as is `balanceYen`. */
+  changeYen: number;
+  /** After this posting. */
   balanceYen: number;
 }
 
@@ -21,21 +23,21 @@ export interface AccountLedger extends TrialBalanceRow {
   postings: Posting[];
 }
 
-/** Adds the postings behind each row of the range's trial balance. */
-export function listAccountLedgers(
+/** Adds each account's postings in the range. */
+export function listAccountLedgers<Row extends Pick<TrialBalanceRow, 'account' | 'openingYen'>>(
   books: Books,
   range: DateRange,
-  accountRows: readonly TrialBalanceRow[],
-): AccountLedger[] {
-  const ledgers = accountRows.map((row): AccountLedger => ({...row, postings: []}));
+  accountRows: readonly Row[],
+): (Row & {postings: Posting[]})[] {
+  const ledgers = accountRows.map(row => ({...row, postings: [] as Posting[]}));
   const ledgersByAccountId = new Map(ledgers.map(ledger => [ledger.account.id, ledger]));
   for (const entry of listOrderedEntries(books, range)) {
     for (const line of entry.lines) {
       const ledger = ledgersByAccountId.get(line.accountId);
       if (!ledger) continue;
       const previousYen = ledger.postings.at(-1)?.balanceYen ?? ledger.openingYen;
-      const balanceYen = previousYen + toNormalSideYen(ledger.account, getSignedYen(line));
-      ledger.postings.push({entry, line, balanceYen});
+      const changeYen = toNormalSideYen(ledger.account, getSignedYen(line));
+      ledger.postings.push({entry, line, changeYen, balanceYen: previousYen + changeYen});
     }
   }
   return ledgers;

@@ -2,6 +2,7 @@ import {groupBy} from '../collections';
 import type {TaxCategory} from '../records/fields';
 import {prorateYen, sumYen} from '../yen';
 import {getDeemedPurchasePercent} from './creditRates';
+import {computeNetYen, RATE_PERCENT} from './rates';
 
 export const SALES_KINDS = ['sales', 'assetSales', 'salesReturns', 'badDebts'] as const;
 export const PURCHASE_KINDS = [
@@ -30,8 +31,8 @@ export type TaxMethod =
 
 /** The national tax is `nationalBasisPoints` of the price without tax. */
 const TAX_RATES = [
-  {taxCategory: 'taxable10', percent: 10, nationalBasisPoints: 780},
-  {taxCategory: 'taxable8', percent: 8, nationalBasisPoints: 624},
+  {taxCategory: 'taxable10', nationalBasisPoints: 780},
+  {taxCategory: 'taxable8', nationalBasisPoints: 624},
 ] as const;
 type TaxRate = (typeof TAX_RATES)[number];
 
@@ -63,17 +64,11 @@ function roundDownYen(amountYen: number, unitYen: number): number {
   return amountYen - (amountYen % unitYen);
 }
 
-/** The price without tax, rounded down. An untaxed category is returned unchanged. */
-export function computeNetYen(amountYen: number, taxCategory: TaxCategory): number {
-  const percent = TAX_RATES.find(rate => rate.taxCategory === taxCategory)?.percent ?? 0;
-  return prorateYen(amountYen, 100, 100 + percent);
-}
-
 function extractNationalTaxYen(amountYen: number, rate: TaxRate, creditPercent = 100): number {
   return prorateYen(
     amountYen,
     rate.nationalBasisPoints * creditPercent,
-    (100 + rate.percent) * 10_000,
+    (100 + RATE_PERCENT[rate.taxCategory]) * 10_000,
   );
 }
 

@@ -2,7 +2,8 @@ import {computeClosingBalances} from '../balances';
 import {type Books, getAccount} from '../books';
 import {getYearState} from '../years';
 import {sumYen} from '../yen';
-import {computeNetYen, TAXABLE_SALES_CATEGORIES} from './consumptionTaxReturn';
+import {TAXABLE_SALES_CATEGORIES} from './consumptionTaxReturn';
+import {computeNetYen} from './rates';
 import {isExemptYear} from './taxFacts';
 
 /** Base-year sales above this end the exemption, 2割特例 and 3割特例. */

@@ -4,10 +4,11 @@ import {groupBy} from '../../collections';
 import {getYearRange} from '../../dates';
 import {LIMITS} from '../../limits';
 import type {Entry} from '../../records/entry';
+import type {Posting} from '../../reports/accountLedgers';
 import {createFinding, type Finding} from '../finding';
 import type {Fix} from '../fixes';
 import type {CheckInput} from '../transactions';
-import {type AccountLedger, listAccountLedgers, type Posting} from './accountLedgers';
+import {type BalanceLedger, listBalanceLedgers} from './balanceLedgers';
 
 interface NegativeDay {
   date: string;
@@ -17,7 +18,7 @@ interface NegativeDay {
 }
 
 /** Only a day's closing balance counts: the order of entries within a day is arbitrary. */
-function listNegativeDays({openingYen, postings}: AccountLedger, year: number): NegativeDay[] {
+function listNegativeDays({openingYen, postings}: BalanceLedger, year: number): NegativeDay[] {
   if (openingYen >= 0 && postings.every(posting => posting.balanceYen >= 0)) return [];
   const postingsByDate = new Map([
     [getYearRange(year).from, []],
@@ -59,7 +60,7 @@ function findPrivatePaymentFix(
 /** The yen at stake are the deepest shortfall. A bank may allow an overdraft; cash cannot. */
 export function checkNegativeBalance(input: CheckInput): Finding[] {
   const {books, year} = input;
-  return listAccountLedgers(input).flatMap(ledger => {
+  return listBalanceLedgers(input).flatMap(ledger => {
     const {account} = ledger;
     const days = isCashOrBankAccount(account) ? listNegativeDays(ledger, year) : [];
     if (!days[0]) return [];

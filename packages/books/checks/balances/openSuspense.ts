@@ -2,9 +2,10 @@ import {ACCOUNT_ID} from '../../accounts/defaultChart';
 import {groupBy} from '../../collections';
 import {addDays, getYearRange} from '../../dates';
 import {sumYen} from '../../yen';
+import type {Posting} from '../../reports/accountLedgers';
 import {createFinding, type Finding} from '../finding';
 import {type CheckInput, getCutoffDate, hasYearEnded} from '../transactions';
-import {type AccountLedger, listAccountLedgers, type Posting} from './accountLedgers';
+import {type BalanceLedger, listBalanceLedgers} from './balanceLedgers';
 
 export const SUSPENSE_ACCOUNT_IDS: readonly string[] = [
   ACCOUNT_ID.suspensePayments,
@@ -16,13 +17,13 @@ const MAX_ADVANCE_AGE_DAYS = 90;
 const MAX_MID_YEAR_AGE_DAYS = 30;
 
 /** Postings that no posting of the opposite amount cancels, oldest cancelled first. */
-function listUnmatchedPostings({openingYen, postings}: AccountLedger): Posting[] {
+function listUnmatchedPostings({openingYen, postings}: BalanceLedger): Posting[] {
   const changes = [openingYen, ...postings.map(posting => posting.changeYen)];
   const unusedChanges = groupBy(changes, changeYen => changeYen);
   return postings.filter(({changeYen}) => unusedChanges.get(-changeYen)?.pop() === undefined);
 }
 
-function listOpenItems(year: number, ledger: AccountLedger): Finding[] {
+function listOpenItems(year: number, ledger: BalanceLedger): Finding[] {
   const {account, closingYen} = ledger;
   const postings = listUnmatchedPostings(ledger);
   const fields = {cause: 'openSuspense', accountId: account.id} as const;
@@ -48,7 +49,7 @@ function listOpenItems(year: number, ledger: AccountLedger): Finding[] {
 
 export function checkOpenSuspense(input: CheckInput): Finding[] {
   const suspenseAgeDays = hasYearEnded(input) ? 0 : MAX_MID_YEAR_AGE_DAYS;
-  return listAccountLedgers(input)
+  return listBalanceLedgers(input)
     .filter(
       ({account, closingYen}) => closingYen !== 0 && SUSPENSE_ACCOUNT_IDS.includes(account.id),
     )

@@ -6,7 +6,7 @@ import type {PostedEntry} from '../../records/entry';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
 import type {CheckInput} from '../transactions';
-import {type AccountLedger, listAccountLedgers} from './accountLedgers';
+import {type BalanceLedger, listBalanceLedgers} from './balanceLedgers';
 import {SUSPENSE_ACCOUNT_IDS} from './openSuspense';
 import {getYearEndReceivables} from './receivableLedgers';
 
@@ -26,7 +26,7 @@ function listCustomerExcesses(input: CheckInput): Excess[] {
 }
 
 /** The opening balance and bills that name no supplier cover any supplier's payment. */
-function listSupplierExcesses({openingYen, postings}: AccountLedger): Excess[] {
+function listSupplierExcesses({openingYen, postings}: BalanceLedger): Excess[] {
   const owedYenBySupplier = new Map<string, number>();
   const excesses = new Map<string, Excess>();
   let unnamedYen = openingYen;
@@ -48,7 +48,7 @@ function listSupplierExcesses({openingYen, postings}: AccountLedger): Excess[] {
   return [...excesses.values()];
 }
 
-function listCounterpartyFindings(input: CheckInput, ledger: AccountLedger): Finding[] {
+function listCounterpartyFindings(input: CheckInput, ledger: BalanceLedger): Finding[] {
   const accountId = ledger.account.id;
   const isReceivable = accountId === ACCOUNT_ID.accountsReceivable;
   if (!isReceivable && accountId !== ACCOUNT_ID.accountsPayable) return [];
@@ -65,7 +65,7 @@ function listCounterpartyFindings(input: CheckInput, ledger: AccountLedger): Fin
   );
 }
 
-function createBalanceFinding(year: number, {account, closingYen, postings}: AccountLedger) {
+function createBalanceFinding(year: number, {account, closingYen, postings}: BalanceLedger) {
   const lastCrossing = postings
     .filter(({balanceYen, changeYen}) => balanceYen < 0 && balanceYen - changeYen >= 0)
     .pop();
@@ -80,7 +80,7 @@ function createBalanceFinding(year: number, {account, closingYen, postings}: Acc
 
 /** Names the customer or supplier where it can, and otherwise the account. */
 export function checkWrongSide(input: CheckInput): Finding[] {
-  return listAccountLedgers(input)
+  return listBalanceLedgers(input)
     .filter(({account}) => !isCashOrBankAccount(account))
     .filter(({account}) => !SUSPENSE_ACCOUNT_IDS.includes(account.id))
     .flatMap(ledger => {

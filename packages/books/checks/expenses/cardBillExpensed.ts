@@ -1,5 +1,5 @@
 import {getAccount} from '../../books';
-import {listAccountLedgers} from '../balances/accountLedgers';
+import {listBalanceLedgers} from '../balances/balanceLedgers';
 import {createFinding, type Finding} from '../finding';
 import {compileKeywords} from '../keywords';
 import {createAccountFinding} from '../misclassified';
@@ -28,7 +28,7 @@ export function checkCardBillExpensed(input: CheckInput): Finding[] {
   );
   if (bills.length === 0) return [];
   const owedYenByCard = new Map(
-    listAccountLedgers(input)
+    listBalanceLedgers(input)
       .filter(({account}) => account.paymentKind === 'card')
       .map(({account, closingYen}) => [account.id, closingYen]),
   );

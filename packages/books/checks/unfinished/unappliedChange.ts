@@ -12,13 +12,18 @@ import type {CheckInput} from '../transactions';
 /** A lapsed resolution shows as its finding, and a year can be closed only from Year-end. */
 const UNLISTED_COLLECTIONS: readonly Collection[] = ['checkResolutions', 'yearClosings'];
 
+export function isListedConflict({revision}: Conflict): boolean {
+  return !UNLISTED_COLLECTIONS.includes(revision.collection);
+}
+
 /** One finding per change that lost a sync conflict or that the backend rejected. */
 export function checkUnappliedChange({books, year, conflicts}: CheckInput): Finding[] {
   // A later unapplied revision of the same record contains its parent's edit.
   const supersededIds = new Set(conflicts.map(({revision}) => revision.parentId));
 
-  function isOutstanding({revision: {id, collection, recordId, snapshot}}: Conflict): boolean {
-    if (UNLISTED_COLLECTIONS.includes(collection) || supersededIds.has(id)) return false;
+  function isOutstanding(conflict: Conflict): boolean {
+    const {id, collection, recordId, snapshot} = conflict.revision;
+    if (!isListedConflict(conflict) || supersededIds.has(id)) return false;
     const current = books[collection].get(recordId);
     return !current || !hasSameContent(current, snapshot);
   }

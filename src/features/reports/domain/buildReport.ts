@@ -2,7 +2,7 @@ import {buildBalanceSheet} from './builders/balanceSheet';
 import {buildBlueReturn} from './builders/blueReturn/blueReturn';
 import {buildCapitalMovement} from './builders/capitalMovement';
 import {buildCashFlow} from './builders/cashFlow';
-import {buildConsumptionTax} from './builders/consumptionTax';
+import {buildConsumptionTax} from './builders/consumptionTax/consumptionTax';
 import {buildCounterpartyLedger} from './builders/counterpartyLedger';
 import {buildJournal} from './builders/journal';
 import {buildGeneralLedger, buildMoneyBook} from './builders/ledgers';
