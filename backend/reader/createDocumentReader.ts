@@ -17,7 +17,7 @@ export function createDocumentReader(): DocumentReader {
   const jobs = new Set<Promise<unknown>>();
   let pool: WorkerPool | undefined;
 
-  async function enqueue<Result>(
+  async function enqueueDocument<Result>(
     queue: LimitFunction,
     {mime}: DocumentFile,
     read: (runTask: RunTask) => Promise<Result>,
@@ -32,9 +32,9 @@ export function createDocumentReader(): DocumentReader {
   }
 
   return {
-    readReceipt: file => enqueue(receiptQueue, file, runTask => readReceipt(runTask, file)),
+    readReceipt: file => enqueueDocument(receiptQueue, file, runTask => readReceipt(runTask, file)),
     readPages: (file, options) =>
-      enqueue(statementQueue, file, runTask => readPages(runTask, file, options)),
+      enqueueDocument(statementQueue, file, runTask => readPages(runTask, file, options)),
     async close() {
       await Promise.allSettled(jobs);
       await pool?.close();

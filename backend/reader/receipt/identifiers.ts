@@ -12,7 +12,7 @@ const LABELED_PHONE_NUMBER = /(?:tel|電話)\D{0,4}(0\d{9,10})(?!\d)/i;
 const DIGIT_COUNT = 13;
 
 /** The first digit is 9 minus the others' sum, weighted 2, 1, 2, 1…, modulo 9. */
-export function hasValidCheckDigit(digits: string): boolean {
+function hasValidCheckDigit(digits: string): boolean {
   const [checkDigit, ...body] = Array.from(digits, Number);
   const sum = body.reduce((total, digit, index) => total + digit * (index % 2 === 0 ? 2 : 1), 0);
   return digits.length === DIGIT_COUNT && checkDigit === 9 - (sum % 9);

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const tableRowSchema = z.object({
+const tableRowSchema = z.object({
   /** The 1-based line of the file on which the row starts. */
   line: z.int().min(1),
   /** Each normalized by normalizeCell. */
