@@ -9,6 +9,7 @@ import {
   STATIONERY,
   UNDATED,
 } from '../support/camera';
+import {expectFinishedScreen} from '../support/finishedScreen';
 import {blockApi, getButton, getVisibleText, tapButton} from '../support/page';
 import {createBlankJpeg} from '../support/receipts';
 
@@ -56,6 +57,7 @@ test('a receipt with 8% and 10% items becomes two debit lines', async ({page, op
   await expect(page.getByTestId('debit-lines')).toContainText('770課税10%');
   await expect(page.getByTestId('debit-lines')).toContainText('1,080軽減8%');
   await expect(page.getByTestId('credit-lines')).toContainText('未払金1,850');
+  await expectFinishedScreen(page, 'drafts/split');
 });
 
 test('a late reading fills empty fields and keeps the typed amount', async ({page, openHome}) => {
@@ -113,6 +115,7 @@ test('bulk confirmation posts only the drafts without flags', async ({page, back
   await expect(getButton(page, '3枚目：¥1,170')).toBeVisible();
   await tapButton(page, '閉じる');
   await tapButton(page, /確認待ちの下書き/);
+  await expectFinishedScreen(page, 'drafts/list');
 
   await tapButton(page, '問題のない2件をまとめて記帳');
 

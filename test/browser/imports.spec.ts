@@ -4,6 +4,7 @@ import {FONT_FAMILY} from '../../dev/receipts/renderPhoto';
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
 import {expect, test} from '../support/browser';
+import {countDeviceFiles} from '../support/deviceFiles';
 import {expectFinishedScreen} from '../support/finishedScreen';
 import {chooseFile, getButton, getVisibleText, tapButton} from '../support/page';
 import {createPdf} from '../support/pdf';
@@ -24,16 +25,6 @@ function chooseCsv(page, lines) {
 function chooseFixture(page, name) {
   const buffer = readFixture(name);
   return chooseFile(page, 'ファイルを選ぶ', {name, mimeType: 'application/octet-stream', buffer});
-}
-
-/** The browser's file service keeps files in IndexedDB. */
-function countDeviceFiles(page) {
-  return page.evaluate(async () => {
-    const getResult = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const database = await getResult(indexedDB.open('files'));
-    return getResult(database.transaction('files').objectStore('files').count());
-  });
 }
 
 function getRow(page, text) {
@@ -161,6 +152,18 @@ test('an unreadable line is listed with its number and cause', async ({page, ope
   await expect(getVisibleText(page, '3行目：日付を読めません')).toBeVisible();
 });
 
+test('a statement row’s draft opens with its description in view', async ({page, openHome}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openHome();
+  await tapButton(page, '明細の取込');
+  await chooseCsv(page, [BANK_HEADER, '2026/2/27,500,,ミホンシヨウテン,']);
+  await tapButton(page, '下書きを1件作る');
+  await tapButton(page, '下書きを確認する');
+  await tapButton(page, /^ミホンシヨウテン/);
+  await expect(page.getByRole('textbox', {name: '内容'})).toBeInViewport();
+  await expectFinishedScreen(page, 'imports/draft');
+});
+
 test('a wrong or empty file gets a message that names the cause, and costs no quota', async ({
   page,
   openHome,
@@ -252,12 +255,13 @@ test('a PDF that is only previewed does not become evidence', async ({page, open
   expect(await listFiles(backend.context.pool, user.id)).toEqual([]);
 });
 
-test('leaving a preview removes the file from the device', async ({page, openHome}) => {
+test('leaving without importing removes the file from the device', async ({page, openHome}) => {
   await openHome();
   await tapButton(page, '明細の取込');
   await chooseFixture(page, 'mufg.csv');
   await expect(getButton(page, '下書きを3件作る')).toBeVisible();
   expect(await countDeviceFiles(page)).toBe(1);
+  await tapButton(page, '戻る');
   await tapButton(page, '戻る');
   await expect.poll(() => countDeviceFiles(page)).toBe(0);
 });

@@ -88,7 +88,7 @@ test('history shows an edit before and after, with its time and device', async (
   await editTaxiAmount(page, '5050');
 
   await expect(page.getByTestId('revision').first()).toHaveText(
-    /^訂正2027年1月8日 10:\d\d・.+（この端末）借方変更前旅費交通費 ¥5,500.*変更後旅費交通費 ¥5,050/,
+    /^訂正2027年1月8日 10:\d\d.+（この端末）借方変更前旅費交通費 ¥5,500.*変更後旅費交通費 ¥5,050/,
   );
 });
 
@@ -141,4 +141,27 @@ test('an entry of a closed year is read-only', async ({page, openHome}) => {
 
   await expect(getVisibleText(page, '2026年は締め済みです')).toBeVisible();
   await expect(getButton(page, /^(編集|削除|写真)$/)).toHaveCount(0);
+});
+
+test('a search without a match names the year that it covered', async ({page, openHome}) => {
+  await openHome({books: BOOKS});
+  await tapButton(page, '仕訳帳');
+
+  await getField(page, '内容・取引先・金額で探す').fill('家賃');
+
+  await expect(getVisibleText(page, '2026年の仕訳から探しました')).toBeVisible();
+  await expectFinishedScreen(page, 'journal/no-match');
+});
+
+test('a photo that another device has not uploaded yet is explained', async ({page, openHome}) => {
+  const books = buildBooks([
+    ['2026-04-10 タクシー | 旅費交通費 5,500 / 現金 5,500', {evidence: 'photo'}],
+  ]);
+  await openHome({books});
+  await tapButton(page, /^タクシー/);
+
+  await tapButton(page, '証憑1を見る');
+
+  await expect(getVisibleText(page, '登録した端末で同期してから')).toBeVisible();
+  await expectFinishedScreen(page, 'journal/missing-photo');
 });

@@ -1,6 +1,7 @@
 import {queryPostedLines} from '../support/backend';
 import {buildBooks} from '../support/books';
 import {expect, expectSynced, test} from '../support/browser';
+import {countDeviceFiles} from '../support/deviceFiles';
 import {expectFinishedScreen} from '../support/finishedScreen';
 import {
   fillExpense,
@@ -15,6 +16,10 @@ import {chooseFile, getButton, getVisibleText, setBrowserDate, tapButton} from '
 import {createBlankJpeg} from '../support/receipts';
 
 const TRAVEL_LINES = ['2027-01-08 debit travel 1200', '2027-01-08 credit cash 1200'];
+
+async function createPhotoFile() {
+  return {name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await createBlankJpeg()};
+}
 
 test('@acceptance 1: a simple expense balances and reaches the profit and loss', async ({
   page,
@@ -187,8 +192,7 @@ test('an attached photo is saved with the entry', async ({page, openHome}) => {
   await openHome();
   await tapButton(page, 'かんたん入力');
   await fillExpense(page, '消耗品費', '880');
-  const photo = {name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await createBlankJpeg()};
-  await chooseFile(page, '写真', photo);
+  await chooseFile(page, '写真', await createPhotoFile());
   await expect(getButton(page, '証憑1を見る')).toBeVisible();
 
   await tapButton(page, '記帳する');
@@ -196,6 +200,48 @@ test('an attached photo is saved with the entry', async ({page, openHome}) => {
   await tapButton(page, /消耗品費.*¥880/);
   await expect(getVisibleByTestId(page, 'entry-details')).toContainText('No.1');
   await expect(getButton(page, '証憑1を見る')).toBeVisible();
+});
+
+test('a corrupt photo does not drop the one chosen with it', async ({page, openHome}) => {
+  await openHome();
+  await tapButton(page, 'かんたん入力');
+  const photo = await createPhotoFile();
+
+  await chooseFile(page, '写真', [{...photo, buffer: Buffer.from('not an image')}, photo]);
+
+  await expect(getButton(page, '証憑1を見る')).toBeVisible();
+});
+
+test('only the attachments that were saved stay on the device', async ({
+  page,
+  context,
+  openHome,
+}) => {
+  await openHome();
+  await context.setOffline(true);
+  await tapButton(page, 'かんたん入力');
+  await fillExpense(page, '消耗品費', '880');
+  await chooseFile(page, '写真', [await createPhotoFile(), await createPhotoFile()]);
+  await tapButton(page, '証憑2を外す');
+
+  await tapButton(page, '記帳する');
+
+  await expect(page.getByTestId('recent-entries')).toContainText('¥880');
+  await expect.poll(() => countDeviceFiles(page)).toBe(1);
+});
+
+test('a top-up names its destination in plain words', async ({page, openHome}) => {
+  await openHome();
+  await tapButton(page, 'かんたん入力');
+  await tapOption(page, '振替');
+  await tapOption(page, /^現金・口座のあいだで移した/);
+  await getField(page, '金額').fill('3000');
+  await getDateField(page).fill('2026-12-28');
+
+  await tapOption(page, 'チャージ残高');
+
+  await expect(page.getByTestId('debit-lines')).toContainText('前払金3,000');
+  await expectFinishedScreen(page, 'simpleEntry/top-up');
 });
 
 test('posting and continuing keeps the date for the next entry', async ({

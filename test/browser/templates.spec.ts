@@ -95,3 +95,26 @@ test('a template is created without an amount, edited and deleted', async ({page
   await tapButton(page, '削除');
   await expect(getVisibleText(page, 'ひな形はまだありません')).toBeVisible();
 });
+
+test('posting a route again on a recorded day asks first', async ({page, openHome}) => {
+  await openHome({books: buildBooks(['2026-12-01 三鷹 ⇔ 渋谷 | 旅費交通費 420 / 現金 420'])});
+  await openCalendarWithRoute(page);
+  await page.getByRole('checkbox', {name: '12月1日'}).click();
+
+  await tapButton(page, '記帳する');
+
+  await expect(getButton(page, '別の取引として記帳する')).toBeVisible();
+});
+
+test('a template without a name is refused with a message that names the field', async ({
+  page,
+  openHome,
+}) => {
+  await openHome();
+  await tapButton(page, 'ひな形');
+  await tapButton(page, 'ひな形を作る');
+
+  await tapButton(page, '保存');
+
+  await expect(page.getByTestId('toast')).toHaveText('名前を入力してください。');
+});

@@ -1,3 +1,4 @@
+import {useIsNarrowScreen} from '@/hooks/useIsNarrowScreen';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks} from '@/store/hooks';
 import {getAccount} from '@aotoji/books/books';
@@ -6,13 +7,10 @@ import type {EntryLine, Side} from '@aotoji/books/records/entry';
 import {formatNumber, formatYen} from '@aotoji/books/yen';
 import Equal from 'lucide-react-native/icons/equal';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Badge} from '../ui/Badge';
 import {Card} from '../ui/Card';
 import {Text} from '../ui/Text';
-
-/** Below this window width, half a card is too narrow for an account beside its amount. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 interface SideLinesProps {
   side: Side;
@@ -43,7 +41,7 @@ function SideLines({side, lines, isColumn}: SideLinesProps) {
             </View>
             {line.taxCategory !== 'outside' && (
               <Text variant="caption" color="muted">
-                {t(`accounts.taxCategories.${line.taxCategory}`)}
+                {t('journal.lineTax', {category: t(`accounts.taxCategories.${line.taxCategory}`)})}
               </Text>
             )}
           </View>
@@ -55,8 +53,8 @@ function SideLines({side, lines, isColumn}: SideLinesProps) {
 /** An English account name includes the Japanese one, so it needs the card's whole width. */
 function BothSides({lines}: {lines: readonly EntryLine[]}) {
   const {language} = useFormatters();
-  const {width} = useWindowDimensions();
-  const isColumn = language === 'ja' && width >= MIN_TWO_COLUMN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
+  const isColumn = language === 'ja' && !isNarrow;
   return (
     <View className={`-mt-1 ${isColumn ? 'flex-row gap-3' : 'gap-2'}`}>
       <SideLines side="debit" lines={lines} isColumn={isColumn} />

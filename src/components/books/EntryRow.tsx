@@ -1,3 +1,4 @@
+import {useIsNarrowScreen} from '@/hooks/useIsNarrowScreen';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useMainNavigation} from '@/navigation/routes';
 import {useLocalBooksState} from '@/store/hooks';
@@ -30,6 +31,7 @@ export const EntryRow = memo(function EntryRow({entry}: {entry: Entry}) {
   const {t} = useTranslation();
   const {formatMonthDay, formatAccount, joinParts} = useFormatters();
   const openEntry = useOpenEntry();
+  const isNarrow = useIsNarrowScreen();
   const {mainAccount, amountYen, effect, counterpartyName} = useLocalBooksState(
     useShallow(({books}) => ({
       ...summarizeEntry(books, entry),
@@ -42,7 +44,7 @@ export const EntryRow = memo(function EntryRow({entry}: {entry: Entry}) {
   const [flag] = entry.flags;
   return (
     <ListRow
-      icon={getAccountIcon(mainAccount)}
+      icon={isNarrow ? undefined : getAccountIcon(mainAccount)}
       tone={isGain ? 'success' : 'neutral'}
       title={description || counterpartyName || accountName || t('receipts.list.untitled')}
       subtitle={joinParts(

@@ -102,7 +102,7 @@ export const entry: typeof ja = {
     reducedRate: {name: '8% part', hint: 'The part of the total at the reduced rate, tax included'},
     privateShare: {
       name: 'Private part',
-      hint: 'The part that is no expense. Skip it for accounts apportioned at year-end',
+      hint: 'The part that is not an expense. Skip it for accounts apportioned at year-end',
     },
     otherAccount: {
       name: 'Another account',
@@ -151,7 +151,7 @@ export const entry: typeof ja = {
     businessShareOnly: 'The amount at the reduced rate without its private part, tax included',
     baseWithoutTax: 'Before tax',
     baseWithTax: 'Tax included',
-    outstanding: '{{account}} stands at {{amount}} on this date.',
+    outstanding: 'The balance of {{account}} on this date is {{amount}}.',
     refund: 'Refund',
   },
   invoices: {
@@ -175,9 +175,10 @@ export const entry: typeof ja = {
   duplicate: {
     title: 'This seems to be recorded already',
     message: '{{summary}}\nIf it is the same transaction, posting counts it twice.',
-    confirm: 'Post as a separate one',
+    confirm: 'Post anyway',
   },
   validation: {
+    nameRequired: 'Enter a name.',
     accountRequired: 'Choose an account.',
     adjustmentRequired: 'Enter an amount for “{{name}}”, or 0 if there is none.',
     sameAccount: 'Choose two different accounts to move money between.',

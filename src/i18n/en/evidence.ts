@@ -8,7 +8,6 @@ export const evidence: typeof ja = {
   zoomOut: 'Zoom out',
   openFile: 'Open the file',
   share: 'Share',
-  unavailable: 'The picture is not available. Open it when you are online.',
   fromCamera: 'Camera',
   fromPhotos: 'Photos',
   fromFiles: 'Files',

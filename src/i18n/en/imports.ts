@@ -81,7 +81,7 @@ export const imports: typeof ja = {
       balanceColumn: 'Balance column',
       positiveDirection: 'What the sign means',
     },
-    amountLayouts: {signed: 'One column', split: 'Out and in', balance: 'Balance only'},
+    amountLayouts: {signed: '1 column', split: 'Out and in', balance: 'Balance'},
     positiveDirections: {out: 'Plus is out', in: 'Minus is out'},
     savePreset: 'Save as a preset',
     savePresetHint: 'Used from now on for files with the same columns',
@@ -93,8 +93,8 @@ export const imports: typeof ja = {
     account: 'Which account or card is this from?',
     draftCount: '{{count}} to import',
     period: '{{from}} – {{to}}',
-    quotaCost: 'Automatic entries used: {{count}}',
-    quotaAfter: '{{number}} left afterwards',
+    quotaCost: 'Automatic entries needed: {{count}}',
+    quotaAfter: 'Left this month afterwards: {{number}}',
     overQuota:
       'Rows past this month’s limit: {{count}}. They are kept as “not processed” for you to import later.',
     duplicates: 'Rows that may already be in your books: {{count}}.',
@@ -104,8 +104,8 @@ export const imports: typeof ja = {
     alreadyImported:
       'Rows imported before and left out: {{count}}. Choosing one creates another draft.',
     unread:
-      'Lines that could not be read: {{count}}. See “Unreadable”, then correct the file or enter them by hand.',
-    tabs: {rows: 'Rows', unread: 'Unreadable', skipped: 'Skipped'},
+      'Lines that could not be read: {{count}}. See “Errors”, then correct the file or enter them by hand.',
+    tabs: {rows: 'Rows', unread: 'Errors', skipped: 'Skipped'},
     chosenCount: '{{count}} chosen',
     chooseNone: 'Clear all',
     chooseNew: 'Choose all new rows',

@@ -3,6 +3,7 @@ import type {journal as ja} from '../ja/journal';
 export const journal: typeof ja = {
   none: 'None',
   lines: 'Journal entry',
+  lineTax: 'Tax: {{category}}',
   evidence: 'Receipts and invoices',
   list: {
     add: 'New entry',
@@ -12,6 +13,7 @@ export const journal: typeof ja = {
     oldestFirst: 'Oldest',
     emptyMessage: 'The entries that you post are listed here by month.',
     noMatchTitle: 'No entry matches',
+    noMatchInYear: 'Only {{year}} was searched. Try fewer conditions, or switch the year.',
     noMatchMessage: 'Try fewer words, or widen the dates or amounts.',
   },
   filter: {
@@ -24,6 +26,8 @@ export const journal: typeof ja = {
     maxAmount: 'Highest amount',
     amountsReversed: 'Enter at least the lowest amount.',
     range: '{{start}} – {{end}}',
+    rangeFrom: 'From {{start}}',
+    rangeUpTo: 'Up to {{end}}',
     account: 'Account',
     any: 'Any',
     noCounterparty: 'No counterparty',
@@ -43,6 +47,7 @@ export const journal: typeof ja = {
     createdAt: 'Entered',
     source: 'Entered with',
     withheld: 'Tax withheld',
+    flagged: '{{flags}}: compare this entry with its receipt or statement.',
     clearFlags: 'Mark as checked',
     voided: 'This entry was deleted and is left out of all totals.',
     yearClosed: '{{year}} is closed. To change this entry, reopen the year under Year-end.',

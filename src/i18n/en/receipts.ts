@@ -8,7 +8,7 @@ export const receipts: typeof ja = {
     torchOn: 'Turn the light on',
     torchOff: 'Turn the light off',
     library: 'Choose from photos',
-    review: 'Review ({{count}})',
+    review: 'Review {{count}}',
     shot: 'Photo {{position}}: {{state}}',
     quotaTitle: 'No automatic entries left this month',
     quotaMessage:
@@ -20,9 +20,8 @@ export const receipts: typeof ja = {
     reading: 'Reading',
     waiting: 'Waiting',
     quotaExceeded: 'Over limit',
-    failed: 'Not read',
+    failed: 'Failed',
     unread: 'Unread',
-    posted: 'Posted',
   },
   notices: {
     reading: 'Reading the receipt. Anything that you type now is kept.',
@@ -30,7 +29,7 @@ export const receipts: typeof ja = {
     quotaExceeded:
       'This is waiting because you reached the monthly limit. Type it in to post it now, free.',
     unread: 'This has not been read yet. Sync the device that took it, or type it in.',
-    duplicate: 'This may already be recorded: {{summary}}',
+    duplicate: 'This may already be recorded:\n{{summary}}',
     viewDuplicate: 'See that entry',
     retryReading: 'Read it again',
   },

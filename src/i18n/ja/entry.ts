@@ -164,6 +164,7 @@ export const entry = {
     confirm: '別の取引として記帳する',
   },
   validation: {
+    nameRequired: '名前を入力してください。',
     accountRequired: '科目を選んでください。',
     adjustmentRequired: '「{{name}}」の金額を入力してください。なければ0にします。',
     sameAccount: '移動元と移動先には、別のものを選んでください。',
@@ -173,7 +174,7 @@ export const entry = {
     yearNotOpen: '{{year}}年には記帳できません。日付の欄の案内を確かめてください。',
   },
   templates: {
-    hint: 'タップすると、その内容で入力を始められます。',
+    hint: 'タップすると、入力を始められます。',
     emptyTitle: 'ひな形はまだありません',
     emptyMessage: '家賃や毎月の請求など、よくある取引を登録しておくと、選ぶだけで入力できます。',
     create: 'ひな形を作る',
@@ -204,7 +205,7 @@ export const entry = {
     selectWeekdays: '月〜金をすべて選ぶ',
     dayCount: '{{count}}日分',
     repeated:
-      '選んだ日のうち{{count}}日は、このルートで記帳済みです。二重にならないか確かめてください。',
+      '選んだ日のうち{{count}}日分は、このルートで記帳済みです。二重にならないか確かめてください。',
     posted: '{{count}}日分、{{total}}を記帳しました',
   },
 };

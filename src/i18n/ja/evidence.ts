@@ -6,7 +6,6 @@ export const evidence = {
   zoomOut: '縮小',
   openFile: 'ファイルを開く',
   share: '共有',
-  unavailable: '画像を表示できません。通信できるときに開いてください。',
   fromCamera: '撮影',
   fromPhotos: '写真',
   fromFiles: 'ファイル',

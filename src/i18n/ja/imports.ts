@@ -65,7 +65,7 @@ export const imports = {
     yearHint: 'この明細の日付には年がありません。年をまたぐ行は、自動で前の年にします。',
     orderQuestion: '「{{dateText}}」はどの日付ですか？',
     orderHint: '年・月・日の並び順が、ファイルからは決められません。',
-    readCount: '{{count}}件を読み取れます',
+    readCount: '読める行 {{count}}件',
     unreadCount: '読めない行 {{count}}件',
     nothingRead:
       '取引の行が見つかりません。下で日付と金額の列を選び直すか、戻って別のファイルを選んでください。',

@@ -8,7 +8,7 @@ export const receipts = {
     library: '写真から選ぶ',
     review: '確認へ ({{count}})',
     shot: '{{position}}枚目：{{state}}',
-    quotaTitle: '今月の自動仕訳を使い切りました',
+    quotaTitle: '今月の自動仕訳を\n使い切りました',
     quotaMessage:
       '上限は月{{limit}}件で、{{date}}にリセットされます。手入力なら、写真を付けて何件でも無料で記帳できます。',
     typeInstead: '手入力で記帳する',
@@ -20,7 +20,6 @@ export const receipts = {
     quotaExceeded: '上限超過',
     failed: '読取失敗',
     unread: '未読取',
-    posted: '記帳済み',
   },
   notices: {
     reading: '読み取っています。先に入力した内容は、そのまま残ります。',
@@ -28,7 +27,7 @@ export const receipts = {
     quotaExceeded:
       '今月の上限に達したため、読み取りを待っています。手で入力すれば、いま無料で記帳できます。',
     unread: 'まだ読み取られていません。撮影した端末を同期するか、手で入力してください。',
-    duplicate: '同じ取引がすでにあるかもしれません：{{summary}}',
+    duplicate: '同じ取引がすでにありそうです。\n{{summary}}',
     viewDuplicate: 'その取引を見る',
     retryReading: 'もう一度読み取る',
   },
@@ -53,7 +52,7 @@ export const receipts = {
     otherAccount: 'ほか…',
     mixedRates: '複数の税率',
     reducedRatePart: 'うち軽減8%の金額（税込）',
-    reducedRateHint: '8%と10%が混ざったレシートのときに入力します。',
+    reducedRateHint: '8%と10%が混ざっているときに入力します。',
     reducedRateTooLarge: '合計の{{max}}以下で入力してください。',
     splitUnconfirmed: '金額がレシートの税率別の内訳と合いません。税区分を選び直してください。',
     discard: '破棄',

@@ -112,7 +112,11 @@ export function validateEntryForm(books: Books, {transaction, date}: EntryForm):
 
 export function validateTemplateForm(form: TemplateForm): FormErrors {
   return {
-    name: validateText(form.name, LIMITS.nameLength),
+    // The toast repeats the error away from its field, so the message names the field.
+    name:
+      form.name.trim() === ''
+        ? t('entry.validation.nameRequired')
+        : validateText(form.name, LIMITS.nameLength),
     ...validateTransactionForm(form.transaction, {isOptional: !isRouteForm(form)}),
   };
 }

@@ -28,7 +28,7 @@ export function EditEntry({entry}: {entry: Entry}) {
   }));
 
   const saveEntry = useAction(async () => {
-    if (!state.validate()) return;
+    if (!state.validateForm()) return;
     await saveChange(
       currentBooks => buildEditWrites(currentBooks, state.values, original),
       state.closeScreen,

@@ -37,7 +37,7 @@ export function NewEntry({createTransaction, startsFromTemplate}: NewEntryProps)
 
   function startNextEntry() {
     setIdentity({id: createId(), isFromTemplate: false});
-    state.reset({
+    state.resetForm({
       transaction: createTransactionForm(books, transaction.simple.type),
       date,
       evidenceEdits: NO_EVIDENCE_EDITS,

@@ -1,5 +1,5 @@
 import {Button, IconButton} from '@/components/ui/Button';
-import {useAction} from '@/hooks/useAction';
+import {showErrorToast, useAction} from '@/hooks/useAction';
 import {useServices} from '@/services/context';
 import type {LocalFile, ViewfinderHandle} from '@/services/types';
 import {useUserRuntime} from '@/store/hooks';
@@ -54,9 +54,13 @@ export function AttachEvidenceButtons({onAttach}: AttachEvidenceButtonsProps) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   const attachFiles = useAction(async (getFiles: () => Promise<LocalFile[]>) => {
-    const evidence = [];
-    for (const file of await getFiles())
-      evidence.push(await storeEvidenceFile(services, user.id, file));
+    const evidence: Evidence[] = [];
+    // One unreadable file must not drop the others.
+    for (const file of await getFiles()) {
+      await storeEvidenceFile(services, user.id, file)
+        .then(record => evidence.push(record))
+        .catch(showErrorToast);
+    }
     if (evidence.length > 0) await onAttach(evidence);
   });
 

@@ -122,7 +122,7 @@ export function ShutterButton({isDisabled, onPress}: {isDisabled: boolean; onPre
       aria-label={t('evidence.camera.shutter')}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`h-20 w-20 rounded-full border-4 border-on-primary p-1 active:opacity-60 ${isDisabled ? 'opacity-30' : ''}`}
+      className={`h-[72px] w-[72px] rounded-full border-4 border-on-primary p-1 active:opacity-60 ${isDisabled ? 'opacity-30' : ''}`}
     >
       <View className="flex-1 rounded-full bg-on-primary" />
     </Pressable>

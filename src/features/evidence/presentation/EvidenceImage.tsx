@@ -1,5 +1,6 @@
 import {Icon, Spinner} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
+import {describeError} from '@/i18n/describeError';
 import {useColors} from '@/theme/colors';
 import type {Evidence} from '@aotoji/books/records/evidence';
 import {
@@ -50,7 +51,7 @@ interface EvidenceImageProps {
 /** A photo with the read fields marked on it. Fills its parent, which must be dark. */
 export function EvidenceImage({evidence, fit}: EvidenceImageProps) {
   const {t} = useTranslation();
-  const {data: file, isError} = useEvidenceFile(evidence);
+  const {data: file, error} = useEvidenceFile(evidence);
   const [frame, setFrame] = useState<Size | null>(null);
   const region =
     fit === 'fields'
@@ -73,15 +74,15 @@ export function EvidenceImage({evidence, fit}: EvidenceImageProps) {
           {evidence.extracted && <FieldMarks reading={evidence.extracted} size={layout} />}
         </View>
       )}
-      {isError && (
+      {error && (
         <>
           <Icon icon={ImageOff} color="on-primary" size={28} />
           <Text variant="secondary" color="on-primary" className="px-6 text-center">
-            {t('evidence.unavailable')}
+            {describeError(error)}
           </Text>
         </>
       )}
-      {!file && !isError && <Spinner color="on-primary" />}
+      {!file && !error && <Spinner color="on-primary" />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {isImageEvidence, useEvidenceFile} from './useEvidenceFile';
 
 const HEIGHT_RATIO = 1.2;
+const ICON_SIZE_RATIO = 0.45;
 
 function PhotoThumbnail({evidence}: {evidence: Evidence}) {
   const {data: file} = useEvidenceFile(evidence);
@@ -31,13 +32,13 @@ export function EvidenceThumbnail({
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-lg bg-track"
+      className="items-center justify-center overflow-hidden rounded-lg border border-border bg-track"
       style={{width, height: width * HEIGHT_RATIO}}
     >
       {evidence && isImageEvidence(evidence) ? (
         <PhotoThumbnail evidence={evidence} />
       ) : (
-        <Icon icon={FileText} color="muted" />
+        <Icon icon={FileText} color="muted" size={width * ICON_SIZE_RATIO} />
       )}
     </View>
   );

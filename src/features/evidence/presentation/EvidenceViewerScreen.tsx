@@ -23,7 +23,7 @@ export function EvidenceViewerScreen({route}: ScreenProps<'EvidenceViewer'>) {
     if (file) await share.shareFile({uri: file.uri, name: evidence.fileName, mime: evidence.mime});
   });
 
-  if (isImageEvidence(evidence)) {
+  if (isImageEvidence(evidence) && !error) {
     return (
       <Screen
         title={t('evidence.title')}

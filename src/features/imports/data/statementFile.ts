@@ -3,7 +3,6 @@ import {fetchEvidenceFile} from '@/features/evidence/data/fetchEvidenceFile';
 import {assertFileSize, storeEvidenceFile} from '@/features/evidence/data/storeEvidenceFile';
 import type {LocalFile, Services} from '@/services/types';
 import {getEvidencePath} from '@/sync/evidenceJob';
-import type {LocalBooks} from '@/sync/localBooks';
 import {
   type DocumentContent,
   type PageProgress,
@@ -23,7 +22,7 @@ export interface FileContext {
   services: Services;
   api: ApiClient;
   userId: string;
-  localBooks: LocalBooks;
+  books: Books;
 }
 
 /** Pickers report a CSV file under many types or none, so CSV is whatever is no image or PDF. */
@@ -35,39 +34,27 @@ async function detectMime({files}: Services, {uri, name, mime}: LocalFile): Prom
   return signature === '%PDF-' ? 'application/pdf' : 'text/csv';
 }
 
-function findImportedCopy(books: Books, sha256: string): Evidence | undefined {
+/** A file that was imported before keeps its one record. */
+export function findImportedCopy(books: Books, {sha256}: Evidence): Evidence | undefined {
   return [...books.importBatches.values()]
     .map(batch => books.evidence.get(batch.evidenceId))
     .find(evidence => evidence?.sha256 === sha256);
 }
 
-/** Removes the local copy of a file that no saved record refers to. */
-export async function discardUnusedFile(
-  {services, userId, localBooks}: FileContext,
-  evidence: Evidence,
-): Promise<void> {
-  const books = await localBooks.readBooks();
-  if (!books.evidence.has(evidence.id))
-    await services.files.removePath(getEvidencePath(userId, evidence));
-}
-
-/** Stores a picked file on the device. A file that was imported before keeps its one record. */
-export async function storeStatementFile(context: FileContext, file: LocalFile): Promise<Evidence> {
-  const {services, userId, localBooks} = context;
+export async function storeStatementFile(
+  {services, userId}: FileContext,
+  file: LocalFile,
+): Promise<Evidence> {
   assertFileSize(file.byteCount);
-  const mime = await detectMime(services, file);
-  const evidence = await storeEvidenceFile(services, userId, {...file, mime});
-  const importedCopy = findImportedCopy(localBooks.getState().books, evidence.sha256);
-  if (importedCopy) await discardUnusedFile(context, evidence);
-  return importedCopy ?? evidence;
+  return storeEvidenceFile(services, userId, {...file, mime: await detectMime(services, file)});
 }
 
 /** The backend keeps the upload for an hour, and for good only once it is imported. */
 export async function uploadStatementFile(
-  {api, userId, localBooks}: FileContext,
+  {api, userId, books}: FileContext,
   evidence: Evidence,
 ): Promise<void> {
-  if (localBooks.getState().books.evidence.has(evidence.id)) return;
+  if (books.evidence.has(evidence.id)) return;
   await api.uploadEvidence(evidence.id, getEvidencePath(userId, evidence), evidence.mime, {
     isTemporary: true,
   });

@@ -58,9 +58,3 @@ export function createFirstStep(
 export function getBatchFormat({layout, table}: OpenedStatement): ImportBatch['format'] {
   return layout.issuer?.format ?? table.source;
 }
-
-/** The file that the step works on. */
-export function findStepEvidence(step: ImportStep): Evidence | undefined {
-  if (step.name === 'receipt') return step.evidence;
-  return 'file' in step ? step.file.evidence : undefined;
-}

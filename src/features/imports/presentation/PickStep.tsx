@@ -17,10 +17,9 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Sheet from 'lucide-react-native/icons/sheet';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import {useTranslation} from 'react-i18next';
-import type {ImportStep} from '../domain/importSteps';
 import {RecentImports, SavedPresets, UnfinishedImports} from './ImportHistory';
 import {ProgressCard} from './ProgressCard';
-import {useOpenFile} from './useOpenFile';
+import {type OpenFileHandlers, useOpenFile} from './useOpenFile';
 
 const SOURCES = [
   {key: 'bank', icon: Landmark},
@@ -50,15 +49,15 @@ function QuotaHero() {
   );
 }
 
-export function PickStep({onOpen}: {onOpen: (step: ImportStep) => void}) {
+export function PickStep(handlers: OpenFileHandlers) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const {progress, error, cancel, openDocument, openPhoto, resumeBatch} = useOpenFile(onOpen);
+  const {progress, error, cancelTask, openDocument, openPhoto, resumeBatch} = useOpenFile(handlers);
 
   if (progress) {
     return (
       <Screen title={t('imports.title')}>
-        <ProgressCard progress={progress} onCancel={cancel} />
+        <ProgressCard progress={progress} onCancel={cancelTask} />
       </Screen>
     );
   }

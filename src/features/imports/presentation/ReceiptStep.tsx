@@ -1,7 +1,7 @@
 import {DuplicateNotice} from '@/components/books/DuplicateNotice';
+import {QuotaNotice} from '@/components/books/QuotaNotice';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
-import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
 import {EvidenceThumbnail} from '@/features/evidence/presentation/EvidenceThumbnail';
@@ -55,13 +55,7 @@ export function ReceiptStep({evidence}: {evidence: Evidence}) {
         </Text>
       </Card>
       {duplicate && <DuplicateNotice duplicate={duplicate} />}
-      {isQuotaExhausted && (
-        <Notice
-          tone="warning"
-          message={describeErrorCode('quota_exceeded')}
-          action={{label: t('receipts.viewPlans'), onPress: () => navigation.navigate('Plan')}}
-        />
-      )}
+      {isQuotaExhausted && <QuotaNotice message={describeErrorCode('quota_exceeded')} />}
     </Screen>
   );
 }

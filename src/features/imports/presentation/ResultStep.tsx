@@ -1,7 +1,7 @@
+import {QuotaNotice} from '@/components/books/QuotaNotice';
 import {Button} from '@/components/ui/Button';
 import {CardListItem} from '@/components/ui/CardListItem';
 import {EmptyState} from '@/components/ui/EmptyState';
-import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {useFormatters} from '@/i18n/useFormatters';
@@ -29,11 +29,7 @@ export function ResultStep({outcome: {draftCount, unprocessedRows}}: {outcome: I
       )}
       {unprocessedRows.length > 0 && (
         <>
-          <Notice
-            tone="warning"
-            message={t('imports.result.resumeHint')}
-            action={{label: t('receipts.viewPlans'), onPress: () => navigation.navigate('Plan')}}
-          />
+          <QuotaNotice message={t('imports.result.resumeHint')} />
           <SectionHeader title={t('imports.unprocessedCount', {count: unprocessedRows.length})} />
         </>
       )}
@@ -42,7 +38,7 @@ export function ResultStep({outcome: {draftCount, unprocessedRows}}: {outcome: I
   const action =
     draftCount > 0
       ? {label: t('imports.result.review'), onPress: () => navigation.replace('DraftList')}
-      : {label: t('common.done'), onPress: navigation.goBack};
+      : {label: t('common.done'), onPress: navigation.popToTop};
   return (
     <Screen
       title={t('imports.result.title')}

@@ -31,7 +31,7 @@ export function useCancellableTask() {
     setProgress(null);
   }
 
-  async function run<Result>(
+  async function runTask<Result>(
     task: (control: TaskControl) => Promise<Result>,
     onSuccess: (result: Result) => void,
   ): Promise<void> {
@@ -51,10 +51,10 @@ export function useCancellableTask() {
     if (!signal.aborted) finishTask();
   }
 
-  function cancel() {
+  function cancelTask() {
     controllerRef.current?.abort();
     finishTask();
   }
 
-  return {progress, error, run, cancel};
+  return {progress, error, runTask, cancelTask};
 }

@@ -6,7 +6,7 @@ import {getRecord} from '@aotoji/books/books';
 import type {Evidence} from '@aotoji/books/records/evidence';
 import type {ImportBatch} from '@aotoji/books/records/importBatch';
 import {useTranslation} from 'react-i18next';
-import {discardUnusedFile, readStatementFile, storeStatementFile} from '../data/statementFile';
+import {findImportedCopy, readStatementFile, storeStatementFile} from '../data/statementFile';
 import {createFirstStep, type ImportStep} from '../domain/importSteps';
 import {
   type TaskControl,
@@ -25,12 +25,18 @@ function toReadingProgress(page: PageProgress | null): TaskProgress {
   return {stage: 'reading', fraction, page};
 }
 
+export interface OpenFileHandlers {
+  onOpen: (step: ImportStep) => void;
+  /** Called once a picked file has been copied to the app's storage. */
+  onFileStored: (evidence: Evidence) => void;
+}
+
 /** Picks or resumes a file, reads it, and passes on the step that it needs first. */
-export function useOpenFile(onOpen: (step: ImportStep) => void) {
+export function useOpenFile({onOpen, onFileStored}: OpenFileHandlers) {
   const {t} = useTranslation();
   const context = useFileContext();
   const {pickers} = context.services;
-  const {run, ...task} = useCancellableTask();
+  const {runTask, ...task} = useCancellableTask();
 
   async function readFirstStep(
     evidence: Evidence,
@@ -45,26 +51,21 @@ export function useOpenFile(onOpen: (step: ImportStep) => void) {
     });
     if (content.kind === 'receipt') return {name: 'receipt', evidence};
     return createFirstStep(
-      context.localBooks.getState().books,
+      context.books,
       {evidence, table: content.table, resumedBatch},
       getToday(),
     );
   }
 
   function openPickedFile(pickFile: () => Promise<LocalFile | null>) {
-    return run(
+    return runTask(
       async control => {
         const file = await pickFile();
         if (!file) return null;
         control.reportProgress({stage: 'opening', fraction: 0.05});
         const evidence = await storeStatementFile(context, file);
-        let step: ImportStep | undefined;
-        try {
-          step = await readFirstStep(evidence, null, control);
-          return step;
-        } finally {
-          if (!step || control.signal.aborted) await discardUnusedFile(context, evidence);
-        }
+        onFileStored(evidence);
+        return readFirstStep(findImportedCopy(context.books, evidence) ?? evidence, null, control);
       },
       step => step && onOpen(step),
     );
@@ -81,13 +82,9 @@ export function useOpenFile(onOpen: (step: ImportStep) => void) {
     openDocument: () => openPickedFile(() => pickers.pickDocument(['csv', 'pdf', 'image'])),
     openPhoto: () => openPickedFile(pickOnePhoto),
     resumeBatch: (batch: ImportBatch) =>
-      run(
+      runTask(
         control =>
-          readFirstStep(
-            getRecord(context.localBooks.getState().books, 'evidence', batch.evidenceId),
-            batch,
-            control,
-          ),
+          readFirstStep(getRecord(context.books, 'evidence', batch.evidenceId), batch, control),
         onOpen,
       ),
   };

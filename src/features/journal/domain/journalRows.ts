@@ -4,17 +4,31 @@ import type {DatedEntry} from '@aotoji/books/search/searchEntries';
 export interface MonthHeading {
   /** The first day of the month. */
   id: string;
-  entries: DatedEntry[];
+  entryCount: number;
 }
-export type JournalRow = MonthHeading | DatedEntry;
+interface MonthEntry {
+  id: string;
+  entry: DatedEntry;
+  /** Counted within its month, like entryCount. */
+  index: number;
+  entryCount: number;
+}
+
+export type JournalRow = MonthHeading | MonthEntry;
 
 export function isMonthHeading(row: JournalRow): row is MonthHeading {
-  return 'entries' in row;
+  return !('entry' in row);
 }
 
 /** Inserts a heading before each month's entries, which must be adjacent. */
 export function buildJournalRows(entries: readonly DatedEntry[]): JournalRow[] {
   return [...groupBy(entries, entry => entry.date.slice(0, 'YYYY-MM'.length))].flatMap(
-    ([month, monthEntries]) => [{id: `${month}-01`, entries: monthEntries}, ...monthEntries],
+    ([month, monthEntries]) => {
+      const entryCount = monthEntries.length;
+      return [
+        {id: `${month}-01`, entryCount},
+        ...monthEntries.map((entry, index) => ({id: entry.id, entry, index, entryCount})),
+      ];
+    },
   );
 }

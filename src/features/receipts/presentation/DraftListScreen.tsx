@@ -1,10 +1,9 @@
+import {TransactionSummary} from '@/components/books/TransactionSummary';
 import {Badge} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
 import {ListCard} from '@/components/ui/Card';
 import {EmptyState} from '@/components/ui/EmptyState';
-import {ListRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
-import {Text} from '@/components/ui/Text';
 import {EvidenceThumbnail} from '@/features/evidence/presentation/EvidenceThumbnail';
 import {useAction} from '@/hooks/useAction';
 import {usePostedToast} from '@/hooks/usePostedToast';
@@ -24,7 +23,7 @@ import {formatYen} from '@aotoji/books/yen';
 import {FlashList} from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useReadingProgress} from './useReadingProgress';
 
 /** Each draft may also write a counterparty. */
@@ -33,7 +32,6 @@ const DRAFTS_PER_CHANGE = LIMITS.changeRevisions / 2;
 function DraftBadge({review}: {review: DraftReview}) {
   const {t} = useTranslation();
   const progress = useReadingProgress(review);
-  if (isReadyToConfirm(review)) return null;
   if (progress)
     return (
       <Badge
@@ -52,30 +50,32 @@ function DraftRow({review, onPress}: {review: DraftReview; onPress: () => void})
   const {formatFullDate, formatAccount, joinParts} = useFormatters();
   const books = useBooks();
   const {entry, amountYen, accountId, direction} = review;
+  const isIncoming = direction === 'in';
   return (
     <View className="px-5 pb-2">
       <ListCard>
-        <ListRow
-          leading={<EvidenceThumbnail evidence={listEvidence(books, entry)[0]} width={44} />}
-          title={entry.description || t('receipts.list.untitled')}
-          subtitle={joinParts(
-            entry.date ? formatFullDate(entry.date) : t('common.noDate'),
-            amountYen !== null && formatAccount(getAccount(books, accountId)),
-          )}
-          numberOfLines={2}
-          hasChevron={false}
-          onPress={onPress}
-          trailing={
-            <View className="items-end gap-0.5">
-              {amountYen !== null && (
-                <Text variant="bodyStrong" color={direction === 'in' ? 'success' : 'ink'}>
-                  {(direction === 'in' ? '+' : '') + formatYen(amountYen)}
-                </Text>
-              )}
-              <DraftBadge review={review} />
-            </View>
-          }
-        />
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className="flex-row items-center gap-3 py-3 active:opacity-60"
+        >
+          <EvidenceThumbnail evidence={listEvidence(books, entry)[0]} width={44} />
+          <TransactionSummary
+            title={entry.description || t('receipts.list.untitled')}
+            amountText={amountYen === null ? '' : (isIncoming ? '+' : '') + formatYen(amountYen)}
+            isIncoming={isIncoming}
+            subtitle={joinParts(
+              entry.date ? formatFullDate(entry.date) : t('common.noDate'),
+              amountYen !== null && formatAccount(getAccount(books, accountId)),
+            )}
+          >
+            {!isReadyToConfirm(review) && (
+              <View className="flex-row pt-0.5">
+                <DraftBadge review={review} />
+              </View>
+            )}
+          </TransactionSummary>
+        </Pressable>
       </ListCard>
     </View>
   );

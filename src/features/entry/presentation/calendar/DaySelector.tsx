@@ -45,7 +45,6 @@ export function DaySelector({marks, selectedDates, onChange}: DaySelectorProps) 
 
   return (
     <>
-      <YearNotice date={firstDay} />
       <View
         className={`gap-1 border-border bg-card pb-3 pt-1 ${isNarrow ? '-mx-5 border-y px-1' : 'rounded-2xl border px-2'}`}
       >
@@ -72,6 +71,7 @@ export function DaySelector({marks, selectedDates, onChange}: DaySelectorProps) 
           onToggle={toggleDate}
         />
       </View>
+      <YearNotice date={firstDay} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"

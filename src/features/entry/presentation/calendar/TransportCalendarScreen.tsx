@@ -1,6 +1,7 @@
 import {FormField} from '@/components/form/FormField';
 import {Button} from '@/components/ui/Button';
 import {Chip, ChipRow} from '@/components/ui/Chip';
+import {confirmAction} from '@/components/ui/Dialog';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
@@ -43,9 +44,20 @@ export function TransportCalendarScreen() {
   }, [books, routeId]);
   const total = formatYen(route ? getEntryAmountYen(route) * dates.length : 0);
   const repeatedDayCount = dates.filter(date => marks.get(date) === 'sameRoute').length;
+  const repeatedMessage = t('entry.calendar.repeated', {count: repeatedDayCount});
+
+  // On a small phone the notice under the calendar is out of view.
+  function confirmRepeatedDays(): Promise<boolean> {
+    return confirmAction({
+      title: t('entry.duplicate.title'),
+      message: repeatedMessage,
+      confirmLabel: t('entry.duplicate.confirm'),
+    });
+  }
 
   const postSelection = useAction(async () => {
     if (!route) return routeSheet.open();
+    if (repeatedDayCount > 0 && !(await confirmRepeatedDays())) return;
     const batch = {id: createId(), route, dates};
     await saveChange((currentBooks, author) => postFares(currentBooks, batch, author));
     setDates([]);
@@ -104,9 +116,7 @@ export function TransportCalendarScreen() {
         </ChipRow>
       </FormField>
       <DaySelector marks={marks} selectedDates={dates} onChange={setDates} />
-      {repeatedDayCount > 0 && (
-        <Notice tone="warning" message={t('entry.calendar.repeated', {count: repeatedDayCount})} />
-      )}
+      {repeatedDayCount > 0 && <Notice tone="warning" message={repeatedMessage} />}
       <RouteSheet {...routeSheet.control} onCreate={setRouteId} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import {YearNotice} from '@/components/books/YearNotice';
 import {FieldRow} from '@/components/form/FieldRow';
 import {IconButton} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
+import {useIsNarrowScreen} from '@/hooks/useIsNarrowScreen';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useServices} from '@/services/context';
 import {useBooks} from '@/store/hooks';
@@ -17,13 +18,14 @@ export function DateRow({date, onChange}: {date: string; onChange: (date: string
   const {t} = useTranslation();
   const {formatFullDate} = useFormatters();
   const {DateInput} = useServices();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className={isInOpenYear(useBooks(), date) ? '' : 'pb-3'}>
       <View className="-mr-3 flex-row items-center">
         <View className="flex-1">
           <DateInput value={date} onChange={onChange} accessibilityLabel={t('common.date')}>
             <FieldRow label={t('common.date')}>
-              <Text variant="bodyStrong" className="flex-1">
+              <Text variant={isNarrow ? 'label' : 'bodyStrong'} className="flex-1">
                 {formatFullDate(date)}
               </Text>
             </FieldRow>

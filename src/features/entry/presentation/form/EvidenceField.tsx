@@ -1,8 +1,10 @@
 import {FormField} from '@/components/form/FormField';
 import {AttachEvidenceButtons} from '@/features/evidence/presentation/AttachEvidenceButtons';
 import {EvidenceList} from '@/features/evidence/presentation/EvidenceList';
+import {useFileCleanup} from '@/features/evidence/presentation/useFileCleanup';
 import {useBooks} from '@/store/hooks';
 import {listEvidence} from '@aotoji/books/entries/readings';
+import type {Evidence} from '@aotoji/books/records/evidence';
 import {useTranslation} from 'react-i18next';
 import type {EvidenceEdits} from '../../domain/entryForm';
 
@@ -16,6 +18,13 @@ interface EvidenceFieldProps {
 export function EvidenceField({savedEvidenceIds, edits, onUpdate}: EvidenceFieldProps) {
   const {t} = useTranslation();
   const savedItems = listEvidence(useBooks(), {evidenceIds: savedEvidenceIds});
+  const registerFile = useFileCleanup();
+
+  function addFiles(items: Evidence[]) {
+    items.forEach(registerFile);
+    onUpdate(current => ({...current, added: [...current.added, ...items]}));
+  }
+
   return (
     <FormField label={t('journal.evidence')}>
       <EvidenceList
@@ -28,9 +37,7 @@ export function EvidenceField({savedEvidenceIds, edits, onUpdate}: EvidenceField
           )
         }
       />
-      <AttachEvidenceButtons
-        onAttach={items => onUpdate(current => ({...current, added: [...current.added, ...items]}))}
-      />
+      <AttachEvidenceButtons onAttach={addFiles} />
     </FormField>
   );
 }

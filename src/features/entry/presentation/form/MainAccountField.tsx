@@ -1,4 +1,5 @@
 import {AccountPicker} from '@/components/books/AccountPicker';
+import {usePaymentChoices} from '@/components/books/choices';
 import {FormField} from '@/components/form/FormField';
 import {Chip, ChipRow} from '@/components/ui/Chip';
 import {useSheet} from '@/hooks/useSheet';
@@ -28,6 +29,7 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
   const chipCount = CHIP_COUNTS[language];
   const books = useBooks();
   const picker = useSheet();
+  const paymentChoices = usePaymentChoices('out');
   const {type, accountId} = form.simple;
   const selectedAccount = books.accounts.get(accountId ?? '');
   const accounts = searchAccounts(books, '', explainAccount).filter(account =>
@@ -47,6 +49,12 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
     else if (account.id !== accountId) onChange(editMainAccount(form, account));
   }
 
+  // Users would not look for the destination of a top-up under 前払金.
+  function getLabel(account: Account): string {
+    const choice = paymentChoices.find(({value}) => value === account.id);
+    return type === 'moneyTransfer' && choice ? choice.label : formatAccount(account);
+  }
+
   function getHint(account: Account): string {
     return isPurchasedAsset(account) ? t('entry.form.fixedAssetHint') : explainAccount(account);
   }
@@ -62,7 +70,7 @@ export function MainAccountField({form, errors, onChange}: FormControl) {
         {[...chipAccounts].map(account => (
           <Chip
             key={account.id}
-            label={formatAccount(account)}
+            label={getLabel(account)}
             isSelected={account.id === accountId}
             onPress={() => selectAccount(account)}
           />

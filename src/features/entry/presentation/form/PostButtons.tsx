@@ -1,11 +1,11 @@
+import {useDescribeEntry} from '@/components/books/useDescribeEntry';
 import {Button} from '@/components/ui/Button';
 import {confirmAction} from '@/components/ui/Dialog';
 import {showErrorToast, useAction} from '@/hooks/useAction';
 import {usePostedToast} from '@/hooks/usePostedToast';
 import {useFormatters} from '@/i18n/useFormatters';
-import {useBooks, useSaveChange} from '@/store/hooks';
+import {useSaveChange} from '@/store/hooks';
 import {getRecord} from '@aotoji/books/books';
-import {getCounterpartyName} from '@aotoji/books/counterparties';
 import {voidEntry} from '@aotoji/books/entries/entries';
 import {getEntryAmountYen} from '@aotoji/books/entries/lines';
 import type {Entry} from '@aotoji/books/records/entry';
@@ -26,21 +26,16 @@ interface PostButtonsProps {
 
 export function PostButtons({state, identity, duplicate, onContinue}: PostButtonsProps) {
   const {t} = useTranslation();
-  const {formatFullDate, joinParts} = useFormatters();
-  const books = useBooks();
+  const {formatFullDate} = useFormatters();
+  const describeEntry = useDescribeEntry();
   const saveChange = useSaveChange();
   const showPostedToast = usePostedToast();
   const {transaction, date} = state.values;
 
   function confirmDuplicate(entry: Entry): Promise<boolean> {
-    const summary = joinParts(
-      entry.date && formatFullDate(entry.date),
-      entry.description || getCounterpartyName(books, entry),
-      formatYen(getEntryAmountYen(entry)),
-    );
     return confirmAction({
       title: t('entry.duplicate.title'),
-      message: t('entry.duplicate.message', {summary}),
+      message: t('entry.duplicate.message', {summary: describeEntry(entry)}),
       confirmLabel: t('entry.duplicate.confirm'),
     });
   }
@@ -52,7 +47,7 @@ export function PostButtons({state, identity, duplicate, onContinue}: PostButton
   }
 
   const postEntry = useAction(async (onPosted: () => void) => {
-    if (!state.validate() || (duplicate && !(await confirmDuplicate(duplicate)))) return;
+    if (!state.validateForm() || (duplicate && !(await confirmDuplicate(duplicate)))) return;
     await saveChange(
       (currentBooks, {now}) => buildPostWrites(currentBooks, state.values, identity, now),
       onPosted,

@@ -96,7 +96,7 @@ export function AmountRow({
         variant="bodyStrong"
         inputMode="numeric"
         returnKeyType="done"
-        placeholder="0"
+        placeholder="—"
         value={amountText}
         onChangeText={text => onChange({amountText: regroupAmountText(text)})}
       />

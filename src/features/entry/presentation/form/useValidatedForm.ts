@@ -18,7 +18,7 @@ export function useValidatedForm<Values>(
   const showValidationToast = useValidationToast(values);
 
   /** The toast repeats the first error, whose field may be scrolled out of view. */
-  function validate(): boolean {
+  function validateForm(): boolean {
     const message = findFirstError(getErrors(values));
     if (message === null) return true;
     setIsSubmitted(true);
@@ -26,7 +26,7 @@ export function useValidatedForm<Values>(
     return false;
   }
 
-  function reset(newValues: Values): void {
+  function resetForm(newValues: Values): void {
     setInitialValues(newValues);
     setValues(newValues);
     setIsSubmitted(false);
@@ -39,5 +39,5 @@ export function useValidatedForm<Values>(
   }
 
   const errors = isSubmitted ? getErrors(values) : {};
-  return {values, setValues, errors, validate, reset, closeScreen};
+  return {values, setValues, errors, validateForm, resetForm, closeScreen};
 }

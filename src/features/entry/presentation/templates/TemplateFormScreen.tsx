@@ -42,7 +42,7 @@ export function TemplateFormScreen({route}: ScreenProps<'TemplateForm'>) {
     };
   }
 
-  const {values, setValues, errors, validate, closeScreen} = useValidatedForm(
+  const {values, setValues, errors, validateForm, closeScreen} = useValidatedForm(
     createForm,
     validateTemplateForm,
   );
@@ -54,7 +54,7 @@ export function TemplateFormScreen({route}: ScreenProps<'TemplateForm'>) {
   const writeTemplate = (record: Template) => saveChange(() => [toTemplateWrite(record)]);
 
   const saveTemplate = useAction(async () => {
-    if (!validate()) return;
+    if (!validateForm()) return;
     await writeTemplate(buildTemplate(templateId, values));
     showToast({message: t('entry.templates.saved')});
     closeScreen();

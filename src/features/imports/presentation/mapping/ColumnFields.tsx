@@ -29,7 +29,7 @@ function useColumnChoices({rows}: Table, headerIndex: number | null): Choice<num
     return {
       value: column,
       label: name || t('imports.mapping.columnNumber', {number: column + 1}),
-      description: [...examples].slice(0, EXAMPLE_COUNT).join(' / ').slice(0, MAX_LABEL_LENGTH),
+      description: [...examples].slice(0, EXAMPLE_COUNT).join(' | ').slice(0, MAX_LABEL_LENGTH),
     };
   });
 }
@@ -99,18 +99,15 @@ export function ColumnFields({table, layout: {headerIndex, mapping}, onChange}: 
   const choices = useColumnChoices(table, headerIndex);
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        {(['dateColumns', 'descriptionColumns'] as const).map(field => (
-          <View key={field} className="grow basis-40">
-            <ColumnListField
-              label={t(`imports.mapping.fields.${field}`)}
-              choices={choices}
-              columns={mapping[field]}
-              onChange={columns => onChange({[field]: columns})}
-            />
-          </View>
-        ))}
-      </View>
+      {(['dateColumns', 'descriptionColumns'] as const).map(field => (
+        <ColumnListField
+          key={field}
+          label={t(`imports.mapping.fields.${field}`)}
+          choices={choices}
+          columns={mapping[field]}
+          onChange={columns => onChange({[field]: columns})}
+        />
+      ))}
       <FormField label={t('imports.mapping.fields.amountLayout')}>
         <SegmentedControl
           options={AMOUNT_LAYOUTS.map(value => ({

@@ -1,10 +1,10 @@
+import {useDescribeEntry} from '@/components/books/useDescribeEntry';
 import {Badge} from '@/components/ui/Badge';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useBooks} from '@/store/hooks';
 import {getAccount} from '@aotoji/books/books';
-import {getCounterpartyName} from '@aotoji/books/counterparties';
 import type {PreviewRow} from '@aotoji/books/imports/preview';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -24,6 +24,7 @@ export function PreviewRowItem({row, isChosen, isDeferred, onChange}: PreviewRow
   const {t} = useTranslation();
   const {formatMonthDay, formatAccount, joinParts} = useFormatters();
   const books = useBooks();
+  const describeEntry = useDescribeEntry();
   const {importRow, category, exclusionReason, duplicate} = row;
   const flags = exclusionReason ? [] : importRow.flags;
   const isAccountGuessed = row.isAccountGuessed && !exclusionReason;
@@ -60,12 +61,7 @@ export function PreviewRowItem({row, isChosen, isDeferred, onChange}: PreviewRow
         )}
         {duplicate && (
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {t('imports.preview.duplicateOf', {
-              summary: joinParts(
-                duplicate.date && formatMonthDay(duplicate.date),
-                duplicate.description || getCounterpartyName(books, duplicate),
-              ),
-            })}
+            {t('imports.preview.duplicateOf', {summary: describeEntry(duplicate)})}
           </Text>
         )}
       </StatementRowContent>

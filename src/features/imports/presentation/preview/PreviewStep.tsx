@@ -43,14 +43,14 @@ function AccountPreview({
   const [requestId] = useState(useServices().createId);
   const {rows, fraction} = usePreviewRows(file, accountId, requestId);
   const selection = useRowSelection(rows, file.resumedBatch);
-  const {progress, error, cancel, saveRows} = useSaveImport(file, requestId, onSaved);
+  const {progress, error, cancelTask, saveRows} = useSaveImport(file, requestId, onSaved);
 
   if (progress || !rows) {
     return (
       <Screen title={t('imports.preview.title')}>
         <ProgressCard
           progress={progress ?? {stage: 'comparing', fraction}}
-          onCancel={progress ? cancel : navigation.goBack}
+          onCancel={progress ? cancelTask : navigation.goBack}
         />
       </Screen>
     );

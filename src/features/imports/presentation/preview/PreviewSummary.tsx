@@ -1,9 +1,9 @@
+import {QuotaNotice} from '@/components/books/QuotaNotice';
 import {YearNotice} from '@/components/books/YearNotice';
 import {HeroCard, HeroTiles} from '@/components/ui/HeroCard';
 import {Notice} from '@/components/ui/Notice';
 import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
-import {useMainNavigation} from '@/navigation/routes';
 import {getYear} from '@aotoji/books/dates';
 import type {PreviewRow} from '@aotoji/books/imports/preview';
 import {directionSchema} from '@aotoji/books/records/entry';
@@ -24,7 +24,6 @@ interface PreviewSummaryProps {
 export function PreviewSummary({file, rows, selection, accountField}: PreviewSummaryProps) {
   const {t} = useTranslation();
   const {formatFullDate, joinParts} = useFormatters();
-  const navigation = useMainNavigation();
   const {layout, evidence} = file;
   const {chosenRows, processedRows, deferredRows, quotaCost, remainingCount} = selection;
   const dates = useMemo(() => rows.map(row => row.importRow.date).sort(), [rows]);
@@ -52,26 +51,22 @@ export function PreviewSummary({file, rows, selection, accountField}: PreviewSum
           }))}
         />
         <Text variant="caption" color="hero-label">
-          {t('imports.preview.period', {
-            from: formatFullDate(firstDate),
-            to: formatFullDate(lastDate),
-          })}
+          {firstDate === lastDate
+            ? formatFullDate(firstDate)
+            : t('imports.preview.period', {
+                from: formatFullDate(firstDate),
+                to: formatFullDate(lastDate),
+              })}
         </Text>
         <Text testID="quota-cost" variant="captionStrong" color="on-primary" className="-mt-2">
-          {joinParts(
-            t('imports.preview.quotaCost', {count: quotaCost}),
-            remainingCount !== null &&
-              t('imports.preview.quotaAfter', {number: formatNumber(remainingCount - quotaCost)}),
-          )}
+          {t('imports.preview.quotaCost', {count: quotaCost})}
+          {remainingCount !== null &&
+            `\n${t('imports.preview.quotaAfter', {number: formatNumber(remainingCount - quotaCost)})}`}
         </Text>
       </HeroCard>
       {accountField}
       {deferredRows.size > 0 && (
-        <Notice
-          tone="warning"
-          message={t('imports.preview.overQuota', {count: deferredRows.size})}
-          action={{label: t('receipts.viewPlans'), onPress: () => navigation.navigate('Plan')}}
-        />
+        <QuotaNotice message={t('imports.preview.overQuota', {count: deferredRows.size})} />
       )}
       {duplicateRows.length > 0 && (
         <Notice

@@ -19,11 +19,11 @@ export function useSaveImport(
   const context = useFileContext();
   const {api, recordSync} = useUserRuntime();
   const queryClient = useQueryClient();
-  const {run, ...task} = useCancellableTask();
+  const {runTask, ...task} = useCancellableTask();
   const {evidence, layout, statement} = file;
 
   function saveRows(accountId: string, {chosenRows, processedRows, deferredRows}: RowSelection) {
-    return run(async ({signal, reportProgress}) => {
+    return runTask(async ({signal, reportProgress}) => {
       reportProgress({stage: 'uploading', fraction: 0.2});
       // An earlier upload may have expired. The sync sends any account created on this device.
       await Promise.all([uploadStatementFile(context, evidence), recordSync.run()]);

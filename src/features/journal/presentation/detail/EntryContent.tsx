@@ -60,7 +60,9 @@ export function EntryContent({entry, isEditable}: {entry: Entry; isEditable: boo
       {entry.flags.length > 0 && (
         <Notice
           tone="warning"
-          message={joinParts(...entry.flags.map(flag => t(`common.flags.${flag}`)))}
+          message={t('journal.detail.flagged', {
+            flags: joinParts(...entry.flags.map(flag => t(`common.flags.${flag}`))),
+          })}
           action={
             isEditable
               ? {label: t('journal.detail.clearFlags'), onPress: clearFlags.run}

@@ -77,7 +77,7 @@ function RevisionContent({item: {revision, previous}}: {item: HistoryItem}) {
 
 export function RevisionCard({item}: {item: HistoryItem}) {
   const {t} = useTranslation();
-  const {formatTimestamp, joinParts} = useFormatters();
+  const {formatTimestamp} = useFormatters();
   const {revision, previous, state, isLost, receivedAt} = item;
   const isThisDevice = useLocalBooksState(({deviceId}) => deviceId === revision.deviceId);
   const isRestoration = previous?.status === 'voided' && revision.snapshot.status !== 'voided';
@@ -89,12 +89,12 @@ export function RevisionCard({item}: {item: HistoryItem}) {
         <View className="flex-1">
           <Text variant="bodyStrong">{t(`journal.history.actions.${action}`)}</Text>
           <Text variant="caption" color="muted">
-            {joinParts(
-              formatTimestamp(revision.at),
-              isThisDevice
-                ? t('journal.history.thisDevice', {name: revision.deviceName})
-                : revision.deviceName,
-            )}
+            {formatTimestamp(revision.at)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {isThisDevice
+              ? t('journal.history.thisDevice', {name: revision.deviceName})
+              : revision.deviceName}
           </Text>
         </View>
       </View>

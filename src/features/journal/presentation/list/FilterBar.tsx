@@ -27,8 +27,14 @@ function useConditions(filter: JournalFilter): Condition[] {
   const books = useBooks();
   const {from, to, accountId, counterpartyId} = filter;
   const {minYen, maxYen} = parseAmountRange(filter);
-  const formatRange = (start = '', end = '') => t('journal.filter.range', {start, end}).trim();
   const formatBound = (amountYen?: number) => (amountYen === undefined ? '' : formatYen(amountYen));
+
+  function formatRange(start = '', end = ''): string {
+    if (start === '') return t('journal.filter.rangeUpTo', {end});
+    return end === ''
+      ? t('journal.filter.rangeFrom', {start})
+      : t('journal.filter.range', {start, end});
+  }
 
   const conditions: Condition[] = [];
   if (filter.entryIds)

@@ -1,4 +1,5 @@
 import {EntryRow} from '@/components/books/EntryRow';
+import {CardListItem} from '@/components/ui/CardListItem';
 import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
 import type {DatedEntry, EntryQuery} from '@aotoji/books/search/searchEntries';
@@ -22,14 +23,19 @@ function MonthHeadingRow({heading}: {heading: MonthHeading}) {
         {formatYearMonth(heading.id)}
       </Text>
       <Text variant="caption" color="muted">
-        {t('common.itemCount', {count: heading.entries.length})}
+        {t('common.itemCount', {count: heading.entryCount})}
       </Text>
     </View>
   );
 }
 
-function isCardEdge(neighbor: JournalRow | undefined): boolean {
-  return neighbor === undefined || isMonthHeading(neighbor);
+function renderRow({item}: {item: JournalRow}) {
+  if (isMonthHeading(item)) return <MonthHeadingRow heading={item} />;
+  return (
+    <CardListItem index={item.index} itemCount={item.entryCount}>
+      <EntryRow entry={item.entry} />
+    </CardListItem>
+  );
 }
 
 interface JournalListProps {
@@ -49,22 +55,6 @@ export function JournalList({entries, query, isNewestFirst}: JournalListProps) {
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query, isNewestFirst]);
-
-  function renderRow({item, index}: {item: JournalRow; index: number}) {
-    if (isMonthHeading(item)) return <MonthHeadingRow heading={item} />;
-    const isFirst = isCardEdge(rows[index - 1]);
-    const isLast = isCardEdge(rows[index + 1]);
-    return (
-      <View className={`px-5 ${isLast ? 'pb-4' : ''}`}>
-        <View
-          className={`border-x border-border bg-card px-4 ${isFirst ? 'rounded-t-2xl border-t' : ''} ${isLast ? 'rounded-b-2xl border-b' : ''}`}
-        >
-          {!isFirst && <View className="h-px bg-border" />}
-          <EntryRow entry={item} />
-        </View>
-      </View>
-    );
-  }
 
   return (
     <FlashList

@@ -15,7 +15,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {isLimitedToSelectedYear, type JournalFilter} from '../../domain/journalFilter';
 import {FilterBar} from './FilterBar';
 import {JournalList} from './JournalList';
@@ -29,7 +29,11 @@ function NoEntries({filter, onClear}: {filter: JournalFilter; onClear: () => voi
     <EmptyState
       icon={SearchX}
       title={t('journal.list.noMatchTitle')}
-      message={t('journal.list.noMatchMessage')}
+      message={
+        isLimitedToSelectedYear(filter)
+          ? t('journal.list.noMatchInYear', {year})
+          : t('journal.list.noMatchMessage')
+      }
       action={{label: t('journal.filter.clear'), onPress: onClear}}
     />
   ) : (
@@ -74,13 +78,13 @@ function Journal({initialFilter}: {initialFilter: JournalFilter}) {
     >
       <FilterBar filter={filter} matchCount={entries.length} onChange={setFilter} />
       {pendingLoad || entries.length === 0 ? (
-        <View className="px-5 pt-3">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-5 py-3">
           {!pendingLoad && <NoEntries filter={filter} onClear={() => setFilter({})} />}
           {pendingLoad?.isPending && <Skeleton heights={[24, 180, 180]} />}
           {pendingLoad?.isError && (
             <ErrorState error={pendingLoad.error} onRetry={pendingLoad.refetch} />
           )}
-        </View>
+        </ScrollView>
       ) : (
         <>
           <View className="flex-row items-center pl-5 pr-2">

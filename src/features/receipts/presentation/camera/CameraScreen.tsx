@@ -101,7 +101,7 @@ export function CameraScreen({navigation}: ScreenProps<'Camera'>) {
         />
       )}
       {(canShoot || firstShot) && <ShotStrip reviews={shots} onOpen={openDraft} />}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-1">
         <View className="flex-1">
           <IconButton
             variant="onDark"

@@ -54,7 +54,7 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
 
   const confirmDraft = useAction(async () => {
     const {date} = review.entry;
-    if (!form.validate() || date === null) return;
+    if (!form.validateForm() || date === null) return;
     await saveChange(currentBooks => confirmDrafts(currentBooks, [review]));
     const amount = formatYen(getEntryAmountYen(review.entry));
     await showPostedToast([date], t('entry.posted', {date: formatFullDate(date), amount}));
@@ -75,6 +75,17 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
     });
   });
 
+  // A statement row has no picture, so its description is what identifies it.
+  const isStatementRow = draft.source === 'import';
+  const descriptionField = (
+    <TextField
+      label={t('common.description')}
+      placeholder={t('receipts.detail.notePlaceholder')}
+      error={form.errors.description}
+      value={form.edits.description ?? draft.description}
+      onChangeText={description => form.editDraft({description})}
+    />
+  );
   return (
     <Screen
       title={t('receipts.detail.title')}
@@ -101,16 +112,11 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
     >
       {evidence && <EvidencePreview evidence={evidence} />}
       <DraftNotices review={review} />
+      {isStatementRow && descriptionField}
       <DraftFieldsCard form={form} />
       <AccountChoices form={form} />
       <EntryLinesCard lines={form.errors.amount ? [] : review.entry.lines} />
-      <TextField
-        label={t('common.description')}
-        placeholder={t('receipts.detail.notePlaceholder')}
-        error={form.errors.description}
-        value={form.edits.description ?? draft.description}
-        onChangeText={description => form.editDraft({description})}
-      />
+      {!isStatementRow && descriptionField}
     </Screen>
   );
 }

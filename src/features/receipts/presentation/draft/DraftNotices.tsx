@@ -1,9 +1,9 @@
 import {DuplicateNotice} from '@/components/books/DuplicateNotice';
+import {QuotaNotice} from '@/components/books/QuotaNotice';
 import {YearNotice} from '@/components/books/YearNotice';
 import {Notice} from '@/components/ui/Notice';
 import {useAction} from '@/hooks/useAction';
 import {describeErrorCode} from '@/i18n/describeError';
-import {useMainNavigation} from '@/navigation/routes';
 import {useUserRuntime} from '@/store/hooks';
 import type {DraftReview} from '@aotoji/books/drafts/review';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +12,6 @@ import {useReadingProgress} from '../useReadingProgress';
 
 function ReadingNotice({review}: {review: DraftReview}) {
   const {t} = useTranslation();
-  const navigation = useMainNavigation();
   const {localBooks} = useUserRuntime();
   const progress = useReadingProgress(review);
   const retryReading = useAction(async () => {
@@ -31,13 +30,7 @@ function ReadingNotice({review}: {review: DraftReview}) {
     );
   }
   if (progress.state === 'quotaExceeded') {
-    return (
-      <Notice
-        tone="warning"
-        message={t('receipts.notices.quotaExceeded')}
-        action={{label: t('receipts.viewPlans'), onPress: () => navigation.navigate('Plan')}}
-      />
-    );
+    return <QuotaNotice message={t('receipts.notices.quotaExceeded')} />;
   }
   return <Notice message={t(`receipts.notices.${progress.state}`)} />;
 }

@@ -61,7 +61,7 @@ export function useDraftForm(draft: Entry) {
     },
     editDraft: (newEdits: DraftEdits) => setEdits(current => ({...current, ...newEdits})),
     /** Returns whether the draft can be confirmed. Otherwise a toast repeats the first error. */
-    validate(): boolean {
+    validateForm(): boolean {
       setHasTriedToConfirm(true);
       const message =
         Object.values(editErrors).find(error => error !== null) ??
