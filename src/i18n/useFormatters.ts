@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 const WORD_JOINER = '\u2060';
 
 /** Japanese may wrap between any two characters, which would split "Supplies (消耗品費)". */
-function joinBracketedText(text: string): string {
+export function joinBracketedText(text: string): string {
   return text.replace(
     / \(([^ -~]+)\)$/,
     (_match, name: string) => ` (${[...name].join(WORD_JOINER)})`,

@@ -3,6 +3,7 @@ import {showToast} from '@/components/ui/Toast';
 import {showErrorToast} from '@/hooks/useAction';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {isWaitingForQuota} from '@/sync/evidenceJob';
+import {isListedConflict} from '@aotoji/books/checks/unfinished/unappliedChange';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -42,7 +43,8 @@ export function SyncScheduler() {
         }
         if (
           previousState.hasCompletedFirstPull &&
-          state.conflicts.length > previousState.conflicts.length
+          state.conflicts.filter(isListedConflict).length >
+            previousState.conflicts.filter(isListedConflict).length
         ) {
           showToast({message: t('common.sync.conflict'), isError: true});
         }
