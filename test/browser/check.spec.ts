@@ -250,6 +250,8 @@ test('an edit that lost a sync conflict can be applied again', async ({
   await page.reload();
   await tapButton(page, /申告前チェック.*1件/);
 
+  await expect(page.getByTestId('check-unappliedChange')).toBeVisible();
+  await expectFinishedScreen(page, 'check/lost-change');
   await applyFix(page, 'unappliedChange', 'もう一度反映する');
 
   await expect

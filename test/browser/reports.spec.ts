@@ -148,6 +148,17 @@ test('a tap on a blue-return figure copies its bare digits', async ({page, conte
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('510500');
 });
 
+test('owner’s drawings on page 4 stand in the closing column', async ({page, openHome}) => {
+  await page.setViewportSize({width: 390, height: 2400});
+  await openHome({books: BOOKS});
+  await openReport(page, 'blueReturn');
+
+  await page.getByRole('radio', {name: 'P.4'}).click();
+
+  const getLeftEdge = async name => (await getButton(page, name).boundingBox()).x;
+  expect(await getLeftEdge(/^事業主貸の期末/)).toBe(await getLeftEdge(/^現金の期末/));
+});
+
 test('the blue-return statement shows its banner and offers no way to submit', async ({
   page,
   openHome,

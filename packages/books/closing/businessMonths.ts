@@ -1,6 +1,7 @@
 import type {Books} from '../books';
 import {getMonth, getYear} from '../dates';
 import {isTransactionEntry, listJournalEntries} from '../entries/entries';
+import {getYearState} from '../years';
 import {listFixedAssets} from './assets';
 import {getFirstYear} from './openingAdjustment';
 
@@ -14,7 +15,9 @@ export function countBusinessMonths(books: Books, inServiceOn: string): number {
   const year = getYear(inServiceOn);
   const statedCount = books.yearSettings.get(String(year))?.businessMonthCount;
   if (statedCount !== undefined) return statedCount;
-  if (year !== getFirstYear(books)) return MONTHS_PER_YEAR;
+  // A closed year's months can no longer be stated, and its entries may not be loaded.
+  if (year !== getFirstYear(books) || getYearState(books, year) === 'closed')
+    return MONTHS_PER_YEAR;
   const [startDate = inServiceOn] = [
     inServiceOn,
     listJournalEntries(books, year).find(isTransactionEntry)?.date ?? inServiceOn,

@@ -103,6 +103,10 @@ describe('the cap in books whose first transaction is on 31 October', () => {
     expect(findProblem(saveAssets(books, olderAsset), 390_000)).toBeNull();
   });
 
+  test('is not inferred once the year is closed', () => {
+    expect(findProblem(closeYears(books, 2026), 390_000)).toBeNull();
+  });
+
   test('is whole in the next year', () => {
     const closedBooks = closeYears(setYearSettings(books, 2026, {businessMonthCount: 1}), 2026);
     expect(findProblem(closedBooks, 390_000, '2027-12-01')).toBeNull();

@@ -54,6 +54,7 @@ export const reports: typeof ja = {
   profitBeforeDeduction: 'Profit before the blue-return deduction',
   yearEndNote: 'The whole year’s depreciation, apportionment and inventory fall in December.',
   monthlyChart: 'By month',
+  chartHint: 'Tap a bar for that month’s figures.',
   monthFigure: '{{figure}}, {{month}}',
   copy: 'Copy {{row}}, {{column}}: {{amount}}',
   copied: 'Copied {{amount}}',

@@ -52,6 +52,7 @@ export const reports = {
   profitBeforeDeduction: '利益（青色申告特別控除前）',
   yearEndNote: '減価償却、家事按分、棚卸の1年分は12月に入ります。',
   monthlyChart: '月別の推移',
+  chartHint: '棒を押すと、その月の金額が出ます。',
   monthFigure: '{{month}}の{{figure}}',
   copy: '{{row}}の{{column}} {{amount}} をコピー',
   copied: '{{amount}} をコピーしました',
@@ -168,7 +169,7 @@ export const reports = {
   },
   ledger: {
     index: '科目ごとの残高',
-    indexNote: 'PDFとCSVには、それぞれの明細もすべて入ります。',
+    indexNote: 'PDFとCSVには、明細もすべて入ります。',
     headline: '{{subject}}の残高',
     cash: '現金',
     bank: '預金',
@@ -221,7 +222,7 @@ export const reports = {
     exemptTitle: '{{year}}年分は免税です',
     exemptMessage:
       '免税事業者は消費税を申告しません。インボイスの登録をした方や、2年前の課税売上が1,000万円を超える方は、設定を変えてください。',
-    doubtfulTitle: '消費税の申告が必要かもしれません',
+    doubtfulTitle: '課税事業者かもしれません',
     doubtfulMessage:
       '免税の設定ですが、帳簿では2年前の売上が1,000万円を超えています。課税売上が1,000万円を超えていれば課税事業者です。設定を変えてください。',
     openSettings: '消費税の設定',

@@ -27,3 +27,13 @@ export function listFields(
       : [{label, text: sign + formatYen(cell), amountYen: cell}];
   });
 }
+
+/** True if the details fit one line of `lineLength` cells and the first of them is empty. */
+export function lacksFirstDetail(
+  columns: readonly Column[],
+  {cells}: Row,
+  lineLength: number,
+): boolean {
+  const details = cells.filter((_, index) => columns[index]?.slot === 'detail');
+  return details.length <= lineLength && details[0] === null;
+}

@@ -1,4 +1,5 @@
 import {BarChart} from '@/components/charts/BarChart';
+import {Text} from '@/components/ui/Text';
 import {MONTHS} from '@aotoji/books/reports/period';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -21,7 +22,11 @@ export function MonthlyChartCard({context, chart}: {context: ReportContext; char
         onSelect: index => setMonth(index + 1),
       }}
     >
-      {month !== null && (
+      {month === null ? (
+        <Text variant="caption" color="muted">
+          {t('reports.chartHint')}
+        </Text>
+      ) : (
         <View className="-mb-2 border-t border-border">
           {chart.series.map(({label, valuesYen, linkToMonth}) => (
             <ReportRow

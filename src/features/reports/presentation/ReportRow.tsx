@@ -1,12 +1,12 @@
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
-import {useFormatters} from '@/i18n/useFormatters';
+import {joinBracketedText, useFormatters} from '@/i18n/useFormatters';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {Column, ReportLink, Row} from '../domain/report';
-import {listFields} from '../domain/rowFields';
+import {lacksFirstDetail, listFields} from '../domain/rowFields';
 import {CopyableFigure} from './CopyableFigure';
 import {useOpenReportLink} from './useOpenReportLink';
 
@@ -26,7 +26,9 @@ function useRowText({columns, row}: RowProps): {title: string; subtitle: string}
     ...listFields(columns, row, ['entryNumber']).map(field =>
       t('reports.entryNumber', {number: field.text}),
     ),
-    ...listFields(columns, row, ['subtitle']).map(field => field.text !== title && field.text),
+    ...listFields(columns, row, ['subtitle']).map(
+      field => field.text !== title && joinBracketedText(field.text),
+    ),
   );
   return {title, subtitle};
 }
@@ -37,7 +39,7 @@ function RowLabel({columns, row}: RowProps) {
     <View className="shrink">
       {title !== '' && (
         <Text variant={row.isTotal ? 'label' : 'secondary'} numberOfLines={5}>
-          {title}
+          {joinBracketedText(title)}
         </Text>
       )}
       {subtitle !== '' && (
@@ -80,7 +82,7 @@ function JournalSide({columns, row, side}: RowProps & {side: 'debit' | 'credit'}
           variant={amountYen === null ? 'caption' : 'captionStrong'}
           className={amountYen === null ? 'shrink' : 'ml-auto'}
         >
-          {text}
+          {joinBracketedText(text)}
         </Text>
       ))}
     </View>
@@ -120,6 +122,7 @@ export function ReportRow({
       </View>
       {details.length > 0 && (
         <View className="flex-row flex-wrap gap-y-1">
+          {lacksFirstDetail(columns, row, 3) && <View className="w-[33%]" />}
           {details.map(field => (
             <View key={field.label} className="min-w-[33%] max-w-full pr-2">
               <Text variant="caption" color="muted">
@@ -172,6 +175,7 @@ export function CopyableReportRow(props: RowProps) {
       </View>
       {details.length > 0 && (
         <View className="-mt-1.5 flex-row flex-wrap pb-1.5">
+          {lacksFirstDetail(columns, row, 2) && <View className="w-1/2" />}
           {details.map(field => (
             <CopyableFigure key={field.label} rowTitle={title} field={field} isDetail />
           ))}

@@ -1,26 +1,27 @@
 import {ShareChart} from '@/components/charts/ShareChart';
 import {HeroCard, HeroTiles} from '@/components/ui/HeroCard';
 import {Notice} from '@/components/ui/Notice';
+import {joinBracketedText} from '@/i18n/useFormatters';
 import {formatYen} from '@aotoji/books/yen';
-import type {Headline, Report, ReportLink} from '../domain/report';
+import type {Figure, Headline, Report} from '../domain/report';
 import type {ReportContext} from '../domain/reportContext';
 import {MonthlyChartCard} from './MonthlyChartCard';
 import {useOpenReportLink} from './useOpenReportLink';
 
 const EFFECT_COLORS = {gain: 'hero-gain', cost: 'hero-loss'} as const;
 
-function HeadlineCard({headline, hasLinks}: {headline: Headline; hasLinks: boolean}) {
-  const {label, amountYen, link, tiles} = headline;
+function HeadlineCard(headline: Headline) {
+  const {label, amountYen, tiles} = headline;
   const openLink = useOpenReportLink();
-  const createPressHandler = (target?: ReportLink) =>
-    hasLinks && target ? () => openLink(target) : undefined;
+  const createPressHandler = ({link, amountYen: figureYen}: Figure) =>
+    link && figureYen !== 0 ? () => openLink(link) : undefined;
   return (
     <HeroCard
       testID="report-headline"
       label={label}
       value={formatYen(amountYen)}
       valueColor={amountYen < 0 ? 'hero-loss' : 'on-primary'}
-      onPress={createPressHandler(link)}
+      onPress={createPressHandler(headline)}
     >
       {tiles.length > 0 && (
         <HeroTiles
@@ -29,7 +30,7 @@ function HeadlineCard({headline, hasLinks}: {headline: Headline; hasLinks: boole
             label: tile.label,
             value: formatYen(tile.amountYen),
             valueColor: tile.effect && EFFECT_COLORS[tile.effect],
-            onPress: createPressHandler(tile.link),
+            onPress: createPressHandler(tile),
           }))}
         />
       )}
@@ -51,15 +52,16 @@ export function ReportSummary({context, report}: {context: ReportContext; report
           action={action && {label: action.label, onPress: () => openLink(action.link)}}
         />
       ))}
-      {headline && <HeadlineCard headline={headline} hasLinks={report.pages.length > 0} />}
+      {headline && <HeadlineCard {...headline} />}
       {monthlyChart?.series.some(({valuesYen}) => valuesYen.some(valueYen => valueYen !== 0)) && (
-        <MonthlyChartCard context={context} chart={monthlyChart} />
+        <MonthlyChartCard key={context.request.month} context={context} chart={monthlyChart} />
       )}
       {breakdown && (
         <ShareChart
           title={breakdown.title}
           shares={breakdown.shares.map(({link, ...figure}) => ({
             ...figure,
+            label: joinBracketedText(figure.label),
             onPress: () => openLink(link),
           }))}
         />

@@ -1,5 +1,6 @@
 import {Button, type ButtonAction} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
+import {joinBracketedText} from '@/i18n/useFormatters';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useMemo, useRef} from 'react';
 import {View} from 'react-native';
@@ -53,7 +54,7 @@ function TableItem({item, isCopyable}: {item: ListItem; isCopyable: boolean}) {
   }
   return item.type === 'heading' ? (
     <Text role="heading" aria-level={2} variant="label" color="label" className="px-5 pb-2 pt-5">
-      {item.text}
+      {joinBracketedText(item.text)}
     </Text>
   ) : (
     <Text variant="caption" color="muted" className="px-5 pt-2">
