@@ -228,7 +228,7 @@ export const CIRCUMSTANCE_PATTERNS = {
   self: [/自分|自身|本人|事業主[のにへ]/, /\b(?:myself|my own|my salary)\b/],
   familyPayee: [
     new RegExp(
-      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|(?:名義|が持って?い?る)の?[^。、]{1,8}を借|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|(?:実家|自分)[にへ]|専従者`,
+      `${RELATIVE}(?:[にへ]|を雇|が手伝|が?所有|から借|(?:名義|が持って?い?る)の?[^。、]{1,8}を借|(?:名義の|が持って?い?る)(?:持ち家|家|土地|建物|物件|店舗|ビル)[にへの]|の(?:給|バイト|アルバイト|時給|ボーナス|持ち家|家|物件|土地))|(?:実家|自分)[にへ]|専従者`,
     ),
     new RegExp(
       `\\b(?:pay|pays|paid|paying|to|hired?|employ) my ${ENGLISH_RELATIVE}\\b|\\b${ENGLISH_RELATIVE}'s (?:salary|wages?)`,

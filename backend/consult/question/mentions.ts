@@ -56,7 +56,8 @@ function isTermEdge(
   wordBoundaries: ReadonlySet<number>,
 ): boolean {
   const characterPair = text.slice(Math.max(0, index - 1), index + 1);
-  if (/^[a-z]{2}$|.ー$/.test(characterPair)) return false;
+  // The last case is an amount: 25万引き出す holds no 万引き.
+  if (/^[a-z]{2}$|.ー$|^[\d十百千]万$/.test(characterPair)) return false;
   if (/^[ァ-ー]{2}$/.test(characterPair)) {
     return (
       termLength >= MIN_EMBEDDED_KANA_LENGTH || (termLength === 3 && wordBoundaries.has(index))

@@ -47,7 +47,7 @@ const PROPOSED_ACCOUNT = new RegExp(
 /** Tested against the text after a term. The first match decides. */
 const JAPANESE_ROLES: [RegExp, Role][] = [
   [
-    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^の[ァ-ー\p{sc=Han}]{1,6}の(?:仕事|案件)で|^開業|^の?(?:[屋店師士家業院]|農家|作家|講師|教室|職人|ライター|カメラマン|インストラクター)(?:です|で、|。|を|として)/u,
+    /^[ァ-ー\p{sc=Han}]{0,5}を(?:経営|営[んみむ]|運営|開業(?![前時])|開い|やって|教え|(?:販売|製造)?して(?:い|お|ま|る))|^(?:制作)?の仕事|^の[ァ-ー\p{sc=Han}]{1,6}の(?:仕事|案件)で|^(?:開業|作業[がでの])|^の?(?:[屋店師士家業院]|農家|作家|講師|教室|職人|ライター|カメラマン|インストラクター)(?:です|で、|。|を|として)/u,
     'unrelated',
   ],
   [/^[代費料]?(?:じゃなく|ではなく|でなく|以外|とは別|は別として)/, 'unrelated'],
@@ -75,7 +75,7 @@ const JAPANESE_ROLES: [RegExp, Role][] = [
   [/^(?:[のでにへや]|から|まで|との|が(?:壊|故障)|[ァ-ヶa-z\p{sc=Han}])/u, 'modifier'],
 ];
 
-const ENGLISH_TRADE_PREFIX = /\b(?:i run|i own|i am|i'm|i teach|as) (?:an? )?(?:\w+ )?$/;
+const ENGLISH_TRADE_PREFIX = /\b(?:i run|i own|i am|i'm|i teach|as(?= an? )) (?:an? )?(?:\w+ )?$/;
 /** A container that only measures the item, as in "a box of sweets". */
 const ENGLISH_QUANTITY = /^(?:box|bag|cup|pot|plate)(?:e?s)? of /;
 const ENGLISH_SUBJECT_PREFIX =

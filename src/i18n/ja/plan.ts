@@ -12,7 +12,7 @@ export const plan = {
     free: '手入力が中心の方に',
     standard: 'レシートが1日1枚ほどの方に',
     premium: 'カードや口座の明細も取り込む方に',
-    vip: '1年分をまとめたい方に',
+    vip: '1年分のまとめ記帳に',
   },
   monthlyLimit: '月{{limit}}件',
   buy: '{{tier}}を購入',

@@ -83,13 +83,13 @@ export const TAXES_AND_MONEY_TOPICS: readonly Topic[] = [
     ja: {
       title: '罰金・反則金',
       terms:
-        '罰金、反則金、違反金、科料、過料、駐車違反、駐禁、スピード違反、速度違反、交通違反、違反、放置違反金、ねずみ捕り、青切符、違反切符、違反キップ、一時停止、信号無視、シートベルト、切符を切られ、切符切られ、駐車禁止、オービス、罰則金',
+        '罰金、反則金、違反金、科料、過料、駐車違反、駐禁、スピード違反、速度違反、交通違反、違反、放置違反金、ねずみ捕り、青切符、違反切符、違反キップ、一時停止、一時不停止、ながら運転、信号無視、シートベルト、切符を切られ、切符切られ、駐車禁止、オービス、罰則金',
       reason: '罰金や交通反則金は、仕事中のものでも経費になりません。',
     },
     en: {
       title: 'Fines',
       terms:
-        'fine, parking ticket, speeding ticket, parking fine, traffic ticket, traffic fine, speeding',
+        'fine, fined, parking ticket, speeding ticket, parking fine, traffic ticket, traffic fine, speeding',
       reason: 'Fines and traffic penalties do not count, even if you were working.',
     },
   },
