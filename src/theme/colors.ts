@@ -1,12 +1,20 @@
-import {useColorScheme} from 'react-native';
+import {Appearance} from 'react-native';
+import {create} from 'zustand';
 import palette from './palette.json';
 
 /** Each token is also a Tailwind colour: `bg-card`, `border-border`. */
 export type ColorToken = keyof typeof palette.light;
 
+// One listener serves every Text and Icon. useColorScheme would also read the scheme on each
+// render, and Chromium drops the change event if a read precedes it.
+const useAppearance = create(() => ({isDark: Appearance.getColorScheme() === 'dark'}));
+Appearance.addChangeListener(({colorScheme}) =>
+  useAppearance.setState({isDark: colorScheme === 'dark'}),
+);
+
 /** For props that take a colour value rather than a class, such as those of icons and SVG. */
 export function useColors(): Record<ColorToken, string> {
-  return useColorScheme() === 'dark' ? palette.dark : palette.light;
+  return useAppearance(state => state.isDark) ? palette.dark : palette.light;
 }
 
 export const TONES = {
