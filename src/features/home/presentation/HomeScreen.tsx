@@ -7,6 +7,7 @@ import {HeroCard, HeroTiles} from '@/components/ui/HeroCard';
 import {Screen} from '@/components/ui/Screen';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {Text} from '@/components/ui/Text';
+import {useIsNarrowScreen} from '@/hooks/useIsNarrowScreen';
 import {useFormatters} from '@/i18n/useFormatters';
 import {useMainNavigation} from '@/navigation/routes';
 import {getToday} from '@/services/today';
@@ -23,7 +24,6 @@ import {View} from 'react-native';
 import {InputShortcuts, SectionShortcuts} from './Shortcuts';
 import {StatusCard} from './StatusCard';
 import {SyncStatus} from './SyncStatus';
-import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 const RECENT_ENTRY_COUNT = 8;
 

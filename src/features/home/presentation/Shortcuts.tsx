@@ -1,5 +1,6 @@
 import {Icon, IconDisc} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
+import {useIsNarrowScreen} from '@/hooks/useIsNarrowScreen';
 import {useMainNavigation} from '@/navigation/routes';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -11,7 +12,6 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 const INPUT_SHORTCUTS = [
   {labelKey: 'home.simpleEntry', icon: PencilLine, screen: 'SimpleEntry'},

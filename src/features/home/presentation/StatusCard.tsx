@@ -4,6 +4,7 @@ import {ListRow} from '@/components/ui/ListRow';
 import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Text} from '@/components/ui/Text';
 import {useOpenFindingCount} from '@/features/check/presentation/useOpenFindingCount';
+import {useIsNarrowScreen} from '@/hooks/useIsNarrowScreen';
 import {useMainNavigation} from '@/navigation/routes';
 import {usePlan} from '@/store/usePlan';
 import type {Books} from '@aotoji/books/books';
@@ -13,7 +14,6 @@ import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 function QuotaRow() {
   const {t} = useTranslation();
