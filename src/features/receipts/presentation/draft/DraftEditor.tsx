@@ -75,7 +75,7 @@ export function DraftEditor({draft, position, draftCount}: DraftEditorProps) {
     });
   });
 
-  // A statement row has no picture, so its description is what identifies it.
+  // A statement row has no picture of its own, so its description is what identifies it.
   const isStatementRow = draft.source === 'import';
   const descriptionField = (
     <TextField
