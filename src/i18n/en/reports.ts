@@ -58,7 +58,7 @@ export const reports: typeof ja = {
   monthFigure: '{{figure}}, {{month}}',
   copy: 'Copy {{row}}, {{column}}: {{amount}}',
   copied: 'Copied {{amount}}',
-  nextPage: 'Next ({{title}})',
+  nextPage: 'Next page ({{tab}})',
   emptyTitle: 'Nothing to report',
   emptyMessage: 'Choose another period, or post an entry.',
   draftsExcluded: 'Drafts count in no report until you post them. This period has {{count}}.',

@@ -56,7 +56,7 @@ export const reports = {
   monthFigure: '{{month}}の{{figure}}',
   copy: '{{row}}の{{column}} {{amount}} をコピー',
   copied: '{{amount}} をコピーしました',
-  nextPage: '次へ（{{title}}）',
+  nextPage: '次のページ（{{tab}}）',
   emptyTitle: '集計する取引がありません',
   emptyMessage: '期間を変えるか、取引を記帳してください。',
   draftsExcluded: 'この期間の下書き{{count}}件は、記帳するまで集計に入りません。',

@@ -114,7 +114,7 @@ export function ReportScreen({navigation, route: {params: request}}: ScreenProps
         header={header}
         nextPage={
           nextHeading && {
-            label: t('reports.nextPage', {title: nextHeading.title}),
+            label: t('reports.nextPage', {tab: nextHeading.tab}),
             onPress: () => setPageIndex(pageIndex + 1),
           }
         }
