@@ -56,6 +56,18 @@ test('a corrected opening balance reaches Home and keeps the others', async ({pa
   await expect(page.getByTestId('deposits-total')).toHaveText('¥500,000');
 });
 
+test('the sign button enters an overdrawn bank account', async ({page, openHome}) => {
+  await openHome();
+  await openSetting(page, /開始残高/);
+
+  await fillField(page, '普通預金', '35000');
+  await tapButton(page, 'プラスとマイナスを切り替える');
+  await expectFinishedScreen(page, 'settings/overdrawn-account');
+  await tapButton(page, '保存');
+
+  await expect(page.getByTestId('deposits-total')).toHaveText('−¥35,000');
+});
+
 test('a closed year’s tax status is read-only', async ({page, openHome}) => {
   await openWithClosedYear(page, await openHome());
   await openSetting(page, /消費税の設定/);

@@ -47,6 +47,9 @@ export const onboarding: typeof ja = {
     subtitle:
       'If you opened during the year, use that day’s balances. Leave blank what you do not know.',
     addAccount: 'Add another balance',
+    toggleSign: 'Switch between plus and minus',
+    negativeAsset: 'Recorded as below zero, like an overdraft',
+    negativeLiability: 'Minus means that you overpaid. Enter what you owe without it',
     capital: 'Owner’s capital (元入金)',
     capitalTooLarge: 'The capital is over the limit of {{max}}. Check the amounts.',
     capitalHint: 'What the business has, less what it owes.',

@@ -16,6 +16,26 @@ const USUAL_ACCOUNT_IDS = [
   ACCOUNT_ID.otherPayables,
 ];
 
+const MINUS_PREFIX = /^\s*[¥￥\\]?[-−－ー△▲]/;
+
+/** Separates a leading minus, in any of its usual spellings, from the amount after it. */
+export function splitSign(text: string): {isNegative: boolean; amountText: string} {
+  return {isNegative: MINUS_PREFIX.test(text), amountText: text.replace(MINUS_PREFIX, '')};
+}
+
+export function joinSign(isNegative: boolean, amountText: string): string {
+  return isNegative ? `−${amountText}` : amountText;
+}
+
+function parseBalanceText(text: string): number {
+  const {isNegative, amountText} = splitSign(text);
+  return (parseYen(amountText) ?? 0) * (isNegative ? -1 : 1);
+}
+
+export function validateBalanceText(text: string): string | null {
+  return validateAmountText(splitSign(text).amountText, {isOptional: true});
+}
+
 /** Converts a debit-positive balance to one on the account's normal side, and back. */
 function applyNormalSide(books: Books, accountId: string, amountYen: number): number {
   return getAccount(books, accountId).type === 'asset' ? amountYen : -amountYen;
@@ -31,7 +51,6 @@ export function listOpeningBalances(books: Books): [accountId: string, amountYen
   return [...balances];
 }
 
-/** A negative balance keeps its sign, so the form flags it instead of saving it as positive. */
 export function readOpeningBalanceTexts(books: Books): OpeningBalanceTexts {
   return Object.fromEntries(
     listOpeningBalances(books).map(([accountId, amountYen]) => [
@@ -49,7 +68,7 @@ export function parseOpeningBalances(
   return Object.fromEntries(
     Object.entries(texts).map(([accountId, text]) => [
       accountId,
-      applyNormalSide(books, accountId, parseYen(text) ?? 0),
+      applyNormalSide(books, accountId, parseBalanceText(text)),
     ]),
   );
 }
@@ -65,7 +84,7 @@ export function isCapitalTooLarge(books: Books, texts: OpeningBalanceTexts): boo
 
 export function areOpeningBalancesValid(books: Books, texts: OpeningBalanceTexts): boolean {
   return (
-    Object.values(texts).every(text => validateAmountText(text, {isOptional: true}) === null) &&
+    Object.values(texts).every(text => validateBalanceText(text) === null) &&
     !isCapitalTooLarge(books, texts)
   );
 }

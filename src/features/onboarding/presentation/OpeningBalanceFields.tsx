@@ -1,13 +1,10 @@
 import {AccountPicker} from '@/components/books/AccountPicker';
-import {AmountField} from '@/components/form/AmountField';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import {HeroCard} from '@/components/ui/HeroCard';
 import {Notice} from '@/components/ui/Notice';
 import {Text} from '@/components/ui/Text';
 import {useSheet} from '@/hooks/useSheet';
-import {useFormatters} from '@/i18n/useFormatters';
-import {validateAmountText} from '@/i18n/validation';
 import {type Books, getAccount} from '@aotoji/books/books';
 import {LIMITS} from '@aotoji/books/limits';
 import {formatYen} from '@aotoji/books/yen';
@@ -18,6 +15,7 @@ import {
   isCapitalTooLarge,
   type OpeningBalanceTexts,
 } from '../domain/openingBalanceForm';
+import {OpeningBalanceField} from './OpeningBalanceField';
 
 interface OpeningBalanceFieldsProps {
   books: Books;
@@ -27,20 +25,17 @@ interface OpeningBalanceFieldsProps {
 
 export function OpeningBalanceFields({books, texts, onChange}: OpeningBalanceFieldsProps) {
   const {t} = useTranslation();
-  const {formatAccount, explainAccount} = useFormatters();
   const picker = useSheet();
   const capitalYen = computeCapitalYen(books, texts);
   return (
     <>
       <Card>
         {Object.entries(texts).map(([accountId, text]) => (
-          <AmountField
+          <OpeningBalanceField
             key={accountId}
-            label={formatAccount(getAccount(books, accountId))}
-            hint={explainAccount(getAccount(books, accountId))}
-            error={validateAmountText(text, {isOptional: true})}
-            value={text}
-            onChangeText={newText => onChange({...texts, [accountId]: newText})}
+            account={getAccount(books, accountId)}
+            text={text}
+            onChange={newText => onChange({...texts, [accountId]: newText})}
           />
         ))}
         <Button
