@@ -2,7 +2,8 @@ import type {BiometricsService, KeychainService} from '../../src/services/types'
 
 /** The browser's confirm dialog stands in for the biometric prompt: OK passes and Cancel fails. */
 const biometrics: BiometricsService = {
-  getAvailableKind: async () => 'generic',
+  // Setting localStorage.noBiometrics simulates a device with none enrolled.
+  getAvailableKind: async () => (localStorage.noBiometrics ? null : 'generic'),
   authenticate: async ({title}) => window.confirm(title),
 };
 

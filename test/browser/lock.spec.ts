@@ -20,17 +20,20 @@ async function signInWithBiometrics(page, backend) {
   return user;
 }
 
-function stayInBackground(page, durationSeconds) {
-  return page.evaluate(`{
-    const setVisibility = value => {
-      Object.defineProperty(document, 'visibilityState', {value, configurable: true});
-      document.dispatchEvent(new Event('visibilitychange'));
-    };
-    setVisibility('hidden');
+function setVisibility(page, state) {
+  return page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', {value, configurable: true});
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+async function stayInBackground(page, durationSeconds) {
+  await setVisibility(page, 'hidden');
+  await page.evaluate(`{
     const readClock = Date.now;
     Date.now = () => readClock() + ${durationSeconds * 1000};
-    setVisibility('visible');
   }`);
+  await setVisibility(page, 'visible');
 }
 
 async function unlockWithPassword(page, password) {
@@ -116,6 +119,31 @@ test('the lock can be turned on later in Settings', async ({page, openHome}) => 
   await page.reload();
 
   await expect(getVisibleText(page, 'ロック中です')).toBeVisible();
+});
+
+test('biometrics enrolled after launch are offered without a restart', async ({page, openHome}) => {
+  await page.addInitScript('localStorage.noBiometrics = true');
+  await openHome();
+  await openSetting(page, /セキュリティ/);
+  await expect(getVisibleText(page, /顔や指紋を登録すると/)).toBeVisible();
+  await expectFinishedScreen(page, 'lock/no-biometrics');
+
+  await setVisibility(page, 'hidden');
+  await page.evaluate('delete localStorage.noBiometrics');
+  await setVisibility(page, 'visible');
+
+  await expect(page.getByRole('switch')).toBeVisible();
+});
+
+test('too many wrong passwords on the lock screen sign the user out', async ({page, backend}) => {
+  await signInWithBiometrics(page, backend);
+  await page.reload();
+
+  for (let attemptIndex = 0; attemptIndex < 10; attemptIndex++)
+    await unlockWithPassword(page, 'a wrong password');
+
+  await expect(getVisibleText(page, /続けて間違えたため/)).toBeVisible();
+  await expectFinishedScreen(page, 'lock/too-many-attempts');
 });
 
 test('the lock can be turned off', async ({page, backend}) => {

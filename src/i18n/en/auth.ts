@@ -17,7 +17,7 @@ export const auth: typeof ja = {
   sessionExpired:
     'Your sign-in has expired. Unsent entries are still on this device and sync once you sign in.',
   tooManyAttempts:
-    'You were signed out after too many wrong passwords. Your books are still on this device.',
+    'You were signed out after too many wrong passwords. Your books are safe. Sign in, or reset your password.',
   accountDeleted: 'The account has been deleted, and its books erased from this device.',
   modes: {
     signIn: {

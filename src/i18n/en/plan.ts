@@ -26,9 +26,10 @@ export const plan: typeof ja = {
     'The store shows the price before you pay. A plan renews until you cancel it in the store.',
   cancelInStore:
     'To return to Free, cancel in the store’s subscription settings. You keep your books.',
-  purchasesUnavailable: 'Purchases are unavailable in this version of the app.',
+  purchasesUnavailable:
+    'Plans cannot be bought in this version of the app. Past the limit, use Simple entry and attach the photo.',
   readingRefused:
-    'You reached this month’s limit, so some receipts were not read. The photos are kept as drafts and are read once you change plan, or next month.',
+    'You reached this month’s limit, so some receipts were not read. They wait as drafts until next month or a higher limit. To post one now, type it in.',
   stale: 'The server cannot be reached, so these are the last known figures.',
   errors: {
     quota_exceeded: 'You have used this month’s automatic entries. Typing entries is still free.',

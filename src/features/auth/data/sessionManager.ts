@@ -122,6 +122,10 @@ export function createSessionManager(services: Services) {
     for (const userId of userIds.filter(id => deletedUserIds.includes(id))) await eraseUser(userId);
   }
 
+  async function refreshBiometricsKind(): Promise<void> {
+    store.setState({biometricsKind: await biometrics.getAvailableKind()});
+  }
+
   /** Resolves to false if the biometric check fails. */
   async function enableBiometrics(password: string): Promise<boolean> {
     const {session} = store.getState();
@@ -185,6 +189,7 @@ export function createSessionManager(services: Services) {
     signOut,
     eraseUser,
     eraseDeletedUsers,
+    refreshBiometricsKind,
     enableBiometrics,
     declineBiometrics,
     disableBiometrics,

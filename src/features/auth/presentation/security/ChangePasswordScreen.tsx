@@ -54,7 +54,7 @@ export function ChangePasswordScreen({navigation}: ScreenProps<'ChangePassword'>
         />
         <ErrorNotice error={form.error} />
       </Card>
-      <Notice tone="neutral" message={t('auth.security.changePasswordHint')} />
+      <Notice tone="neutral" message={t('auth.modes.reset.subtitle')} />
     </Screen>
   );
 }

@@ -4,19 +4,32 @@ import {ListRow, OptionRow, SwitchRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {Skeleton} from '@/components/ui/Skeleton';
-import {useAction} from '@/hooks/useAction';
+import {showErrorToast, useAction} from '@/hooks/useAction';
+import {useIsForeground} from '@/hooks/useIsForeground';
 import {useMainNavigation} from '@/navigation/routes';
 import {mfaMethodSchema} from '@aotoji/books/api/auth';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBiometricsName, useSessionManager, useSessionState} from '../useSession';
 import {useUser} from './useUser';
 
 const LOW_RECOVERY_CODE_COUNT = 3;
 
+/** Detects a face or fingerprint that was enrolled in the system settings after launch. */
+function useEnrollmentCheck(): void {
+  const {refreshBiometricsKind} = useSessionManager();
+  const {biometricsKind} = useSessionState();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (isForeground && !biometricsKind) refreshBiometricsKind().catch(showErrorToast);
+  }, [isForeground, biometricsKind, refreshBiometricsKind]);
+}
+
 function BiometricsRow() {
+  useEnrollmentCheck();
   const {t} = useTranslation();
   const navigation = useMainNavigation();
   const {deviceSignIn, biometricsKind} = useSessionState();
