@@ -2,11 +2,13 @@ import {groupBy} from '@aotoji/books/collections';
 import type {DatedEntry} from '@aotoji/books/search/searchEntries';
 
 export interface MonthHeading {
+  type: 'heading';
   /** The first day of the month. */
   id: string;
   entryCount: number;
 }
 interface MonthEntry {
+  type: 'entry';
   id: string;
   entry: DatedEntry;
   /** Counted within its month, like entryCount. */
@@ -16,18 +18,20 @@ interface MonthEntry {
 
 export type JournalRow = MonthHeading | MonthEntry;
 
-export function isMonthHeading(row: JournalRow): row is MonthHeading {
-  return !('entry' in row);
-}
-
 /** Inserts a heading before each month's entries, which must be adjacent. */
 export function buildJournalRows(entries: readonly DatedEntry[]): JournalRow[] {
   return [...groupBy(entries, entry => entry.date.slice(0, 'YYYY-MM'.length))].flatMap(
     ([month, monthEntries]) => {
       const entryCount = monthEntries.length;
       return [
-        {id: `${month}-01`, entryCount},
-        ...monthEntries.map((entry, index) => ({id: entry.id, entry, index, entryCount})),
+        {type: 'heading', id: `${month}-01`, entryCount},
+        ...monthEntries.map((entry, index): MonthEntry => ({
+          type: 'entry',
+          id: entry.id,
+          entry,
+          index,
+          entryCount,
+        })),
       ];
     },
   );

@@ -7,12 +7,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  buildJournalRows,
-  isMonthHeading,
-  type JournalRow,
-  type MonthHeading,
-} from '../../domain/journalRows';
+import {buildJournalRows, type JournalRow, type MonthHeading} from '../../domain/journalRows';
 
 function MonthHeadingRow({heading}: {heading: MonthHeading}) {
   const {t} = useTranslation();
@@ -30,7 +25,7 @@ function MonthHeadingRow({heading}: {heading: MonthHeading}) {
 }
 
 function renderRow({item}: {item: JournalRow}) {
-  if (isMonthHeading(item)) return <MonthHeadingRow heading={item} />;
+  if (item.type === 'heading') return <MonthHeadingRow heading={item} />;
   return (
     <CardListItem index={item.index} itemCount={item.entryCount}>
       <EntryRow entry={item.entry} />
@@ -62,7 +57,7 @@ export function JournalList({entries, query, isNewestFirst}: JournalListProps) {
       testID="journal-list"
       data={rows}
       keyExtractor={row => row.id}
-      getItemType={row => (isMonthHeading(row) ? 'heading' : 'entry')}
+      getItemType={row => row.type}
       renderItem={renderRow}
       // Anchoring to the first visible row would leave a newly saved entry above the viewport.
       maintainVisibleContentPosition={{disabled: true}}
