@@ -2,8 +2,8 @@ import type {Collection} from '../../books';
 import {groupBy} from '../../collections';
 import {getJapanDate, getYear} from '../../dates';
 import {getEntryAmountYen} from '../../entries/lines';
-import {type Conflict, hasSameContent} from '../../revisions/conflicts';
-import {toRecordWrite} from '../../revisions/revision';
+import {compareRevisions, type Conflict, hasSameContent} from '../../revisions/conflicts';
+import {getRecordKey, type Revision, toRecordWrite} from '../../revisions/revision';
 import {isInOpenYear} from '../../years';
 import {sumYen} from '../../yen';
 import {createFinding, type Finding} from '../finding';
@@ -20,10 +20,25 @@ export function isListedConflict({revision}: Conflict): boolean {
 export function checkUnappliedChange({books, year, conflicts}: CheckInput): Finding[] {
   // A later unapplied revision of the same record contains its parent's edit.
   const supersededIds = new Set(conflicts.map(({revision}) => revision.parentId));
+  const revisionsByRecord = groupBy(
+    conflicts.map(conflict => conflict.revision),
+    ({collection, recordId}) => getRecordKey(collection, recordId),
+  );
+
+  /** True if the revision was applied again, and that attempt did not take effect either. */
+  function isRepeatedLater(revision: Revision): boolean {
+    const others =
+      revisionsByRecord.get(getRecordKey(revision.collection, revision.recordId)) ?? [];
+    return others.some(
+      other =>
+        compareRevisions(other, revision) > 0 && hasSameContent(other.snapshot, revision.snapshot),
+    );
+  }
 
   function isOutstanding(conflict: Conflict): boolean {
     const {id, collection, recordId, snapshot} = conflict.revision;
     if (!isListedConflict(conflict) || supersededIds.has(id)) return false;
+    if (isRepeatedLater(conflict.revision)) return false;
     const current = books[collection].get(recordId);
     return !current || !hasSameContent(current, snapshot);
   }

@@ -117,16 +117,16 @@ describe('unapplied changes', () => {
     '2026-06-09 切手 | 通信費 220 / 現金 220',
   ]);
 
-  function buildConflicts(reason) {
+  function buildConflicts(reason, changeId = 'change', now = CHECKED_AT) {
     return ['e1', 'e2'].map(id => {
       const author = {
-        now: CHECKED_AT,
+        now,
         deviceId: 'phone',
         deviceName: 'Phone',
-        createId: () => `revision-${id}`,
+        createId: () => `${changeId}-${id}`,
       };
       const revision = createRevision(toEntryWrite(editedBooks.entries.get(id)), undefined, author);
-      return {revision, changeId: 'change', reason};
+      return {revision, changeId, reason};
     });
   }
 
@@ -137,6 +137,16 @@ describe('unapplied changes', () => {
     expect(describeFindings(books, 'unappliedChange', {conflicts: buildConflicts(reason)})).toEqual(
       [expected],
     );
+  });
+
+  test('a change that is rejected when applied again is listed once', () => {
+    const conflicts = [
+      ...buildConflicts('lost'),
+      ...buildConflicts('year_closed', 'retry', '2027-01-08T04:00:00.000Z'),
+    ];
+    expect(describeFindings(books, 'unappliedChange', {conflicts})).toEqual([
+      'rejectedChange e1 e2',
+    ]);
   });
 
   test('applying it again restores all of its records', () => {
