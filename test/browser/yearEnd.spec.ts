@@ -120,19 +120,20 @@ test('the small-amount method is offered for ¥350,000 only from April 2026', as
   await expect(methods).toHaveText([/^定額法/, /^定率法/, /^少額特例/]);
 });
 
-test('a first asset in December exceeds the small-amount cap until the months are stated', async ({
+test('a small-amount asset in books that start in December asks for the months in business', async ({
   page,
   openHome,
 }) => {
   await openHome();
   await startAssetForm(page, '350,000', '2026-12-01');
-  await expect(getVisibleText(page, /^少額特例の上限は ¥250,000/)).toBeVisible();
-  await expectFinishedScreen(page, 'yearEnd/asset-over-cap');
+  await page.getByRole('radio', {name: /^少額特例/}).click();
+  await expect(page.getByRole('alert')).toContainText('事業をした月数を選んでください');
+  await expectFinishedScreen(page, 'yearEnd/asset-months-required');
 
   await tapButton(page, /^2026年に事業をした月数/);
   await page.getByRole('radio', {name: /^12か月/}).click();
 
-  await expect(page.getByRole('radio', {name: /^少額特例/})).toBeVisible();
+  await expect(getVisibleText(page, /^少額特例の上限は ¥3,000,000/)).toBeVisible();
 });
 
 test('an asset from before April 2007 is refused with the reason', async ({page, openHome}) => {

@@ -62,6 +62,7 @@ export type Cause =
   | 'stepOutOfDate'
   | 'manualDepreciation'
   | 'methodNotAllowed'
+  | 'businessMonthsUnknown'
   | 'ledgerDifference';
 
 /** Values that a cause's explanation mentions, beyond the finding's own date, account and yen. */

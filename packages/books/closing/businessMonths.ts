@@ -7,14 +7,9 @@ import {getFirstYear} from './openingAdjustment';
 
 export const MONTHS_PER_YEAR = 12;
 
-/**
- * The months of business in the year of `inServiceOn`; a part month counts as one. Until the user
- * states them, the first year of the books counts from its earliest transaction or asset.
- */
-export function countBusinessMonths(books: Books, inServiceOn: string): number {
+/** The months since the earliest transaction or asset, in an open first year of the books. */
+function countRecordedMonths(books: Books, inServiceOn: string): number {
   const year = getYear(inServiceOn);
-  const statedCount = books.yearSettings.get(String(year))?.businessMonthCount;
-  if (statedCount !== undefined) return statedCount;
   // A closed year's months can no longer be stated, and its entries may not be loaded.
   if (year !== getFirstYear(books) || getYearState(books, year) === 'closed')
     return MONTHS_PER_YEAR;
@@ -24,4 +19,16 @@ export function countBusinessMonths(books: Books, inServiceOn: string): number {
     ...listFixedAssets(books).map(asset => asset.inServiceOn),
   ].sort();
   return getYear(startDate) < year ? MONTHS_PER_YEAR : MONTHS_PER_YEAR + 1 - getMonth(startDate);
+}
+
+/**
+ * The possible months of business in the year of `inServiceOn`; a part month counts as one. Books
+ * that start late may be a new business's or an established one's, until the user states the months.
+ */
+export function getBusinessMonthRange(books: Books, inServiceOn: string) {
+  const statedCount = books.yearSettings.get(String(getYear(inServiceOn)))?.businessMonthCount;
+  return {
+    minCount: statedCount ?? countRecordedMonths(books, inServiceOn),
+    maxCount: statedCount ?? MONTHS_PER_YEAR,
+  };
 }

@@ -84,8 +84,8 @@ describe('the cap in books whose first transaction is on 31 October', () => {
 
   test.each([
     [360_000, null],
-    [360_001, 'overYearlyCap'],
-  ])('is ¥750,000, so %d beside ¥390,000 gives %s', (costYen, expectedProblem) => {
+    [360_001, 'businessMonthsUnknown'],
+  ])('is at least ¥750,000, so %d beside ¥390,000 gives %s', (costYen, expectedProblem) => {
     expect(findProblem(books, costYen)).toBe(expectedProblem);
   });
 
@@ -96,6 +96,11 @@ describe('the cap in books whose first transaction is on 31 October', () => {
     expect(findProblem(setYearSettings(books, 2026, {businessMonthCount}), costYen)).toBe(
       expectedProblem,
     );
+  });
+
+  test('does not rule the method out while the months are unknown', () => {
+    const asset = buildAsset({costYen: 390_000, acquiredOn: '2026-12-01'});
+    expect(listAllowedMethods(books, asset)).toContain('smallAmount');
   });
 
   test('is whole if an asset was in use the year before', () => {

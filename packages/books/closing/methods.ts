@@ -8,7 +8,7 @@ import {
 } from '../records/fixedAsset';
 import {prorateYen, sumYen} from '../yen';
 import {DEFERRED_ACCOUNT_IDS, isIntangibleAccount, listFixedAssets} from './assets';
-import {countBusinessMonths, MONTHS_PER_YEAR} from './businessMonths';
+import {getBusinessMonthRange, MONTHS_PER_YEAR} from './businessMonths';
 import {findScheduleRow} from './schedule';
 
 /** A cheaper item must be expensed. Every limit tests the full tax-inclusive cost. */
@@ -31,7 +31,8 @@ export type MethodProblem =
   | 'overLumpSumLimit'
   | 'overSmallAmountLimit'
   | 'smallAmountExpired'
-  | 'overYearlyCap';
+  | 'overYearlyCap'
+  | 'businessMonthsUnknown';
 
 export type MethodFacts = Pick<
   FixedAsset,
@@ -66,8 +67,10 @@ function findSmallAmountProblem(
   const claimedYen = sumYen(otherAssets, ({method, inServiceOn, costYen}) =>
     method === 'smallAmount' && getYear(inServiceOn) === getYear(asset.inServiceOn) ? costYen : 0,
   );
-  const capYen = computeSmallAmountCapYen(countBusinessMonths(books, asset.inServiceOn));
-  return claimedYen + asset.costYen > capYen ? 'overYearlyCap' : null;
+  const totalYen = claimedYen + asset.costYen;
+  const {minCount, maxCount} = getBusinessMonthRange(books, asset.inServiceOn);
+  if (totalYen > computeSmallAmountCapYen(maxCount)) return 'overYearlyCap';
+  return totalYen > computeSmallAmountCapYen(minCount) ? 'businessMonthsUnknown' : null;
 }
 
 /** Why `asset` may not use `method`, or null if it may. `otherAssets` count toward the yearly cap. */
@@ -94,8 +97,14 @@ export function findMethodProblem(
   }
 }
 
+function isMethodPossible(problem: MethodProblem | null): boolean {
+  return problem === null || problem === 'businessMonthsUnknown';
+}
+
 export function listAllowedMethods(books: Books, asset: MethodFacts): DepreciationMethod[] {
-  return DEPRECIATION_METHODS.filter(method => findMethodProblem(books, asset, method) === null);
+  return DEPRECIATION_METHODS.filter(method =>
+    isMethodPossible(findMethodProblem(books, asset, method)),
+  );
 }
 
 /** Assets depreciated in `year` by a method that they may not use. The cap fills oldest first. */
@@ -107,8 +116,8 @@ export function listMethodViolations(
   const violations = [];
   for (const asset of listFixedAssets(books)) {
     const problem = findMethodProblem(books, asset, asset.method, validAssets);
-    if (problem === null) validAssets.push(asset);
-    else if (findScheduleRow(books, asset, year)?.depreciationYen)
+    if (isMethodPossible(problem)) validAssets.push(asset);
+    if (problem && findScheduleRow(books, asset, year)?.depreciationYen)
       violations.push({asset, problem});
   }
   return violations;

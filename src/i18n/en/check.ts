@@ -57,7 +57,7 @@ export const check: typeof ja = {
     oddTaxCategory: 'Unusual tax category',
     salesThreshold: 'Sales over ¥10 million',
     yearEndStep: 'Year-end steps',
-    depreciationMethod: 'Method not allowed',
+    depreciationMethod: 'Depreciation method',
     assetLedger: 'Asset ledger differs',
   },
   causes: {
@@ -313,6 +313,10 @@ export const check: typeof ja = {
     methodNotAllowed: {
       problem: 'The method for “{{asset}}” is not allowed, so its expense is wrong.',
       advice: '{{methodProblem}}',
+    },
+    businessMonthsUnknown: {
+      problem: 'If you opened during this year, “{{asset}}” may exceed the small-amount cap.',
+      advice: 'Edit the asset and choose your months in business.',
     },
     ledgerDifference: {
       problem: '{{account}} stands at {{actual}}, but the asset ledger has {{expected}}.',

@@ -87,6 +87,8 @@ export const yearEnd: typeof ja = {
       'The small-amount rule is for costs under ¥300,000, or under ¥400,000 if acquired from April 1, 2026. Choose another method.',
     smallAmountExpired:
       'The small-amount rule covers assets acquired by March 31, 2029. Choose another method.',
+    businessMonthsUnknown:
+      'Choose your months in business, which set the small-amount cap. If you opened in an earlier year, choose 12.',
     overYearlyCap:
       'This asset would exceed the small-amount cap of ¥250,000 for each month in business (¥3,000,000 a year). Check the months, or choose another method.',
   },

@@ -55,7 +55,7 @@ export const check = {
     oddTaxCategory: 'いつもと違う税区分',
     salesThreshold: '売上が1,000万円超',
     yearEndStep: '決算の作業',
-    depreciationMethod: '償却方法の誤り',
+    depreciationMethod: '償却方法の条件',
     assetLedger: '資産台帳のずれ',
   },
   causes: {
@@ -312,6 +312,10 @@ export const check = {
     methodNotAllowed: {
       problem: '「{{asset}}」の償却方法は認められず、経費の額が誤りになります。',
       advice: '{{methodProblem}}',
+    },
+    businessMonthsUnknown: {
+      problem: 'この年に開業した場合、「{{asset}}」は少額特例の上限を超えるかもしれません。',
+      advice: '資産の「編集」で、この年に事業をした月数を選んでください。',
     },
     ledgerDifference: {
       problem: '{{account}}の残高は {{actual}} ですが、固定資産台帳では {{expected}} です。',

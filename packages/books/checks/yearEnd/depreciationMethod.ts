@@ -5,9 +5,9 @@ import type {CheckInput} from '../transactions';
 export function checkDepreciationMethod({books, year}: CheckInput): Finding[] {
   return listMethodViolations(books, year).map(({asset, problem}) =>
     createFinding({
-      cause: 'methodNotAllowed',
+      cause: problem === 'businessMonthsUnknown' ? problem : 'methodNotAllowed',
       key: `${year}/${asset.id}/${problem}`,
-      isError: problem !== 'costTooLow',
+      isError: problem !== 'costTooLow' && problem !== 'businessMonthsUnknown',
       amountYen: asset.costYen,
       details: {asset, methodProblem: problem},
     }),

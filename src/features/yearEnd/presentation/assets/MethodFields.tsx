@@ -25,8 +25,10 @@ export function MethodFields({
   const {t} = useTranslation();
   const books = useBooks();
   const {errors, facts, methods, origin, isLocked} = state;
-  const isOverCap =
-    facts !== null && findMethodProblem(books, facts, 'smallAmount') === 'overYearlyCap';
+  const isSmallAmount = values.method === 'smallAmount';
+  const capProblem = facts && findMethodProblem(books, facts, 'smallAmount');
+  const isOverCap = capProblem === 'overYearlyCap';
+  const areMonthsRequired = isSmallAmount && capProblem === 'businessMonthsUnknown';
   const capHint = isOverCap ? t('yearEnd.asset.overCapHint') : undefined;
 
   function describeMethod(method: DepreciationMethod): string {
@@ -47,7 +49,7 @@ export function MethodFields({
       <FormField
         label={t('yearEnd.asset.method')}
         hint={facts ? capHint : t('yearEnd.asset.methodPending')}
-        error={errors.method}
+        error={areMonthsRequired ? null : errors.method}
       >
         {methods.length > 0 && (
           <View role="radiogroup" aria-label={t('yearEnd.asset.method')}>
@@ -67,8 +69,8 @@ export function MethodFields({
           </View>
         )}
       </FormField>
-      {facts && (isOverCap || values.method === 'smallAmount') && (
-        <BusinessMonthsField inServiceOn={facts.inServiceOn} />
+      {facts && (isOverCap || isSmallAmount) && (
+        <BusinessMonthsField inServiceOn={facts.inServiceOn} isRequired={areMonthsRequired} />
       )}
       <UnitField
         label={t('yearEnd.businessUseRatio')}
