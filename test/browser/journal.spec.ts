@@ -64,7 +64,7 @@ test('a deleted entry is found through the filter and restored', async ({page, o
 test('text, date, amount and counterparty conditions combine', async ({page, openHome}) => {
   await openHome({books: BOOKS});
   await tapButton(page, '仕訳帳');
-  await getField(page, '内容・取引先・金額で探す').fill('こぴー');
+  await getField(page, '内容・取引先・金額').fill('こぴー');
   await expect(page.getByTestId('journal-summary')).toHaveText('2件・合計 ¥23,320');
 
   await tapButton(page, '絞り込み');
@@ -72,6 +72,7 @@ test('text, date, amount and counterparty conditions combine', async ({page, ope
   await getField(page, '金額の下限').fill('１０００');
   await expectFinishedScreen(page, 'journal/filter');
   await tapButton(page, '取引先: すべて');
+  await expectFinishedScreen(page, 'journal/filter-counterparty');
   await tapOption(page, '取引先なし');
   await tapButton(page, '1件を表示');
 
@@ -147,7 +148,7 @@ test('a search without a match names the year that it covered', async ({page, op
   await openHome({books: BOOKS});
   await tapButton(page, '仕訳帳');
 
-  await getField(page, '内容・取引先・金額で探す').fill('家賃');
+  await getField(page, '内容・取引先・金額').fill('家賃');
 
   await expect(getVisibleText(page, '2026年の仕訳から探しました')).toBeVisible();
   await expectFinishedScreen(page, 'journal/no-match');

@@ -48,7 +48,7 @@ function OpenSheet({
   const {t} = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
 
   useEffect(() => {
@@ -63,13 +63,15 @@ function OpenSheet({
       closeOnPressBack
       openDuration={220}
       closeDuration={150}
-      height={Math.min(height + insets.bottom, window.height * MAX_HEIGHT_FRACTION)}
+      height={Math.min(height + insets.bottom, maxHeight)}
       onClose={onClose}
       customModalProps={{statusBarTranslucent: true, 'aria-label': title}}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
         wrapper: {paddingTop: insets.top},
         container: {
+          // The library reads `height` only when opening, and split screen can shrink the window.
+          maxHeight,
           flexShrink: 1,
           backgroundColor: colors.card,
           borderTopLeftRadius: 24,

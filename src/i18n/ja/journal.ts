@@ -16,7 +16,7 @@ export const journal = {
   },
   filter: {
     title: '絞り込み',
-    search: '内容・取引先・金額で探す',
+    search: '内容・取引先・金額',
     from: 'この日から',
     to: 'この日まで',
     datesReversed: '始めの日以降の日付を選んでください。',
