@@ -1,7 +1,7 @@
 import {getProductId, type PlanTier, type StoreName} from '@aotoji/books/api/plan';
 import {randomInt, randomUUID} from 'node:crypto';
 
-export const PERIOD_MS = 30 * 24 * 60 * 60_000;
+const PERIOD_MS = 30 * 24 * 60 * 60_000;
 export const GRACE_PERIOD_MS = 6 * 24 * 60 * 60_000;
 
 export type SubscriptionState =

@@ -7,7 +7,7 @@ export interface KeyValueStorage {
   setMany(entries: Record<string, string>): Promise<void>;
 }
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 export const MANIFEST_KEY = 'manifest';
 
 /** Indexes everything else in a user's storage, and is part of every write. */

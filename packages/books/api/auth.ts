@@ -14,8 +14,8 @@ export const AUTH_ERROR_STATUSES = {
   code_not_sent: 503,
 };
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 256;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 

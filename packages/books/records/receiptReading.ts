@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, nameSchema, positiveYenSchema, taxCategorySchema} from './fields';
 
-export const MIN_TRUSTED_CONFIDENCE = 0.7;
+const MIN_TRUSTED_CONFIDENCE = 0.7;
 
 export const READING_FIELDS = ['amountYen', 'date', 'shop'] as const;
 export type ReadingField = (typeof READING_FIELDS)[number];

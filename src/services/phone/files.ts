@@ -12,7 +12,7 @@ function resolvePath(path: string): string {
   return `${fs.DocumentDirectoryPath}/${path}`;
 }
 
-export async function removeIfPresent(absolutePath: string): Promise<void> {
+async function removeIfPresent(absolutePath: string): Promise<void> {
   if (await fs.exists(absolutePath)) await fs.unlink(absolutePath);
 }
 
