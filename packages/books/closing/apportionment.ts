@@ -96,6 +96,10 @@ export function planApportionmentEntry(books: Books, year: number): PlannedEntry
   ]);
 }
 
+export function hasBusinessUseRatios(books: Books, year: number): boolean {
+  return Object.keys(getYearSettings(books, year).businessUse).length > 0;
+}
+
 /** Sets the given accounts' ratios for one year. `changes` is keyed by account id. */
 export function setBusinessUse(
   books: Books,

@@ -1,4 +1,5 @@
 import {buildBooks} from '../../../test/support/books';
+import {setYearSettings} from '../../../test/support/reports';
 import {applyValidWrites, closeYears} from '../../../test/support/yearEnd';
 import {computeOpeningBalances} from '../balances';
 import {voidEntry} from '../entries/entries';
@@ -51,4 +52,13 @@ test('the next year’s opening balances follow a correction in the reopened yea
 test('a closed year’s ratios are read-only', () => {
   const write = setBusinessUse(CLOSED_BOOKS, 2026, {supplies: {ratio: 50, basis: ''}});
   expect(() => applyValidWrites(CLOSED_BOOKS, [write])).toThrow('belongs to closed year 2026');
+});
+
+test.each([
+  ['takes the ratios if it has none', {}, 30],
+  ['keeps its own ratios', {rent: {ratio: 50, basis: ''}}, 50],
+])('a next year that is already started %s', (_title, businessUse, expectedRatio) => {
+  const books = setYearSettings(buildBooks([], {businessUse: {地代家賃: 30}}), 2027, {businessUse});
+  const nextSettings = closeYears(books, 2026).yearSettings.get('2027');
+  expect(nextSettings.businessUse.rent.ratio).toBe(expectedRatio);
 });

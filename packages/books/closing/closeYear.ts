@@ -3,6 +3,7 @@ import {type Books, getBusiness, getRecord, type RecordWrite} from '../books';
 import {getYear} from '../dates';
 import {getTaxFacts} from '../tax/taxFacts';
 import {createYearSettings, getYearSettings, getYearState} from '../years';
+import {hasBusinessUseRatios, setBusinessUse} from './apportionment';
 import {computeYearSchedule} from './schedule';
 
 /** Years close oldest first. Returns an API error code, or null if `year` can be closed. */
@@ -17,6 +18,16 @@ export function findCloseProblem(books: Books, year: number, today: string) {
 export function findReopenProblem(books: Books, year: number) {
   if (getYearState(books, year) !== 'closed') return 'year_not_closed';
   return getYearState(books, year + 1) === 'closed' ? 'later_year_closed' : null;
+}
+
+/** Starts the next year. One that is already started takes the ratios, unless it has its own. */
+function carryOverSettings(books: Books, year: number): RecordWrite[] {
+  const settings = getYearSettings(books, year);
+  if (getYearState(books, year + 1) === 'notStarted')
+    return [{collection: 'yearSettings', record: createYearSettings(year + 1, settings)}];
+  return hasBusinessUseRatios(books, year) && !hasBusinessUseRatios(books, year + 1)
+    ? [setBusinessUse(books, year + 1, settings.businessUse)]
+    : [];
 }
 
 /** Stores the year's balances, schedule and tax facts, and starts the next year. */
@@ -38,13 +49,8 @@ export function closeYear(books: Books, year: number): RecordWrite[] {
         taxFacts: getTaxFacts(books, year),
       },
     },
+    ...carryOverSettings(books, year),
   ];
-  if (getYearState(books, nextYear) === 'notStarted') {
-    writes.push({
-      collection: 'yearSettings',
-      record: createYearSettings(nextYear, getYearSettings(books, year)),
-    });
-  }
   if (business.currentYear < nextYear) {
     writes.push({collection: 'businesses', record: {...business, currentYear: nextYear}});
   }

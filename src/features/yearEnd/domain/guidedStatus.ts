@@ -1,17 +1,17 @@
 import type {Books} from '@aotoji/books/books';
-import {listApportionmentRows} from '@aotoji/books/closing/apportionment';
+import {hasBusinessUseRatios, listApportionmentRows} from '@aotoji/books/closing/apportionment';
 import type {PostingStep} from '@aotoji/books/closing/plannedEntry';
 import {
   listLedgerDifferences,
   sumManualDepreciationYen,
 } from '@aotoji/books/closing/reconciliation';
 import type {StepStatus} from '@aotoji/books/closing/steps';
-import {getYearSettings} from '@aotoji/books/years';
 import {isShownByDefault} from './apportionmentForm';
 
 function hasUnreviewedHouseholdCosts(books: Books, year: number): boolean {
-  const hasRatios = Object.keys(getYearSettings(books, year).businessUse).length > 0;
-  return !hasRatios && listApportionmentRows(books, year).some(isShownByDefault);
+  return (
+    !hasBusinessUseRatios(books, year) && listApportionmentRows(books, year).some(isShownByDefault)
+  );
 }
 
 function hasUnregisteredAssets(books: Books, year: number): boolean {

@@ -29,7 +29,7 @@ export function LedgerNotices({year}: {year: number}) {
       {listMethodViolations(books, year).map(({asset, problem}) => (
         <Notice
           key={asset.id}
-          tone="danger"
+          tone={problem === 'businessMonthsUnknown' ? 'warning' : 'danger'}
           message={`${asset.name}: ${t(`yearEnd.methodProblems.${problem}`)}`}
           action={{
             label: t('common.edit'),
