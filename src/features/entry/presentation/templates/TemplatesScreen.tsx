@@ -8,7 +8,8 @@ import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/i18n/useFormatters';
 import {type ScreenProps, useMainNavigation} from '@/navigation/routes';
 import {useBooks} from '@/store/hooks';
-import {summarizeEntry} from '@aotoji/books/entries/summary';
+import {getEntryAmountYen} from '@aotoji/books/entries/lines';
+import {findMainAccount} from '@aotoji/books/entries/summary';
 import type {Template} from '@aotoji/books/records/template';
 import {listTemplates} from '@aotoji/books/simpleEntry/templates';
 import {formatYen} from '@aotoji/books/yen';
@@ -22,7 +23,8 @@ function TemplateRow({template}: {template: Template}) {
   const {t} = useTranslation();
   const {formatAccount, joinParts} = useFormatters();
   const navigation = useMainNavigation();
-  const {mainAccount, amountYen} = summarizeEntry(useBooks(), template);
+  const mainAccount = findMainAccount(useBooks(), template);
+  const amountYen = getEntryAmountYen(template);
   const templateId = template.id;
   return (
     <View className="-mr-2 flex-row items-center">
