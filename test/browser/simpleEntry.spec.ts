@@ -279,6 +279,16 @@ test('leaving with typed input asks first', async ({page, openHome}) => {
   await expect(getField(page, '金額')).toHaveValue('1,200');
 });
 
+test('leaving after only choosing a kind does not ask', async ({page, openHome}) => {
+  await openHome();
+  await tapButton(page, 'かんたん入力');
+  await tapOption(page, '売上');
+
+  await tapButton(page, '戻る');
+
+  await expect(getButton(page, 'レシートを撮る')).toBeVisible();
+});
+
 test('a toast does not cover a sheet that is opened after it', async ({page, openHome}) => {
   await openHome();
   await tapButton(page, 'かんたん入力');

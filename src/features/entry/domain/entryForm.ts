@@ -30,6 +30,20 @@ export interface EntryIdentity {
   isFromTemplate: boolean;
 }
 
+/** What leaving the form would lose. Choices made before any amount is typed do not count. */
+export function selectTypedInput({transaction, date, evidenceEdits}: EntryForm) {
+  const {simple, advancedLines, description, payee} = transaction;
+  const hasAmount = [simple, ...simple.adjustments].some(({amountText}) => amountText !== '');
+  return {
+    simple: hasAmount ? simple : null,
+    advancedLines,
+    description,
+    payee,
+    date,
+    evidenceEdits,
+  };
+}
+
 function applyEvidenceEdits(evidenceIds: string[], {added, removedIds}: EvidenceEdits): string[] {
   return [...evidenceIds.filter(id => !removedIds.includes(id)), ...added.map(({id}) => id)];
 }

@@ -9,12 +9,13 @@ import {findFirstError, type FormErrors} from '../../domain/validation';
 export function useValidatedForm<Values>(
   createValues: () => Values,
   getErrors: (values: Values) => FormErrors,
+  selectInput: (values: Values) => unknown = values => values,
 ) {
   const navigation = useMainNavigation();
   const [initialValues, setInitialValues] = useState(createValues);
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const allowLeaving = useDiscardGuard(!isEqual(values, initialValues));
+  const allowLeaving = useDiscardGuard(!isEqual(selectInput(values), selectInput(initialValues)));
   const showValidationToast = useValidationToast(values);
 
   /** The toast repeats the first error, whose field may be scrolled out of view. */
