@@ -178,3 +178,14 @@ test('a year-to-date figure opens a ledger that ends at that figure', () => {
   const [{link}] = buildTestReport(books, 'monthlyTrend', {month: 6}).headline.tiles;
   expect(buildTestReport(books, 'generalLedger', link.request).headline.amountYen).toBe(1_000);
 });
+
+test('the expense breakdown counts the cost of sales, not purchases', () => {
+  const books = buildBooks([
+    '2026-07-01 画材 | 仕入高 90,000 / 現金 90,000',
+    ['2026-12-31 棚卸 | 商品 66,000 / 仕入高 66,000', {source: 'inventory'}],
+  ]);
+
+  const {breakdown} = buildTestReport(books, 'profitAndLoss');
+
+  expect(breakdown.shares).toMatchObject([{label: '売上原価', amountYen: 24_000}]);
+});

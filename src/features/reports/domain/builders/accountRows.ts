@@ -59,12 +59,12 @@ export function createBreakdown(
 export function createAccountBreakdown(
   {getAccountName, linkToLedgers}: ReportContext,
   title: string,
-  amounts: readonly AccountAmount[],
+  amounts: readonly (AccountAmount & {label?: string})[],
 ): Breakdown | undefined {
   return createBreakdown(
     title,
-    amounts.map(({account, amountYen}) => ({
-      label: getAccountName(account.id),
+    amounts.map(({account, amountYen, label}) => ({
+      label: label ?? getAccountName(account.id),
       amountYen,
       link: linkToLedgers([account.id]),
     })),

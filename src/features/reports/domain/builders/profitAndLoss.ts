@@ -157,7 +157,11 @@ export function buildProfitAndLoss(context: ReportContext): Report {
       t(`reports.${hasYearEndEntries ? 'profitAndLoss.chartBeforeYearEnd' : 'monthlyChart'}`),
     ),
     breakdown: createAccountBreakdown(context, t('reports.profitAndLoss.breakdown'), [
-      {account: getAccount(books, ACCOUNT_ID.purchases), amountYen: statement.purchasesYen},
+      {
+        account: getAccount(books, ACCOUNT_ID.purchases),
+        amountYen: statement.costOfSalesYen,
+        label: t('reports.profitAndLoss.costOfSales'),
+      },
       ...statement.expenses,
     ]),
     pages: [{buildSections: () => [section]}],
