@@ -123,7 +123,7 @@ export const imports: typeof ja = {
     imported: 'Imported before',
     alreadyBooked: 'Already in your books',
     privateTransfer: 'Private transfer',
-    yearClosed: 'Closed year',
+    yearClosed: 'Closed period',
   },
   reasons: {
     amountMissing: 'no amount',

@@ -118,7 +118,7 @@ export const imports = {
     imported: '取込済み',
     alreadyBooked: '別の記録にあります',
     privateTransfer: '個人のお金どうしの移動',
-    yearClosed: '締め済みの年',
+    yearClosed: '締め済みの期間',
   },
   reasons: {
     amountMissing: '金額がありません',
