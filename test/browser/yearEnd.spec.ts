@@ -311,6 +311,16 @@ test('closing does not list a photographed receipt of the next year', async ({pa
   await expect(page.getByTestId('open-items').getByRole('button')).toHaveText([/^青色申告決算書/]);
 });
 
+test('closing links to a consumption tax that is still an estimate', async ({page, openHome}) => {
+  await openHome({books: buildBooks([PHONE_BILL], {taxStatus: 'general'})});
+  await openStep(page, /^年を締める/);
+  await expectFinishedScreen(page, 'yearEnd/close-tax-estimate');
+
+  await tapButton(page, /^消費税の確認/);
+
+  await expect(getButton(page, /^課税事業者になった日/)).toBeVisible();
+});
+
 test('the ledger shows a large remaining value in full', async ({page, openHome}) => {
   await openHome({
     books: saveAssets(

@@ -1,8 +1,9 @@
 import {buildBooks} from '../../../test/support/books';
 import {setYearSettings} from '../../../test/support/reports';
+import {closeYears} from '../../../test/support/yearEnd';
 import {getYearRange} from '../dates';
 import {computeConsumptionTaxSummary} from './consumptionTax';
-import {listTaxQuestions} from './consumptionTaxQuestions';
+import {isYearTaxEstimated, listTaxQuestions} from './consumptionTaxQuestions';
 
 const GENERAL = {taxStatus: 'general'};
 const WHOLE_YEAR = {taxableFrom: {date: '2026-01-01', stockYen: 0}};
@@ -78,4 +79,12 @@ describe.each([
   test('raises nothing once answered', () => {
     expect(listQuestions(books, {...settings, ...answer})).toEqual([]);
   });
+});
+
+test('closing a year with an unanswered question leaves its tax an estimate', () => {
+  expect(isYearTaxEstimated(closeYears(buildBooks([], GENERAL), 2026), 2026)).toBe(true);
+});
+
+test('an exempt year has no estimate', () => {
+  expect(isYearTaxEstimated(buildBooks(), 2026)).toBe(false);
 });

@@ -55,12 +55,7 @@ export function listTaxQuestions(
   const baseSalesYen = estimateBaseYearSalesYen(books, year) ?? 0;
   const isTaxableBySales = exceedsExemptionLimit(books, year);
   const questions: TaxQuestion[] = [];
-  // Books that start this year say nothing either way, which is no reason to reopen a closed year.
-  const mayHaveRegistered =
-    getYearState(books, year) === 'closed'
-      ? isExemptYear(books, year - 1)
-      : mayBeFirstTaxableYear(books, year);
-  if (!settings.taxableFrom && mayHaveRegistered && !isTaxableBySales)
+  if (!settings.taxableFrom && mayBeFirstTaxableYear(books, year) && !isTaxableBySales)
     questions.push('taxableFrom');
   if (!settings.interimTax && hasInterimPayments(books, year)) questions.push('interimTax');
   if (isSimplified && summary.salesGroups.some(group => isUncategorizedFoodSale(settings, group)))
@@ -68,4 +63,9 @@ export function listTaxQuestions(
   if (isSimplified && baseSalesYen > SIMPLIFIED_MAX_SALES_YEN) questions.push('simplifiedLimit');
   if (summary.specialRuleResult && isTaxableBySales) questions.push('specialRuleLimit');
   return questions;
+}
+
+export function isYearTaxEstimated(books: Books, year: number): boolean {
+  const summary = computeConsumptionTaxSummary(books, getYearRange(year));
+  return summary ? listTaxQuestions(books, year, summary).length > 0 : false;
 }

@@ -293,6 +293,8 @@ export const yearEnd: typeof ja = {
     openItems: 'Still open',
     drafts: 'Drafts to review',
     draftsHint: 'Not in the profit until posted',
+    tax: 'Consumption tax',
+    taxHint: 'An estimate until its questions are answered',
     rollover: 'Carried into {{nextYear}}',
     profit: 'Profit for {{year}}',
     nextCapital: 'Owner’s capital for {{nextYear}}',

@@ -288,6 +288,8 @@ export const yearEnd = {
     openItems: 'まだ終わっていないこと',
     drafts: '下書きの確認',
     draftsHint: '記帳するまで利益に入りません',
+    tax: '消費税の確認',
+    taxHint: '確認する項目が残っていて、税額は概算です',
     rollover: '{{nextYear}}年へ引き継ぐ残高',
     profit: '{{year}}年の利益',
     nextCapital: '{{nextYear}}年の元入金',

@@ -7,11 +7,9 @@ import {useChangeYearSettings} from '@/features/yearEnd/presentation/useChangeYe
 import {useSheet} from '@/hooks/useSheet';
 import {useFormatters} from '@/i18n/useFormatters';
 import {validateAmountText} from '@/i18n/validation';
-import {useBooks} from '@/store/hooks';
 import {getYear, getYearRange} from '@aotoji/books/dates';
 import type {YearSettings} from '@aotoji/books/records/yearSettings';
 import {findMidYearStart} from '@aotoji/books/tax/taxablePeriod';
-import {getYearState} from '@aotoji/books/years';
 import {formatNumber, parseYen} from '@aotoji/books/yen';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -92,8 +90,6 @@ export function TaxableFromRow({settings}: {settings: YearSettings}) {
   const {year} = settings;
   const {requireOpenYear} = useChangeYearSettings(year);
   const sheet = useSheet();
-  // A closed year cannot be answered, so it shows the date that the calculation assumes.
-  const isClosed = getYearState(useBooks(), year) === 'closed';
   const start = findMidYearStart(settings);
   const answer = start
     ? formatFullDate(start.date)
@@ -102,7 +98,7 @@ export function TaxableFromRow({settings}: {settings: YearSettings}) {
     <>
       <ListRow
         title={t('reports.consumptionTax.taxableFrom.title')}
-        subtitle={settings.taxableFrom || isClosed ? answer : t('common.choose')}
+        subtitle={settings.taxableFrom ? answer : t('common.choose')}
         onPress={requireOpenYear(sheet.open)}
       />
       {sheet.control.isOpen && <TaxableFromSheet {...sheet.control} settings={settings} />}

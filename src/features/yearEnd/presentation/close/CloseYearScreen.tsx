@@ -13,10 +13,12 @@ import {listYearDrafts} from '@aotoji/books/checks/unfinished/yearDrafts';
 import {findCloseProblem} from '@aotoji/books/closing/closeYear';
 import {isPending} from '@aotoji/books/closing/steps';
 import {getYear} from '@aotoji/books/dates';
+import {isYearTaxEstimated} from '@aotoji/books/reports/consumptionTaxQuestions';
 import {getYearState} from '@aotoji/books/years';
 import {formatYen} from '@aotoji/books/yen';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StepBadge} from '../StepBadge';
 import {useYearEndSteps} from '../useYearEndSteps';
@@ -40,12 +42,14 @@ export function CloseYearScreen({navigation}: ScreenProps<'CloseYear'>) {
   const problem = findCloseProblem(books, year, getToday());
   const pendingSteps = steps.filter(step => step.id !== 'close' && isPending(step));
   const draftCount = listYearDrafts({books, year}).length;
+  const isTaxEstimated = useMemo(() => isYearTaxEstimated(books, year), [books, year]);
+  const hasOpenItems = pendingSteps.length > 0 || draftCount > 0 || isTaxEstimated;
   const isRunning = year === getYear(getToday());
 
   async function confirmClosing() {
     const messages = [
       isRunning && t('yearEnd.close.runningYear', {year}),
-      (pendingSteps.length > 0 || draftCount > 0) && t('yearEnd.close.confirmUnfinished'),
+      hasOpenItems && t('yearEnd.close.confirmUnfinished'),
       t('yearEnd.close.confirmMessage'),
     ];
     const isConfirmed = await confirmAction({
@@ -104,7 +108,15 @@ export function CloseYearScreen({navigation}: ScreenProps<'CloseYear'>) {
             />
           )}
           {isRunning && <Notice tone="warning" message={t('yearEnd.close.runningYear', {year})} />}
-          <OpenItems steps={pendingSteps} draftCount={draftCount} />
+          {hasOpenItems ? (
+            <OpenItems
+              steps={pendingSteps}
+              draftCount={draftCount}
+              isTaxEstimated={isTaxEstimated}
+            />
+          ) : (
+            <Notice tone="success" message={t('yearEnd.close.ready')} />
+          )}
         </>
       )}
       <RolloverCards year={year} />

@@ -1,26 +1,24 @@
 import {Badge} from '@/components/ui/Badge';
 import {ListCard} from '@/components/ui/Card';
 import {ListRow} from '@/components/ui/ListRow';
-import {Notice} from '@/components/ui/Notice';
 import {SectionHeader} from '@/components/ui/SectionHeader';
 import {useMainNavigation} from '@/navigation/routes';
+import Percent from 'lucide-react-native/icons/percent';
 import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
 import {useTranslation} from 'react-i18next';
 import {StepRow} from '../StepRow';
 import type {YearEndStep} from '../useYearEndSteps';
 
-/** What is unfinished in the year about to be closed. */
-export function OpenItems({
-  steps,
-  draftCount,
-}: {
+interface OpenItemsProps {
   steps: readonly YearEndStep[];
   draftCount: number;
-}) {
+  isTaxEstimated: boolean;
+}
+
+/** What is unfinished in the year about to be closed. */
+export function OpenItems({steps, draftCount, isTaxEstimated}: OpenItemsProps) {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
-  if (steps.length === 0 && draftCount === 0)
-    return <Notice tone="success" message={t('yearEnd.close.ready')} />;
   return (
     <>
       <SectionHeader title={t('yearEnd.close.openItems')} />
@@ -37,6 +35,14 @@ export function OpenItems({
         {steps.map(step => (
           <StepRow key={step.id} step={step} />
         ))}
+        {isTaxEstimated && (
+          <ListRow
+            icon={Percent}
+            title={t('yearEnd.close.tax')}
+            subtitle={t('yearEnd.close.taxHint')}
+            onPress={() => navigation.navigate('Report', {reportId: 'consumptionTax'})}
+          />
+        )}
       </ListCard>
     </>
   );
