@@ -8,6 +8,7 @@ import {resolveFinding} from '@aotoji/books/checks/resolutions';
 import {voidEntry} from '@aotoji/books/entries/entries';
 import {parseCsvTable} from '@aotoji/books/imports/csvTable';
 import {proposeLayout} from '@aotoji/books/imports/layout';
+import {changeYearSettings} from '@aotoji/books/years';
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
@@ -85,6 +86,17 @@ const {secret: totpSecret} = await enableMfa(backend, user, 'totp');
 await tablet.sync();
 await phone.sync();
 await requestClose(phone, 2026);
+await phone.saveWrites(
+  changeYearSettings(phone.getBooks(), 2027, {
+    taxStatus: 'simplified',
+    simplifiedCategory: 5,
+    salesCategories: [{accountId: 'sales', taxCategory: 'taxable8', simplifiedCategory: 2}],
+    businessMonthCount: 12,
+    taxableFrom: {date: '2027-04-01', stockYen: 0},
+    interimTax: {nationalYen: 312_000, localYen: 88_000},
+  }),
+);
+await phone.sync();
 
 // These two stay unsynced.
 await phone.saveWrites(buildExpenseWrite('unsynced', 800, {date: '2027-01-07'}));
