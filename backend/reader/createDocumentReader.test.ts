@@ -1,7 +1,7 @@
 import {LIMITS} from '@aotoji/books/limits';
 import {isReviewNeeded} from '@aotoji/books/records/receiptReading';
 import {sumYen} from '@aotoji/books/yen';
-import {loadImage} from '@napi-rs/canvas';
+import {createCanvas, loadImage} from '@napi-rs/canvas';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
@@ -23,6 +23,15 @@ const INVOICE_LINES = [
   '株式会社ひばり印刷',
   'TEL 03-0123-4567',
 ];
+const GRID_LINES = [
+  'みなと文具店',
+  '2027年1月7日',
+  '合計 ¥1,320',
+  '返品交換は当日中に限ります',
+  '印紙税申告納付につき承認済',
+  '会員登録で毎月五日は割引日',
+  '営業時間は午前十時より八時',
+];
 
 const reader = createDocumentReader();
 after(() => reader.close());
@@ -35,6 +44,19 @@ async function readFields(content, mime = 'image/jpeg') {
 function drawInvoice(context) {
   context.font = `14px "${FONT_FAMILY}"`;
   INVOICE_LINES.forEach((line, index) => context.fillText(line, 60, 100 + 30 * index));
+}
+
+/** Its characters are as far apart as its lines. */
+function renderGridReceipt() {
+  const canvas = createCanvas(300, 400);
+  const context = canvas.getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillStyle = 'black';
+  context.font = `16px "${FONT_FAMILY}"`;
+  context.letterSpacing = '3px';
+  GRID_LINES.forEach((line, index) => context.fillText(line, 20, 40 + 19 * index));
+  return canvas.encodeSync('jpeg');
 }
 
 for (const sample of SAMPLES) {
@@ -81,6 +103,23 @@ test('reads a small photo that is half in shadow', async () => {
     .toBuffer();
   assert.deepEqual(await readFields(content), PHOTO_FIELDS);
 });
+
+test('reads the registration number on a small, blurred photo', async () => {
+  const content = await sharp(await renderReceipt(SAMPLES[1]))
+    .resize(320)
+    .blur(0.9)
+    .jpeg({quality: 50})
+    .toBuffer();
+  const {registrationNumber} = await reader.readReceipt({content, mime: 'image/jpeg'});
+  assert.equal(registrationNumber, SAMPLES[1].registrationNumber);
+});
+
+for (const degrees of [90, 270]) {
+  test(`reads the lines, not the columns, of grid-like print rotated by ${degrees} degrees`, async () => {
+    const content = await sharp(renderGridReceipt()).rotate(degrees).toBuffer();
+    assert.deepEqual(await readFields(content), PHOTO_FIELDS);
+  });
+}
 
 test('places field boxes on the stored photo, not on the upright text', async () => {
   const readTotalBox = async content =>

@@ -10,6 +10,13 @@ export interface OrientedBox extends Point {
   angle: number;
 }
 
+const MIN_LINE_ASPECT = 2.5;
+
+/** Whether a box is elongated enough to have a reliable angle. */
+export function isLine(box: OrientedBox): boolean {
+  return box.width > MIN_LINE_ASPECT * box.height;
+}
+
 /** Rotates about the origin. */
 export function rotatePoint({x, y}: Point, angle: number): Point {
   const cos = Math.cos(angle);

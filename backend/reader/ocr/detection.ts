@@ -1,4 +1,4 @@
-import {fitBox, type OrientedBox, type Point, rotatePoint} from '../geometry';
+import {fitBox, isLine, type OrientedBox, type Point, rotatePoint} from '../geometry';
 import {cropBox} from './crop';
 import type {GrayImage} from './image';
 import {runModel} from './models';
@@ -26,8 +26,6 @@ const INPUT_MEAN = 114;
 const INPUT_DEVIATION = 58;
 /** The detector marks only a line's core, which is expanded by this ratio of area to perimeter. */
 const EXPANSION_RATIO = 1.6;
-/** Only a box this elongated has a reliable angle. */
-const MIN_LINE_ASPECT = 2.5;
 const MAX_LINE_DEVIATION_RADIANS = 0.5;
 const DEGREE = Math.PI / 180;
 
@@ -50,10 +48,6 @@ function fitSmallestBox(outline: readonly Point[]): OrientedBox {
   return smallest.width >= smallest.height
     ? smallest
     : fitBox(outline, smallest.angle + Math.PI / 2);
-}
-
-function isLine(box: OrientedBox): boolean {
-  return box.width > MIN_LINE_ASPECT * box.height;
 }
 
 /** Angles are doubled before averaging, so that opposite directions agree. */

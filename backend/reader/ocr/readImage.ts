@@ -1,4 +1,4 @@
-import {fitBox, getMedian, listCorners, type OrientedBox} from '../geometry';
+import {fitBox, getMedian, isLine, listCorners, type OrientedBox} from '../geometry';
 import {getMeanConfidence, type PageText, type TextBox} from '../rows';
 import type {RunTask} from '../workerPool';
 import type {DetectionRequest} from './detection';
@@ -34,6 +34,7 @@ const SAMPLE_COUNT = 6;
 const SAMPLE_ASPECT = 7;
 const UPRIGHT_CONFIDENCE = 0.9;
 const LEGIBLE_CONFIDENCE = 0.8;
+const MIN_LINE_AREA_FRACTION = 0.6;
 
 function getScaleForArea({width, height}: OrientedBox, area: number): number {
   return Math.min(MAX_DETECTION_SCALE, Math.sqrt(area / (width * height)));
@@ -53,8 +54,29 @@ function recognizeBoxes(
   );
 }
 
+function listBoxes({samples, unreadBoxes}: Survey): OrientedBox[] {
+  return [...samples.map(({box}) => box), ...unreadBoxes];
+}
+
+/** Sideways print is detected in fragments, or as columns that can pass for legible lines. */
+function isPossiblySideways(survey: Survey): boolean {
+  const sumAreas = (boxes: OrientedBox[]) =>
+    boxes.reduce((sum, box) => sum + box.width * box.height, 0);
+  const boxes = listBoxes(survey);
+  return (
+    survey.confidence < LEGIBLE_CONFIDENCE ||
+    sumAreas(boxes.filter(isLine)) < MIN_LINE_AREA_FRACTION * sumAreas(boxes)
+  );
+}
+
+/** Counts the lines' length too, so that a few clear words do not outrank a page of text. */
+function measureLegibility(survey: Survey): number {
+  const lines = listBoxes(survey).filter(isLine);
+  return survey.confidence * lines.reduce((sum, line) => sum + line.width, 1);
+}
+
 function pickMoreLegible(first: Survey, second: Survey): Survey {
-  return second.confidence > first.confidence ? second : first;
+  return measureLegibility(second) > measureLegibility(first) ? second : first;
 }
 
 async function surveyRegion(runTask: RunTask, request: DetectionRequest): Promise<Survey> {
@@ -88,7 +110,7 @@ async function surveyRegion(runTask: RunTask, request: DetectionRequest): Promis
 
 /** Detects again on the upright text alone, if it is small, skewed, sideways or upside down. */
 async function refineSurvey(runTask: RunTask, image: GrayImage, survey: Survey): Promise<Survey> {
-  const boxes = [...survey.samples.map(({box}) => box), ...survey.unreadBoxes];
+  const boxes = listBoxes(survey);
   const lineHeight = getMedian(boxes.map(box => box.height));
   const isAdequate =
     lineHeight * survey.scale >= MIN_LINE_HEIGHT && Math.abs(survey.angle) <= MAX_SKEW_RADIANS;
@@ -104,11 +126,12 @@ async function refineSurvey(runTask: RunTask, image: GrayImage, survey: Survey):
   return surveyRegion(runTask, {image, region, scale});
 }
 
-/** Finds and reads the text at any rotation. */
+/** Finds and reads the text at any rotation. `triesBothAxes` distrusts even a legible first survey. */
 export async function readImage(
   runTask: RunTask,
   image: GrayImage,
   detectionArea: number,
+  {triesBothAxes = false} = {},
 ): Promise<PageText> {
   const {width, height} = image;
   const surveyImage = (angle: number, area: number) => {
@@ -120,10 +143,8 @@ export async function readImage(
   };
 
   let survey = await surveyImage(0, detectionArea);
-  if (survey.confidence < LEGIBLE_CONFIDENCE) {
-    // The detector can mistake the columns of sideways monospaced print for lines.
+  if (triesBothAxes || isPossiblySideways(survey))
     survey = pickMoreLegible(survey, await surveyImage(Math.PI / 2, DETECTION_AREAS.thorough));
-  }
   const {angle, samples, unreadBoxes} = await refineSurvey(runTask, image, survey);
   const textBoxes = [...samples, ...(await recognizeBoxes(runTask, image, unreadBoxes))];
   return {width, height, angle, textBoxes};

@@ -2,6 +2,24 @@ import {clamp} from '../geometry';
 import {getMeanConfidence, type TextBox} from '../rows';
 import type {RunTask} from '../workerPool';
 import type {GrayImage} from './image';
+import type {LineFormat} from './recognition';
+
+/** A way to crop and scale a box. Its `stretch` multiplies the one that suits the text. */
+interface CropVariant extends LineFormat {
+  /** The fraction of the box's height that is kept. */
+  heightRatio: number;
+}
+
+/**
+ * Most accurate first. Boxes of small text take in parts of the neighboring lines, so these are
+ * lower; they are also wider, since blur merges repeated digits.
+ */
+export const CROP_VARIANTS: readonly CropVariant[] = [
+  {height: 32, stretch: 1.25, heightRatio: 0.85},
+  {height: 32, stretch: 1.55, heightRatio: 0.95},
+  {height: 32, stretch: 1.4, heightRatio: 0.72},
+  {height: 48, stretch: 1.15, heightRatio: 0.82},
+];
 
 const LINE_HEIGHT = 48;
 /** The width per character, in line heights, at which repeated digits stay apart and kanji whole. */
@@ -67,4 +85,16 @@ export async function rereadBox(
     doubtfulOffsets.includes(offset) ? Math.min(confidence, DOUBTFUL_DIGIT_CONFIDENCE) : confidence,
   );
   return {...better, confidences};
+}
+
+/** Reads a box again as `variant`. The result keeps the original box. */
+export async function readCropVariant(
+  runTask: RunTask,
+  image: GrayImage,
+  first: TextBox,
+  {height, stretch, heightRatio}: CropVariant,
+): Promise<TextBox> {
+  const box = {...first.box, height: heightRatio * first.box.height};
+  const format = {height, stretch: stretch * chooseStretch({...first, box})};
+  return {...(await runTask('recognizeText', {image, box, format})), box: first.box};
 }

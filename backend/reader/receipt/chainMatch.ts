@@ -22,7 +22,7 @@ const TRADE_WORD = compileKeywords(
   /タクシー|ドラッグ(?:ストア)?|ホテル|コーヒー|珈琲店?|ストア|スーパー|ホームセンター/,
   /レンタカー|パーキング|パーク|ラーメン/,
   /書店|百貨店|交通局?|水道局|(?:旅客|電気)?鉄道|電鉄|地下鉄|北海道|高速道路|電力|石油/,
-  /薬局|hotel|coffee|com$/,
+  /薬局|自動車|hotel|coffee|com$/,
 );
 const CLEAR_CHARACTER_CONFIDENCE = 0.9;
 

@@ -59,6 +59,26 @@ test('doubts a date that contradicts its weekday', () => {
   assert.equal(isFieldTrusted(parseLines(['2026年5月8日(日)']), 'date'), false);
 });
 
+test('doubts a repeated date if one copy contradicts its weekday', () => {
+  const reading = parseLines(['2026年5月8日(日) 9:05', 'お取扱日|2026/05/08']);
+  assert.equal(isFieldTrusted(reading, 'date'), false);
+});
+
+for (const text of ['2026年 5月231:09:05', '2026年051 12311 09:05']) {
+  test(`reads but doubts the faded date ${text}`, () => {
+    const reading = parseLines([text]);
+    assert.deepEqual([reading.date, isFieldTrusted(reading, 'date')], ['2026-05-23', false]);
+  });
+}
+
+test('restores a faded 7日 that is read as /H', () => {
+  assert.equal(parseLines(['2026年5月1/H 09:05']).date, '2026-05-17');
+});
+
+test('does not split the day to form an impossible hour', () => {
+  assert.equal(parseLines(['2026/05/169:05']).date, '2026-05-16');
+});
+
 test('trusts a poorly read date that its weekday confirms', () => {
   assert.equal(isFieldTrusted(parseLines(['2026年5月3日(日)'], 0.8), 'date'), true);
 });

@@ -13,6 +13,8 @@ import {sumWeights} from './scoring';
 interface PrintedDate extends Field<string> {
   score: number;
   isPrintDate: boolean;
+  /** Some digits were taken for the strokes of 月 or 日. */
+  isGuessed: boolean;
   /** Undefined where no weekday is printed. */
   isWeekdayCorrect: boolean | undefined;
 }
@@ -26,10 +28,13 @@ const ERA_YEAR = String.raw`(?<era>令 ?和|平 ?成|(?<![A-Z])[RH])[ .]*(?<eraY
 const YEAR = String.raw`(?:${ERA_YEAR}|(?<year>2 ?0 ?[0-4] ?\d|(?<![\d.,/-])\d{1,2}))`;
 /** The time may follow without a space. Railways pad with a hyphen: 2025.-5.-3. */
 const MONTH = String.raw`[ -]*(?<month>1 ?[0-2]|0? ?[1-9]) *`;
-const DAY = String.raw`[ -]*(?<day>3[01]|[12]\d|0?[1-9]|[0-3] \d(?= ?日))(?=\D|$|\d\d:)(?![^ (\[日]日)`;
+const DAY = String.raw`[ -]*(?<day>3[01]|[12]\d|0?[1-9]|[0-3] \d(?= ?日))(?=\D|$|[0-2]\d:|(?<=\d[3-9])\d:)(?![^ (\[日]日)`;
 const MONTH_NAME = String.raw`(?<monthName>${MONTH_NAMES.join('|')})[a-z]*\.?`;
 const DATE_PATTERNS = [
   String.raw`${YEAR} *年${MONTH}月${DAY} *日`,
+  // Faded print keeps only the vertical strokes of 月 and 日, which are read as digits.
+  String.raw`${YEAR} *年${MONTH}月(?<day>[0-3]\d)(?<strokes>\d)`,
+  String.raw`(?<!\d)(?<year>20[1-3]\d)\D{1,2}(?<month>[01]\d)(?<strokes>1 ?.)(?<day>[0-3]\d)(?=.{1,4} \d\d[:.]\d\d)`,
   String.raw`${YEAR} *[年/.-]${MONTH}[月/.-]${DAY}(?![-.]\d|%)日?`,
   String.raw`${MONTH_NAME}${DAY},? *(?<year>20\d\d)`,
   String.raw`(?<!\d)${DAY} ${MONTH_NAME},? (?<year>20\d\d)`,
@@ -108,6 +113,7 @@ function evaluateMatch(
           value,
           score,
           isWeekdayCorrect,
+          isGuessed: match.groups?.strokes !== undefined,
           isPrintDate: PRINT_DATE.test(label),
         },
       ]
@@ -168,7 +174,11 @@ export function findDate(lines: readonly Line[]): Field<string> | undefined {
   );
   let confidence = discountUnconfirmed(best.confidence);
   if (best.isWeekdayCorrect ?? isRepeated(best)) confidence = CONFIRMED_CONFIDENCE;
-  if (hasRival || best.isWeekdayCorrect === false)
+  // A misreading repeats wherever the same digits are printed, with or without the weekday.
+  const isContradicted =
+    !best.isWeekdayCorrect &&
+    dates.some(date => date.value === best.value && date.isWeekdayCorrect === false);
+  if (hasRival || isContradicted || best.isGuessed)
     confidence = Math.min(confidence, DOUBTFUL_CONFIDENCE);
   return {value: best.value, boxes: best.boxes, confidence};
 }

@@ -25,7 +25,7 @@ function compactDigits(line: Line | undefined): string {
 function listRegistrationCandidates(lines: readonly Line[]): string[] {
   const prefixed = lines.flatMap(line =>
     [line.numericText, compactDigits(line)].flatMap(
-      text => text.match(/(?<=(?<![A-Z])[TI]:?)\d{13}(?!\d)/g) ?? [],
+      text => text.match(/(?<=(?<![A-Z])[TI¥]:?)\d{13}(?!\d)/g) ?? [],
     ),
   );
   // Beside its label, the number may wrap onto the next line, and its T may be read as 1 or 7.

@@ -38,7 +38,7 @@ function restoreDigits(text: string): string {
     .replace(/(?<=[\d¥][,.]?)[Oo]+(?![A-Za-z])|(?<![A-Za-z])[Oo]+(?=\d)/g, run =>
       '0'.repeat(run.length),
     )
-    .replace(/(?<=月 ?[0-2]?)\/(?=日)/g, '7')
+    .replace(/(?<=月 ?[0-2]?)\/(?=[日H])/g, '7')
     .replace(DIGIT_LOOKALIKE, glyph => LOOKALIKE_DIGITS.charAt(DIGIT_LOOKALIKES.indexOf(glyph)));
 }
 

@@ -10,6 +10,7 @@ const REGISTRATION_SPELLINGS = {
   'without a label': [REGISTRATION_NUMBER],
   'with hyphens': ['登録番号 T8-9998-2345-6781'],
   'with its T read as 1': ['登録番号 18999823456781'],
+  'with its T read as ¥': ['¥8999823456781'],
   'wrapped onto the next line': ['登録番号 T', '8999823456781'],
 };
 

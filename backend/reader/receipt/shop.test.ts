@@ -25,6 +25,16 @@ const SHOPS = {
     ['領収書', '株式会社みなと制作|御中', ...BODY, '有限会社ひばり', ...CONTACT],
     '有限会社ひばり',
   ],
+  'the full name, not a logo that lost its initial': [
+    ['IBARI BAKERY', 'HIBARI BAKERY', ...CONTACT, ...BODY],
+    'HIBARI BAKERY',
+  ],
+  'a name below a misread title': [['御信十算書', 'ひばり', ...CONTACT, ...BODY], 'ひばり'],
+  'a name below a smudged honorific': [['様M', 'ひばり', ...CONTACT, ...BODY], 'ひばり'],
+  'the shop, not its help desk': [
+    ['ひばり', ...BODY, '(株)かもめお客様相談室', ...CONTACT],
+    'ひばり',
+  ],
   'a chain by its alias': [['FamilyMart', '海辺一丁目店', ...CONTACT, ...BODY], 'ファミリーマート'],
   'a chain with confused glyphs': [['ヨドパシ力メラ', ...CONTACT, ...BODY], 'ヨドバシカメラ'],
   'a chain that only the footer names': [
@@ -54,6 +64,10 @@ for (const [name, [lines, expectedShop]] of Object.entries(SHOPS)) {
 
 test('corrects a poorly read chain name', () => {
   assert.equal(parseLines(['マツモトキヨツ', ...CONTACT, ...BODY], 0.8).shop, 'マツモトキヨシ');
+});
+
+test('does not correct a name into a chain that shares only 自動車 with it', () => {
+  assert.equal(parseLines(['海辺自動車', ...CONTACT, ...BODY], 0.8).shop, '海辺自動車');
 });
 
 const MISREAD_NAMES = {

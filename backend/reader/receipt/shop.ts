@@ -54,6 +54,8 @@ const LANDLORD = compileKeywords(
   /イオン(?:モール|タウン)|aeonmall|R(?:[東西]日本|東海|北海道|九州|四国).{4}|グループ/,
 );
 
+const SAME_SCRIPT_PAIR = /[a-z]{2}|[ぁ-ん]{2}|[ァ-ー]{2}|\p{sc=Han}{2}/iu;
+
 function isContactLine({numericText, keywordText}: Line): boolean {
   return (
     PHONE_NUMBER.test(numericText) ||
@@ -146,6 +148,16 @@ function isRepeatedName(key: string, phrase: Phrase, {phrases}: Layout): boolean
   );
 }
 
+/** Whether another name has this one in mid-word, as when a logo's decorated initial is missed. */
+function isNameFragment(name: string, {phrases}: Layout): boolean {
+  return phrases.some(({text}) => {
+    if (!text.includes(name)) return false;
+    const otherName = extractName(text)?.replace(LEGAL_FORM, ' ') ?? '';
+    const offset = otherName.indexOf(name);
+    return offset > 0 && SAME_SCRIPT_PAIR.test(otherName.slice(offset - 1, offset + 1));
+  });
+}
+
 function listNameCandidates(layout: Layout): ShopCandidate[] {
   return layout.phrases.flatMap(phrase => {
     const name = extractName(phrase.text);
@@ -169,6 +181,7 @@ function listNameCandidates(layout: Layout): ShopCandidate[] {
         // Plain print is read more reliably than a logo.
         [phrase.heightRatio > LOGO_HEIGHT_RATIO && clarity < CLEAR_LOGO_CONFIDENCE, -1.5],
         [isBranchOnly, -2],
+        [isNameFragment(name, layout), -4],
         [DESCRIPTION.test(keywordText), -4],
         // An address continues with its building's name.
         [
