@@ -9,6 +9,8 @@ export async function spawnBackendProcess(backend: LocalBackend, nodeOptions: st
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
+      // As `npm run backend` sets it.
+      MALLOC_ARENA_MAX: '2',
       DATABASE_URL: backend.databaseUrl,
       SMTP_URL: backend.inbox.smtpUrl,
       MAIL_FROM: 'no-reply@aotoji.test',
