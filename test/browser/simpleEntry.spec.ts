@@ -185,7 +185,7 @@ test('a known payee fills in the form, and the duplicate is pointed out', async 
 
   await tapButton(page, '記帳する');
 
-  await expect(getVisibleText(page, '同じ取引がすでにあるようです')).toBeVisible();
+  await expect(getVisibleText(page, '同じ取引があるようです')).toBeVisible();
 });
 
 test('an attached photo is saved with the entry', async ({page, openHome}) => {

@@ -159,7 +159,7 @@ export const entry = {
     isWithholding: '源泉徴収された所得税',
   },
   duplicate: {
-    title: '同じ取引がすでにあるようです',
+    title: '同じ取引があるようです',
     message: '{{summary}}\n同じ取引なら、記帳すると二重になります。',
     confirm: '別の取引として記帳する',
   },
