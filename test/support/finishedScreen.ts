@@ -16,8 +16,6 @@ const LAYOUTS = ['ja-JP', 'en-US'].flatMap(locale =>
 );
 const TRANSLATION_KEY = new RegExp(`^(${Object.keys(en).join('|')})\\.[\\w.]+$|\\{\\{`);
 const LAYOUT_TIMEOUT_MS = 5_000;
-/** react-native-web removes the role, but not aria-modal, from a sheet that another one covers. */
-const COVERED_SHEET_SELECTOR = '[aria-modal]:not([role])';
 
 async function applyLayout(page: Page, {locale, viewport}: (typeof LAYOUTS)[number]) {
   await setBrowserLocale(page, locale);
@@ -40,7 +38,6 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
   // Keyboard focus for scroll views does not apply to a touch screen.
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
-    .exclude(COVERED_SHEET_SELECTOR)
     .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations

@@ -1,6 +1,14 @@
 import {useColors} from '@/theme/colors';
 import X from 'lucide-react-native/icons/x';
-import {type ComponentRef, type ReactNode, useEffect, useRef} from 'react';
+import {
+  type ComponentRef,
+  createContext,
+  type ReactNode,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, useWindowDimensions, View} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
@@ -10,6 +18,9 @@ import {Text} from './Text';
 import {ToastHost} from './Toast';
 
 const MAX_HEIGHT_FRACTION = 0.85;
+
+/** Lets a nested sheet hide the one that it covers from screen readers. */
+const CoverParentContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 export interface SheetControl {
   isOpen: boolean;
@@ -50,6 +61,13 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(CoverParentContext);
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -65,7 +83,7 @@ function OpenSheet({
       closeDuration={150}
       height={Math.min(height + insets.bottom, maxHeight)}
       onClose={onClose}
-      customModalProps={{statusBarTranslucent: true, 'aria-label': title}}
+      customModalProps={{statusBarTranslucent: true, 'aria-label': title, 'aria-hidden': isCovered}}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
         wrapper: {paddingTop: insets.top},
@@ -80,26 +98,31 @@ function OpenSheet({
         draggableIcon: {width: 40, height: 4, marginBottom: 0, backgroundColor: colors.outline},
       }}
     >
-      <View className="flex-1" style={{paddingBottom: insets.bottom}}>
-        <View className="flex-row items-center py-1 pl-5 pr-2">
-          <Text role="heading" variant="heading" className="flex-1">
-            {title}
-          </Text>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            onPress={() => sheetRef.current?.close()}
-          />
+      <CoverParentContext value={setIsCovered}>
+        <View className="flex-1" style={{paddingBottom: insets.bottom}}>
+          <View className="flex-row items-center py-1 pl-5 pr-2">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              onPress={() => sheetRef.current?.close()}
+            />
+          </View>
+          {header && <View className="px-5 pb-2">{header}</View>}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 px-5 pb-4"
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <View className="flex-row gap-3 border-t border-border px-5 py-3">{footer}</View>
+          )}
+          <ToastHost />
         </View>
-        {header && <View className="px-5 pb-2">{header}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-4">
-          {children}
-        </ScrollView>
-        {footer && (
-          <View className="flex-row gap-3 border-t border-border px-5 py-3">{footer}</View>
-        )}
-        <ToastHost />
-      </View>
+      </CoverParentContext>
     </RawBottomSheet>
   );
 }
