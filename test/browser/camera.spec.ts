@@ -52,7 +52,7 @@ test('@acceptance 2: after three readings on Free, shooting is blocked', async (
   await openHome();
   await photographReceipts(page, [STATIONERY, CAFE, TAXI]);
 
-  await expect(getVisibleText(page, '使い切りました')).toBeVisible();
+  await expect(getVisibleText(page, /今月の自動仕訳を\s使い切りました/)).toBeVisible();
   await expect(getButton(page, 'シャッター')).toBeDisabled();
   await expect(page.getByTestId('quota-usage')).toHaveText('3 / 3件');
   await expectFinishedScreen(page, 'camera/quota-exhausted');

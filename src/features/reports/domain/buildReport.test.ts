@@ -102,9 +102,10 @@ test('the consumption tax summary warns while apportionment is not posted', () =
     taxStatus: 'general',
     businessUse: {通信費: 60},
   });
-  expect(buildTestReport(books, 'consumptionTax').notices).toContainEqual(
-    expect.objectContaining({message: expect.stringContaining('家事按分')}),
-  );
+  expect(buildTestReport(books, 'consumptionTax').notices).toMatchObject([
+    {message: expect.stringContaining('課税事業者になった日')},
+    {message: expect.stringContaining('家事按分')},
+  ]);
 });
 
 test('an entry that debits one account twice raises its ledger by the two lines', () => {
